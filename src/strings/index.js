@@ -1,0 +1,47 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import backups from './en/backups.json';
+import charts from './en/charts.json';
+import cluster from './en/cluster.json';
+import common from './en/common.json';
+import connections from './en/connections.json';
+import console from './en/console.json';
+import crash from './en/crash.json';
+import errors from './en/errors.json';
+import guests from './en/guests.json';
+import nodeActions from './en/nodeActions.json';
+import pro from './en/pro.json';
+import settings from './en/settings.json';
+import signIn from './en/signIn.json';
+import storage from './en/storage.json';
+import tasks from './en/tasks.json';
+import terminal from './en/terminal.json';
+
+const translation = {
+  backups,
+  charts,
+  cluster,
+  common,
+  connections,
+  console,
+  crash,
+  errors,
+  guests,
+  nodeActions,
+  pro,
+  settings,
+  signIn,
+  storage,
+  tasks,
+  terminal,
+};
+
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  // React Native draws strings as text, so HTML escaping would only garble names.
+  interpolation: { escapeValue: false },
+});
+
+export const { t } = i18next;

@@ -1,0 +1,3 @@
+export { tint } from './palettes';
+export * from './scales';
+export * from './themes';
