@@ -1,0 +1,36 @@
+import { Portal } from '@gorhom/portal';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { motion } from '@/src/theme';
+import { watchDismissKey } from './dismissKey';
+import { CoverScreen } from './SheetHost';
+import SheetPanel from './SheetPanel';
+
+/**
+ * The one dialog: `title`, an optional `icon` and `tone`, and children.
+ * Children are drawn at the SheetHost, one render late, so an input's state belongs inside them.
+ */
+export default function Sheet({ open, onClose, ...panel }) {
+  const cover = useContext(CoverScreen);
+  const dismiss = useEffectEvent(onClose);
+  const [mounted, setMounted] = useState(open);
+  if (open && !mounted) setMounted(true);
+
+  useEffect(() => {
+    if (!mounted) return undefined;
+    if (!open) {
+      const slideOut = setTimeout(() => setMounted(false), motion.sheet);
+      return () => clearTimeout(slideOut);
+    }
+    const undo = [cover(), watchDismissKey(() => dismiss()), Keyboard.dismiss];
+    return () => undo.forEach((step) => step());
+  }, [open, mounted, cover]);
+
+  return (
+    mounted && (
+      <Portal>
+        <SheetPanel open={open} onClose={onClose} {...panel} />
+      </Portal>
+    )
+  );
+}

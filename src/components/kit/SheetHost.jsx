@@ -1,0 +1,29 @@
+import { PortalProvider } from '@gorhom/portal';
+import { createContext, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Called by an open sheet to hide what lies beneath from screen readers. Returns the undo. */
+export const CoverScreen = createContext(null);
+
+/** Where the sheets of a screen are drawn: above all of it, the tab bar included. */
+export default function SheetHost({ children }) {
+  const [openSheets, setOpenSheets] = useState(0);
+  const cover = useCallback(() => {
+    setOpenSheets((count) => count + 1);
+    return () => setOpenSheets((count) => count - 1);
+  }, []);
+
+  return (
+    <CoverScreen value={cover}>
+      <View style={styles.fill}>
+        <PortalProvider>
+          <View aria-hidden={openSheets > 0} collapsable={false} style={styles.fill}>
+            {children}
+          </View>
+        </PortalProvider>
+      </View>
+    </CoverScreen>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

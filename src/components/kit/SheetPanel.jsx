@@ -1,0 +1,114 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from 'react-i18next';
+import { motion, radius, size, space, themedStyles } from '@/src/theme';
+import IconTile from './IconTile';
+import Text from './Text';
+
+const SLIDE = { duration: motion.sheet };
+
+/** How a Sheet looks and moves. */
+export default function SheetPanel({ open, onClose, title, icon, tone, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef(null);
+  const position = useSharedValue(-1);
+  const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
+  const [keyboardWasUp] = useState(Keyboard.isVisible());
+
+  useEffect(() => {
+    if (keyboardWasUp) Keyboard.dismiss();
+  }, [keyboardWasUp]);
+
+  useEffect(() => {
+    if (open) sheet.current.expand();
+    else sheet.current.close();
+  }, [open]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal={open}
+      aria-hidden={!open}
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, !open && styles.leaving]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, fade]}>
+        <Pressable
+          role="button"
+          aria-label={t('common.dismiss')}
+          style={styles.scrim}
+          onPress={onClose}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <View style={styles.column}>
+          <BottomSheet
+            ref={sheet}
+            enablePanDownToClose
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            handleComponent={null}
+            backgroundComponent={null}
+            animatedIndex={position}
+            animationConfigs={SLIDE}
+            topInset={insets.top + space.xl}
+            style={styles.sheet}
+            onClose={open ? onClose : undefined}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}>
+                <View style={styles.handle} />
+                <View style={styles.heading}>
+                  {icon && <IconTile icon={icon} tone={tone} />}
+                  <Text role="heading" aria-level={1} variant="title" style={styles.title}>
+                    {title}
+                  </Text>
+                </View>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  leaving: { pointerEvents: 'none' },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.sheet,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    boxShadow: `0 0 0 1px ${colors.outline}`,
+  },
+  content: { paddingHorizontal: space.xl, gap: space.md },
+  handle: {
+    width: 40,
+    height: 4,
+    marginTop: 10,
+    marginBottom: space.sm,
+    alignSelf: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  title: { flex: 1 },
+}));

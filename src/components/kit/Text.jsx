@@ -1,0 +1,38 @@
+import { Text as NativeText } from 'react-native';
+import { textVariants, themedStyles } from '@/src/theme';
+
+/** `tone` is a palette colour. `live` gives digits equal widths, so changing figures stay still. */
+export default function Text({
+  variant = 'body',
+  tone = 'text',
+  live = false,
+  centered = false,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const tones = useTones();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        styles[variant],
+        tones[tone],
+        live && styles.live,
+        centered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const useTones = themedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);
+
+const useStyles = themedStyles(() => ({
+  ...textVariants,
+  live: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+}));

@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { radius, size, space, themedStyles, useTheme } from '@/src/theme';
+import Text from './Text';
+
+const useToast = create(() => ({ toast: null }));
+
+/** A passing word, such as "Copied". Anything that needs an answer is a Notice. */
+export function showToast(message, tone = 'accent') {
+  useToast.setState({ toast: { message, tone } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export default function Toast() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { toast } = useToast();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const readingTime = 1500 + 50 * toast.message.length;
+    const timer = setTimeout(() => useToast.setState({ toast: null }), readingTime);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    toast && (
+      <View style={[styles.lane, { top: insets.top + size.bar + space.xl }]}>
+        <View role="status" style={[styles.toast, { backgroundColor: colors[toast.tone] }]}>
+          <Text variant="label" tone="onFill" centered>
+            {toast.message}
+          </Text>
+        </View>
+      </View>
+    )
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  lane: {
+    position: 'absolute',
+    left: space.xl,
+    right: space.xl,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    borderRadius: radius.card,
+    boxShadow: '0 6px 18px rgba(0, 0, 0, 0.3)',
+  },
+}));

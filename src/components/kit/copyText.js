@@ -1,0 +1,10 @@
+import { setStringAsync } from 'expo-clipboard';
+import { t } from '@/src/strings';
+import { showToast } from './Toast';
+
+export async function copyText(text) {
+  // Android refuses more than about a megabyte.
+  const copied = await setStringAsync(text).catch(() => false);
+  if (copied) showToast(t('common.copied'));
+  else showToast(t('common.copyFailed'), 'danger');
+}
