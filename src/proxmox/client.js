@@ -1,0 +1,75 @@
+import axios from 'axios';
+import { apiBaseUrl } from '@/src/domain/address';
+import { errorFromReply, ProxmoxError } from './errors';
+import { openPinnedSocket, pinnedAdapter, TIMEOUT_MS } from './transport';
+import { versionAtLeast } from './version';
+
+const FORM = { 'Content-Type': 'application/x-www-form-urlencoded' };
+
+const encodeParams = (params = {}) =>
+  new URLSearchParams(
+    Object.entries(params)
+      .filter(([, value]) => value !== undefined && value !== null)
+      .map(([name, value]) => [name, String(typeof value === 'boolean' ? Number(value) : value)]),
+  ).toString();
+
+const withQuery = (path, params) => [path, encodeParams(params)].filter(Boolean).join('?');
+
+function credentialHeaders({ token, ticket, csrfToken } = {}, method) {
+  if (token) return { Authorization: `PVEAPIToken=${token}` };
+  if (!ticket) return {};
+  return {
+    Cookie: `PVEAuthCookie=${encodeURIComponent(ticket)}`,
+    ...(method !== 'get' && { CSRFPreventionToken: csrfToken }),
+  };
+}
+
+/**
+ * The API of one connection. Calls resolve with the reply's `data` and reject with a ProxmoxError.
+ *
+ * `getCredentials` gives `{ token }` or `{ ticket, csrfToken }`, and is awaited before each call.
+ * `onError` sees every failure before the caller does.
+ */
+export function createClient({ connection, getCredentials, onError, signal }) {
+  const baseURL = apiBaseUrl(connection);
+  const pin = connection.certFingerprint ?? null;
+  const http = axios.create({ baseURL, pin, signal, adapter: pinnedAdapter, timeout: TIMEOUT_MS });
+
+  async function authorized(method, call) {
+    try {
+      return await call(credentialHeaders(await getCredentials?.(), method));
+    } catch (thrown) {
+      const error = axios.isCancel(thrown) ? new ProxmoxError('cancelled') : thrown;
+      onError?.(error);
+      throw error;
+    }
+  }
+
+  const send = (method, path, params) =>
+    authorized(method, async (headers) => {
+      const reply = await http.request(
+        method === 'post'
+          ? { method, url: path, data: encodeParams(params), headers: { ...headers, ...FORM } }
+          : { method, url: withQuery(path, params), headers },
+      );
+      if (reply.status >= 300) throw errorFromReply(reply);
+      if (reply.data?.data === undefined) throw new ProxmoxError('notProxmox');
+      return reply.data;
+    });
+
+  const dataOf = (method) => async (path, params) => (await send(method, path, params)).data;
+
+  return {
+    get: dataOf('get'),
+    post: dataOf('post'),
+    delete: dataOf('delete'),
+    /** For paged lists, whose `total` stands beside `data`. */
+    getPage: (path, params) => send('get', path, params),
+    openSocket: (path, params) =>
+      authorized('get', (headers) =>
+        openPinnedSocket({ url: baseURL + withQuery(path, params), headers, pin, signal }),
+      ),
+    /** Whether the server is this version or later: `since('6.2')`. */
+    since: (version) => versionAtLeast(connection.serverVersion, version),
+  };
+}

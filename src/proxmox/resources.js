@@ -1,0 +1,81 @@
+import { ProxmoxError } from './errors';
+import { asFlag, asNumber, asRows, asText } from './fields';
+
+const readUsage = (row, live) => ({
+  cpu: live ? asNumber(row.cpu) : null,
+  maxcpu: asNumber(row.maxcpu),
+  mem: live ? asNumber(row.mem) : null,
+  maxmem: asNumber(row.maxmem),
+  // A VM always reports 0, which means "not known".
+  disk: (live && asNumber(row.disk)) || null,
+  maxdisk: asNumber(row.maxdisk),
+  uptime: live ? asNumber(row.uptime) : null,
+});
+
+function readNode(row) {
+  // Version 4 sends no status, but only an online node has an uptime.
+  const reported = asText(row.status) ?? (asNumber(row.uptime) ? 'online' : 'offline');
+  const status = ['online', 'offline'].includes(reported) ? reported : 'unknown';
+  return { name: asText(row.node), status, ...readUsage(row, status === 'online') };
+}
+
+function readGuest(row, nodeOnline) {
+  const vmid = asNumber(row.vmid);
+  const status = (nodeOnline && asText(row.status)) || 'unknown';
+  const live = status !== 'unknown' && status !== 'stopped';
+  return {
+    vmid,
+    node: asText(row.node),
+    type: row.type,
+    name: asText(row.name) ?? `${row.type === 'qemu' ? 'VM' : 'CT'} ${vmid}`,
+    status,
+    ...readUsage(row, live),
+    netin: live ? asNumber(row.netin) : null,
+    netout: live ? asNumber(row.netout) : null,
+    lock: asText(row.lock),
+    haState: asText(row.hastate),
+    tags:
+      asText(row.tags)
+        ?.split(/[;, ]+/)
+        .filter(Boolean) ?? [],
+  };
+}
+
+function readStorage(row, nodeOnline) {
+  const size = asNumber(row.maxdisk);
+  const available = nodeOnline && (asText(row.status) ?? (size > 0 && 'available')) === 'available';
+  return {
+    name: asText(row.storage),
+    node: asText(row.node),
+    shared: asFlag(row.shared),
+    available,
+    size,
+    used: available ? asNumber(row.disk) : null,
+  };
+}
+
+/**
+ * Everything that the user may see, as `{ nodes, guests, templates, storages }`.
+ * The server keeps calling a dead node's guests "running" for five minutes; here they are unknown.
+ */
+export async function fetchResources(client) {
+  const reply = await client.get('/cluster/resources');
+  if (!Array.isArray(reply)) throw new ProxmoxError('notProxmox');
+  const rows = asRows(reply).filter((row) => asText(row.node));
+
+  const nodes = rows.filter((row) => row.type === 'node').map(readNode);
+  nodes.sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
+  const silent = new Set(nodes.filter(({ status }) => status !== 'online').map(({ name }) => name));
+
+  const resources = { nodes, guests: [], templates: [], storages: [] };
+  for (const row of rows) {
+    const nodeOnline = !silent.has(row.node);
+    if (row.type === 'storage' && asText(row.storage)) {
+      resources.storages.push(readStorage(row, nodeOnline));
+    } else if ((row.type === 'qemu' || row.type === 'lxc') && asNumber(row.vmid)) {
+      resources[asFlag(row.template) ? 'templates' : 'guests'].push(readGuest(row, nodeOnline));
+    }
+  }
+  resources.guests.sort((a, b) => a.vmid - b.vmid);
+  return resources;
+}

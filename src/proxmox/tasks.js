@@ -1,0 +1,60 @@
+import { apiPath } from './apiPath';
+import { asNumber, asRecord, asRows, asText } from './fields';
+
+const UPID = /^UPID:([^:]+):[\dA-F]+:[\dA-F]+:([\dA-F]+):([^:]+):([^:]*):([^:]+):$/i;
+
+/** What a task's id says about it, or null for anything else that a write may return. */
+export function parseUpid(value) {
+  const [upid, node, started, type, subject, user] = UPID.exec(asText(value)) ?? [];
+  if (!upid) return null;
+  const vmid = /^\d+$/.test(subject) && Number(subject) >= 100 ? Number(subject) : null;
+  return {
+    upid,
+    node,
+    type,
+    vmid,
+    subject: subject || null,
+    user,
+    starttime: parseInt(started, 16),
+  };
+}
+
+/** `outcome` is running, ok, warning, failed or unknown; `status` keeps the server's words. */
+function resultOf(running, status) {
+  if (running) return { outcome: 'running', status: 'running' };
+  if (!status) return { outcome: 'unknown', status: 'unknown' };
+  if (status === 'OK') return { outcome: 'ok', status };
+  return { outcome: /^WARNINGS: \d+/.test(status) ? 'warning' : 'failed', status };
+}
+
+const readTasks = (reply) =>
+  asRows(reply)
+    .flatMap((row) => {
+      const task = parseUpid(row.upid);
+      const endtime = asNumber(row.endtime);
+      const status = asText(row.status);
+      const running = !endtime && (!status || status === 'RUNNING');
+      return task ? [{ ...task, endtime, ...resultOf(running, status) }] : [];
+    })
+    .sort((a, b) => b.starttime - a.starttime);
+
+/** Running tasks and the newest few finished ones of every node. */
+export const fetchClusterTasks = async (client) => readTasks(await client.get('/cluster/tasks'));
+
+/** Newest first. Servers before 5.4 list only finished tasks here. */
+export async function fetchNodeTasks(client, node, { vmid, failedOnly, start, limit } = {}) {
+  const source = client.since('5.4') ? 'all' : undefined;
+  const params = { vmid, errors: failedOnly || undefined, start, limit, source };
+  return readTasks(await client.get(apiPath`/nodes/${node}/tasks`, params));
+}
+
+/** Only the node that ran a task knows it. */
+export const taskPath = (upid) => apiPath`/nodes/${parseUpid(upid)?.node}/tasks/${upid}`;
+
+export async function fetchTask(client, upid) {
+  const reply = asRecord(await client.get(`${taskPath(upid)}/status`));
+  const result = resultOf(reply.status !== 'stopped', asText(reply.exitstatus));
+  return { ...parseUpid(upid), endtime: null, ...result };
+}
+
+export const stopTask = (client, upid) => client.delete(taskPath(upid));
