@@ -1,0 +1,8 @@
+import { t } from '@/src/strings';
+import tasks from '@/src/strings/en/tasks.json';
+
+/** "Backup", or "Backup of nextcloud". A type that we have no words for keeps the server's. */
+export function taskTitle({ type }, subject) {
+  const task = Object.hasOwn(tasks.types, type) ? t(`tasks.types.${type}`) : type;
+  return subject ? t('tasks.ofSubject', { task, subject }) : task;
+}

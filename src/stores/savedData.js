@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+import { purgeSecretsOfEarlierInstall } from '@/src/device/secrets';
+import { useConnections } from './connections';
+import { useSettings } from './settings';
+
+const savedStores = [useConnections, useSettings];
+
+export const useSavedData = create(() => ({ loaded: false, unreadable: false }));
+
+export async function loadSavedData() {
+  // A failure here is met again, and shown, at the first use of a secret.
+  purgeSecretsOfEarlierInstall().catch(() => {});
+  const results = await Promise.allSettled(savedStores.map((store) => store.load()));
+  const unreadable = results.some(({ status, value }) => status === 'rejected' || value.keptAside);
+  useSavedData.setState({ loaded: true, unreadable });
+}

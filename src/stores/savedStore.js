@@ -1,0 +1,43 @@
+import { create } from 'zustand';
+import { storedRecord } from '@/src/device/storedRecord';
+import { createQueue } from '@/src/domain/queue';
+
+/**
+ * A zustand store whose whole state lives in AsyncStorage.
+ *
+ * `save(change)` takes what `setState` takes. The state changes only once the write has succeeded,
+ * so the screen never shows as saved what a restart would lose.
+ */
+export function createSavedStore({ initial, ...definition }) {
+  const record = storedRecord(definition);
+  const store = create(() => initial);
+  let loaded = false;
+  const inTurn = createQueue();
+
+  async function load() {
+    const { data = initial, keptAside = false } = await record.load();
+    store.setState(data, true);
+    loaded = true;
+    return { keptAside };
+  }
+
+  return Object.assign(store, {
+    load: () => inTurn(load),
+
+    save: (change) =>
+      inTurn(async () => {
+        // What could not be read at launch must not be overwritten unseen.
+        if (!loaded) await load();
+        const state = store.getState();
+        const next = { ...state, ...(typeof change === 'function' ? change(state) : change) };
+        await record.save(next);
+        store.setState(next, true);
+      }),
+
+    erase: () =>
+      inTurn(async () => {
+        await record.erase();
+        store.setState(initial, true);
+      }),
+  });
+}
