@@ -1,0 +1,31 @@
+import '@/src/strings';
+import { useFonts } from 'expo-font';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { Toast } from '@/src/components/kit';
+import { loadSavedData, useSavedData } from '@/src/stores/savedData';
+import { fontFiles } from '@/src/theme/fontFiles';
+import Providers from './Providers';
+import RootNavigator from './RootNavigator';
+
+export default function App() {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const ready = useSavedData(({ loaded }) => loaded) && (fontsLoaded || Boolean(fontError));
+
+  useEffect(() => {
+    loadSavedData();
+  }, []);
+
+  useEffect(() => {
+    if (ready) hideAsync();
+  }, [ready]);
+
+  return (
+    ready && (
+      <Providers>
+        <RootNavigator />
+        <Toast />
+      </Providers>
+    )
+  );
+}

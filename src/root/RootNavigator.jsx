@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ConnectionFormScreen from '@/src/screens/ConnectionFormScreen';
+import ConnectionsScreen from '@/src/screens/ConnectionsScreen';
+import LicencesScreen from '@/src/screens/LicencesScreen';
+import PaywallScreen from '@/src/screens/PaywallScreen';
+import SettingsScreen from '@/src/screens/SettingsScreen';
+import SnippetsScreen from '@/src/screens/SnippetsScreen';
+import TerminalScreen from '@/src/screens/TerminalScreen';
+import { useTheme } from '@/src/theme';
+import ClusterNavigator from './ClusterNavigator';
+import { useStackProps } from './useStackProps';
+
+const Stack = createStackNavigator();
+
+export default function RootNavigator() {
+  const { colors, dark } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.backdrop },
+    }),
+    [colors, dark],
+  );
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <View role="main" style={styles.fill}>
+        <Stack.Navigator {...useStackProps()}>
+          <Stack.Screen name="Connections" component={ConnectionsScreen} />
+          <Stack.Screen name="ConnectionForm" component={ConnectionFormScreen} />
+          <Stack.Screen
+            name="Cluster"
+            component={ClusterNavigator}
+            getId={({ params }) => params.connectionId}
+          />
+          <Stack.Screen
+            name="Terminal"
+            component={TerminalScreen}
+            options={{ animation: 'none' }}
+          />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Snippets" component={SnippetsScreen} />
+          <Stack.Screen name="Licences" component={LicencesScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+        </Stack.Navigator>
+      </View>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

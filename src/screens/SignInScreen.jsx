@@ -1,0 +1,5 @@
+import ServerScreen from '@/src/components/server/ServerScreen';
+
+export default function SignInScreen() {
+  return <ServerScreen title="SignIn" />;
+}
