@@ -1,0 +1,59 @@
+import { drift, noise } from './noise.mjs';
+import { DAY, HOUR, nowSeconds } from './units.mjs';
+
+/** Servers take a reading every 10 seconds. */
+export const lastReading = () => Math.floor(nowSeconds() / 10) * 10;
+
+const traffic = (seed, time, typical) => Math.round(typical * drift(seed, time, 1) ** 3);
+
+export const nodeFigures = ({ seed, load, memory, maxmem }, time) => ({
+  cpu: Math.min(1, load * drift(seed, time, 0.9)),
+  mem: Math.round(maxmem * memory * drift(seed + 1, time, 0.03)),
+  netin: traffic(seed + 2, time, 9e6),
+  netout: traffic(seed + 3, time, 4e6),
+});
+
+/** Network and disk traffic are rates here; `guestCounters` gives the running totals. */
+export const guestFigures = ({ seed, load, maxmem, maxdisk, type, status }, time) => ({
+  cpu: status === 'running' ? Math.min(1, load * drift(seed, time, 1)) : 0,
+  mem: Math.round(maxmem * (0.3 + noise(seed, 1) * 0.45) * drift(seed + 1, time, 0.08)),
+  disk: type === 'lxc' ? Math.round(maxdisk * (0.2 + noise(seed, 2) * 0.5)) : 0,
+  netin: traffic(seed + 2, time, load * 6e6),
+  netout: traffic(seed + 3, time, load * 2e6),
+  diskread: traffic(seed + 4, time, load * 3e6),
+  diskwrite: traffic(seed + 5, time, load * 5e6),
+});
+
+export function guestCounters({ load, bootedAt }, time) {
+  const uptime = Math.max(1, time - bootedAt);
+  const total = (rate) => Math.round(uptime * load * rate);
+  return {
+    uptime,
+    netin: total(6e6),
+    netout: total(2e6),
+    diskread: total(3e6),
+    diskwrite: total(5e6),
+  };
+}
+
+const SPANS = { hour: HOUR, day: DAY, week: 7 * DAY, month: 30 * DAY, year: 365 * DAY };
+
+export const HISTORY_PARAMS = {
+  timeframe: { required: true, oneOf: Object.keys(SPANS) },
+  cf: { oneOf: ['AVERAGE', 'MAX'] },
+};
+
+/** rrddata. Where `figuresAt` gives nothing, a point holds only its time. */
+export function history(world, timeframe, figuresAt) {
+  const fine = world.pve >= 9 && timeframe !== 'hour';
+  const step = SPANS[timeframe] / (fine ? 1440 : 60);
+  const count = world.pve >= 9 ? SPANS[timeframe] / step : 70;
+  const end = Math.floor(nowSeconds() / step) * step;
+  return Array.from({ length: count }, (_, index) => {
+    const time = end - (count - 1 - index) * step;
+    return { time, ...figuresAt(time) };
+  });
+}
+
+/** Whether a node or guest was off at a past time: each was, for hours, before its last boot. */
+export const wasDown = ({ bootedAt }, time) => time < bootedAt && time > bootedAt - 9 * HOUR;

@@ -1,0 +1,87 @@
+import { guestFigures, history, HISTORY_PARAMS, wasDown } from '../figures.mjs';
+import { GiB, nowSeconds } from '../units.mjs';
+import { guestReading } from './cluster.mjs';
+
+function currentStatus({ world, params }) {
+  const guest = world.guestAt(params);
+  return {
+    ...guestReading(guest, guest.status, nowSeconds()),
+    // As on a server worker's first reading.
+    cpu: 0,
+    cpus: guest.cores,
+    name: guest.name,
+    vmid: world.pve < 7 ? String(guest.vmid) : guest.vmid,
+    lock: guest.lock,
+    ha: guest.haState ? { managed: 1, state: guest.haState } : { managed: 0 },
+    // A paused VM is "running" here; only qmpstatus tells.
+    status: guest.status === 'stopped' ? 'stopped' : 'running',
+    qmpstatus: guest.type === 'qemu' ? guest.status : undefined,
+  };
+}
+
+function config({ world, params }) {
+  const guest = world.guestAt(params);
+  const mac = `BC:24:11:5E:${guest.vmid
+    .toString(16)
+    .padStart(4, '0')
+    .replace(/(..)(..)/, '$1:$2')}`.toUpperCase();
+  const disk = `local-lvm:vm-${guest.vmid}-disk-0,size=${guest.maxdisk / GiB}G`;
+  const memory = guest.maxmem / 1024 ** 2;
+  const common = {
+    cores: guest.cores,
+    lock: guest.lock,
+    description: guest.notes,
+    onboot: guest.onboot ? 1 : undefined,
+    digest: '0'.repeat(40),
+  };
+  if (guest.type === 'lxc') {
+    const net0 = `name=eth0,bridge=vmbr0,hwaddr=${mac},ip=dhcp,type=veth`;
+    return {
+      ...common,
+      hostname: guest.name,
+      memory,
+      swap: 512,
+      ostype: 'debian',
+      arch: 'amd64',
+      unprivileged: 1,
+      rootfs: disk,
+      net0,
+    };
+  }
+  return {
+    ...common,
+    name: guest.name,
+    memory: world.pve >= 8 ? String(memory) : memory,
+    sockets: 1,
+    ostype: guest.os ?? 'l26',
+    agent: guest.ignoresShutdown ? undefined : '1',
+    scsihw: 'virtio-scsi-pci',
+    scsi0: disk,
+    ide2: 'none,media=cdrom',
+    net0: `virtio=${mac},bridge=vmbr0,firewall=1`,
+    ...(guest.serialDisplay && { vga: 'serial0', serial0: 'socket' }),
+  };
+}
+
+function guestHistory({ world, params }) {
+  const guest = world.guestAt(params);
+  const limits = { maxcpu: guest.cores, maxmem: guest.maxmem, maxdisk: guest.maxdisk };
+  return history(world, params.timeframe, (time) =>
+    guest.status === 'stopped' || wasDown(guest, time)
+      ? limits
+      : { ...limits, ...guestFigures(guest, time) },
+  );
+}
+
+const needs = ['/vms/{vmid}', 'VM.Audit'];
+
+export const guestRoutes = [
+  { on: 'GET /nodes/{node}/{type}/{vmid}/status/current', needs, answer: currentStatus },
+  { on: 'GET /nodes/{node}/{type}/{vmid}/config', needs, answer: config },
+  {
+    on: 'GET /nodes/{node}/{type}/{vmid}/rrddata',
+    needs,
+    params: HISTORY_PARAMS,
+    answer: guestHistory,
+  },
+];

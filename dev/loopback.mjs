@@ -1,0 +1,25 @@
+import { once } from 'node:events';
+
+/** A web page that points its own name at 127.0.0.1 still sends that name as Host. */
+export const addressedToLoopback = ({ headers }) =>
+  /^(127\.0\.0\.1|localhost|\[::1\])(:\d+)?$/i.test(headers.host ?? '');
+
+/** Listens on loopback only. `cut` ends every connection, upgraded ones too. */
+export async function listenOnLoopback(server, port = 0) {
+  const sockets = new Set();
+  server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.on('close', () => sockets.delete(socket));
+  });
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+
+  const cut = () => sockets.forEach((socket) => socket.destroy());
+  return {
+    port: server.address().port,
+    cut,
+    close() {
+      server.close();
+      cut();
+    },
+  };
+}
