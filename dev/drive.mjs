@@ -1,0 +1,16 @@
+// How browser tests and benchmarks find things: by role and name, as a person does.
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const tap = (scope, name) => button(scope, name).tap();
+
+/** Earlier screens of a stack stay in the page, so only what shows counts. */
+export const text = (scope, words) => scope.getByText(words).filter({ visible: true });
+
+export async function enterCluster(page, connectionName) {
+  await page
+    .getByRole('button', { name: new RegExp(`^${connectionName}`) })
+    .first()
+    .tap();
+  await button(page, 'Search guests').waitFor();
+}
