@@ -1,0 +1,3 @@
+const NONE = [];
+
+export const useShellsLeftRunning = () => NONE;
