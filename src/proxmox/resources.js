@@ -79,3 +79,10 @@ export async function fetchResources(client) {
   resources.guests.sort((a, b) => a.vmid - b.vmid);
   return resources;
 }
+
+/** Old servers do not mark shared storage among the resources, so their configuration is asked. */
+export async function fetchUnmarkedSharedStorages(client) {
+  if (client.since('5.4')) return [];
+  const definitions = asRows(await client.get('/storage'));
+  return definitions.filter(({ shared }) => asFlag(shared)).map(({ storage }) => asText(storage));
+}

@@ -1,5 +1,63 @@
+import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
+import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
+import { useTranslation } from 'react-i18next';
+import ClusterOverview from '@/src/components/cluster/ClusterOverview';
+import NodeList from '@/src/components/cluster/NodeList';
+import UpdatedAge from '@/src/components/cluster/UpdatedAge';
+import { IconButton, Skeleton } from '@/src/components/kit';
+import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
+import { useClusterStatus } from '@/src/hooks/useClusterStatus';
+import { useConnection } from '@/src/hooks/useConnection';
+import { useRefresh } from '@/src/hooks/useRefresh';
+import { useResources } from '@/src/hooks/useResources';
 
-export default function DashboardScreen() {
-  return <ServerScreen title="Dashboard" />;
+const skeleton = (
+  <>
+    <Skeleton height={150} />
+    <Skeleton rows={2} />
+    <Skeleton rows={3} />
+  </>
+);
+
+export default function DashboardScreen({ navigation }) {
+  const { t } = useTranslation();
+  const connection = useConnection();
+  const resources = useResources();
+  const status = useClusterStatus();
+  const refresh = useRefresh();
+
+  return (
+    <ServerScreen
+      title={connection?.name}
+      subtitle={resources.data && <UpdatedAge at={resources.dataUpdatedAt} />}
+      updatedAt={resources.dataUpdatedAt}
+      onRefresh={refresh}
+      actions={
+        <>
+          <IconButton
+            icon={Search01Icon}
+            label={t('cluster.searchGuests')}
+            onPress={() => navigation.navigate('Guests', { search: true })}
+          />
+          <IconButton
+            icon={Settings01Icon}
+            label={t('common.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      <NodeList
+        nodes={resources.data?.nodes}
+        stale={resources.isError}
+        onRefresh={refresh}
+        header={
+          <QueryView query={resources} skeleton={skeleton}>
+            {(data) => <ClusterOverview resources={data} status={status} />}
+          </QueryView>
+        }
+      />
+    </ServerScreen>
+  );
 }

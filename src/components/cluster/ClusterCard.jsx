@@ -1,0 +1,77 @@
+import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Divider, Gauges, Icon, Text, Touchable } from '@/src/components/kit';
+import { clusterTotals } from '@/src/domain/clusterTotals';
+import { formatBytesOf, NO_VALUE } from '@/src/domain/format';
+import { size, space } from '@/src/theme';
+import QuorumPill from './QuorumPill';
+import Tally from './Tally';
+
+export default function ClusterCard({ resources, status }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { cpu, ram, storage, nodes, guests } = useMemo(() => clusterTotals(resources), [resources]);
+  const gauges = [
+    {
+      label: t('cluster.cpu'),
+      fraction: cpu.fraction,
+      detail: cpu.total ? t('cluster.ofCores', { count: cpu.total }) : NO_VALUE,
+    },
+    { label: t('cluster.ram'), fraction: ram.fraction, detail: formatBytesOf(ram.used, ram.total) },
+    {
+      label: t('cluster.storage'),
+      fraction: storage.fraction,
+      detail: formatBytesOf(storage.used, storage.total),
+    },
+  ];
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.line}>
+        <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.name}>
+          {status.data?.name ?? status.data?.localNode ?? t('cluster.unnamed')}
+        </Text>
+        <QuorumPill status={status} />
+      </View>
+      <Gauges items={gauges} />
+      <View>
+        <Divider />
+        <View style={styles.line}>
+          <View style={styles.tally}>
+            <Tally
+              {...nodes}
+              label={t('cluster.nodesOnline')}
+              tone={nodes.up < nodes.count ? 'danger' : 'text'}
+            />
+          </View>
+          <Touchable style={styles.tally} onPress={() => navigation.navigate('Guests')}>
+            <Tally {...guests} label={t('cluster.guestsRunning')} />
+            <Icon icon={ArrowRight01Icon} tone="muted" size={18} />
+          </Touchable>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 2, gap: 10 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  name: { flexShrink: 1 },
+  tally: {
+    minHeight: size.target,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+});
