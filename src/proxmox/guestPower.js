@@ -1,0 +1,24 @@
+import { guestPath } from './guests';
+import { sendOnce } from './sendOnce';
+import { versionAtLeast } from './version';
+
+const HA_TASKS = { start: ['hastart'], shutdown: ['hastop', 'hashutdown'], stop: ['hastop'] };
+
+export const canRebootGuests = ({ serverVersion }) => versionAtLeast(serverVersion, '6.1');
+
+/** Such a task ends once the HA manager has the request, before the guest changes. */
+export const onlyQueuesRequest = ({ type }) => Object.values(HA_TASKS).flat().includes(type);
+
+/** Resolves with the action's task. `recovery` is sendOnce's `onLost` and `reread`. */
+export function sendGuestAction(client, guest, action, recovery) {
+  const { node, vmid, type, haState } = guest;
+  // A shutdown that hangs holds the guest's lock, and would make Stop fail.
+  const overrule = action === 'stop' && !haState && client.since('8.2');
+  const types = [`${type === 'qemu' ? 'qm' : 'vz'}${action}`, ...(HA_TASKS[action] ?? [])];
+  return sendOnce(client, {
+    path: `${guestPath(guest)}/status/${action}`,
+    params: { 'overrule-shutdown': overrule || undefined },
+    expected: { node, vmid, types },
+    ...recovery,
+  });
+}

@@ -1,0 +1,44 @@
+import { pause } from '@/src/domain/pause';
+import { ProxmoxError } from './errors';
+import { fetchLatestTasks } from './latestTasks';
+import { parseUpid } from './tasks';
+
+// A busy server can start the task some seconds after the link gave out.
+const LOOK_AFTER_MS = [0, 2000, 4000];
+
+/** Statuses above 501 come from a proxy or a forwarding node, not from the node that acts. */
+const answerWasLost = ({ kind, status }) =>
+  ['timeout', 'unreachable', 'notProxmox'].includes(kind) || status > 501;
+
+const readOrGiveUp = (client) => (read) =>
+  read(client).catch(() => Promise.reject(new ProxmoxError('unconfirmed')));
+
+/**
+ * Posts a write that starts a task, and resolves with that task, or null if the server began none.
+ *
+ * If the answer is lost, it calls `onLost` and looks for a task like `expected`
+ * (`{ node, vmid, types }`) that was not there before the write. No clock is involved.
+ * A rejection therefore means that no task was begun, unless its kind is `unconfirmed`: the look
+ * failed too. To outlast such failures, pass `reread(read)`, which runs `read(client)`.
+ */
+export async function sendOnce(
+  client,
+  { path, params, expected, onLost, reread = readOrGiveUp(client) },
+) {
+  const listTasks = (reader) => fetchLatestTasks(reader, expected);
+  const earlier = new Set((await listTasks(client)).map(({ upid }) => upid));
+  const isOurs = ({ upid, type }) => !earlier.has(upid) && expected.types.includes(type);
+
+  try {
+    return parseUpid(await client.post(path, params));
+  } catch (error) {
+    if (!answerWasLost(error)) throw error;
+    onLost?.();
+    for (const ms of LOOK_AFTER_MS) {
+      await pause(ms);
+      const task = (await reread(listTasks)).find(isOurs);
+      if (task) return task;
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,30 @@
+import { stopTask } from '@/src/proxmox/tasks';
+import { forgetGuestAction, getGuestAction, putGuestAction } from './guestActions';
+import { runGuestAction } from './runGuestAction';
+import { clientFor } from './sessions';
+
+/** Stops the task of a guest's pending action, if it still runs. */
+export async function cancelGuestAction(connectionId, vmid) {
+  const { phase, upid, cancelled: already } = getGuestAction(connectionId, vmid) ?? {};
+  if (phase !== 'running' || already) return;
+  function mark(cancelled) {
+    const progress = getGuestAction(connectionId, vmid);
+    if (progress?.upid === upid) putGuestAction(connectionId, vmid, { ...progress, cancelled });
+  }
+
+  // Marked first, because the task can be seen to end before this request is answered.
+  mark(true);
+  try {
+    await stopTask(clientFor(connectionId), upid);
+  } catch (error) {
+    mark(false);
+    throw error;
+  }
+}
+
+/** A hanging shutdown or reboot holds the guest's lock, so its task has to go first. */
+export async function forceStopGuest(connectionId, guest) {
+  await cancelGuestAction(connectionId, guest.vmid);
+  forgetGuestAction(connectionId, guest.vmid);
+  return runGuestAction(connectionId, guest, 'stop');
+}

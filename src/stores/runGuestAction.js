@@ -1,0 +1,100 @@
+import { statusAfter } from '@/src/domain/guestPower';
+import { pause } from '@/src/domain/pause';
+import { onlyQueuesRequest, sendGuestAction } from '@/src/proxmox/guestPower';
+import { fetchGuestState } from '@/src/proxmox/guests';
+import { fetchTask } from '@/src/proxmox/tasks';
+import { publishGuestState } from './freshGuestStates';
+import { forgetGuestAction, getGuestAction, putGuestAction } from './guestActions';
+import { createPatientReader } from './patientReader';
+import { queryClient } from './queryClient';
+import { clientFor } from './sessions';
+
+const POLL_MS = 2000;
+// Most actions take a second or two, so the first looks come sooner.
+const FIRST_POLLS_MS = [500, 1000, 1000, 1000];
+const HA_PATIENCE_MS = 180_000;
+
+function beginRun(connectionId, guest, action) {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const progress = () => getGuestAction(connectionId, guest.vmid);
+  function update(change) {
+    if (!signal.aborted) putGuestAction(connectionId, guest.vmid, { ...progress(), ...change });
+  }
+  function onTrouble(trouble) {
+    if (trouble || progress()?.trouble) update({ trouble });
+  }
+
+  putGuestAction(connectionId, guest.vmid, { action, controller, phase: 'sending' });
+  const read = createPatientReader(connectionId, { signal, onTrouble });
+  return { connectionId, guest, action, signal, progress, update, read };
+}
+
+const invalidate = ({ connectionId }, ...key) =>
+  queryClient.invalidateQueries({ queryKey: [connectionId, ...key] });
+
+async function renewState({ connectionId, guest }, client) {
+  const state = await fetchGuestState(client, guest);
+  if (state) publishGuestState(connectionId, guest.vmid, state);
+  return state;
+}
+
+async function awaitTask({ read }, upid) {
+  for (let round = 0; ; round += 1) {
+    await pause(FIRST_POLLS_MS[round] ?? POLL_MS);
+    const task = await read((client) => fetchTask(client, upid));
+    if (task.outcome !== 'running') return task;
+  }
+}
+
+async function awaitHaManager(run) {
+  run.update({ phase: 'awaitingHa' });
+  invalidate(run, 'guest', run.guest.vmid);
+  for (let waited = 0; waited < HA_PATIENCE_MS; waited += POLL_MS) {
+    const state = await run.read((client) => renewState(run, client));
+    if (!state) return 'unknown';
+    if (state.status === statusAfter(run.action)) return 'ok';
+    if (state.haState === 'error') return 'haFailed';
+    await pause(POLL_MS);
+  }
+  return 'haSilent';
+}
+
+async function carryOut(run) {
+  const { connectionId, guest, action, signal } = run;
+  const task = await sendGuestAction(clientFor(connectionId, signal), guest, action, {
+    onLost: () => run.update({ phase: 'searching' }),
+    reread: run.read,
+  });
+  if (!task) return { ending: 'unknown' };
+  run.update({ phase: 'running', upid: task.upid });
+  invalidate(run, 'guest', guest.vmid);
+
+  const { outcome, status } = await awaitTask(run, task.upid);
+  const failed = outcome === 'failed';
+  if (!failed && onlyQueuesRequest(task)) return { ending: await awaitHaManager(run) };
+  // The result is known, so it is not held back for this: the cluster's list follows anyway.
+  await renewState(run, clientFor(connectionId, signal)).catch(() => {});
+  return { ending: failed && run.progress()?.cancelled ? 'cancelled' : outcome, words: status };
+}
+
+/**
+ * Sends a power action and follows it to its end, whichever screen is open.
+ * Resolves with the ending, or with nothing if another action was pending or this one was forgotten.
+ */
+export async function runGuestAction(connectionId, guest, action) {
+  if (getGuestAction(connectionId, guest.vmid)?.phase) return undefined;
+  const run = beginRun(connectionId, guest, action);
+  const result = await carryOut(run).catch((error) => ({
+    ending: run.progress()?.phase === 'searching' ? 'notFound' : 'refused',
+    error,
+  }));
+  if (run.signal.aborted) return undefined;
+
+  if (result.ending === 'ok') forgetGuestAction(connectionId, guest.vmid);
+  else putGuestAction(connectionId, guest.vmid, { action, upid: run.progress().upid, ...result });
+  invalidate(run, 'resources');
+  invalidate(run, 'tasks');
+  invalidate(run, 'guest', guest.vmid);
+  return result.ending;
+}
