@@ -1,5 +1,43 @@
-import ServerScreen from '@/src/components/server/ServerScreen';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import GuestDetail from '@/src/components/guests/GuestDetail';
+import GuestList from '@/src/components/guests/GuestList';
+import NoGuestChosen from '@/src/components/guests/NoGuestChosen';
+import { useOpenGuest } from '@/src/hooks/useOpenGuest';
+import { size, themedStyles } from '@/src/theme';
 
-export default function GuestsSplitView() {
-  return <ServerScreen title="Guests" />;
+const LIST_WIDTH = 384;
+
+/** Every guest of the cluster. On a wide screen the chosen one opens beside the list. */
+export default function GuestsSplitView({ route }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const wide = useWindowDimensions().width >= size.page;
+  const openGuest = useOpenGuest();
+  const [vmid, choose] = useState(null);
+
+  return (
+    <View style={styles.panes}>
+      <SafeAreaInsetsContext value={wide ? { ...insets, right: 0 } : insets}>
+        <View style={wide ? { width: LIST_WIDTH + insets.left } : styles.fill}>
+          <GuestList
+            focusSearch={route.params?.search}
+            selectedVmid={wide ? vmid : null}
+            onOpen={wide ? choose : openGuest}
+          />
+        </View>
+      </SafeAreaInsetsContext>
+      {wide && (
+        <SafeAreaInsetsContext value={{ ...insets, left: 0 }}>
+          {vmid ? <GuestDetail vmid={vmid} onBack={null} /> : <NoGuestChosen />}
+        </SafeAreaInsetsContext>
+      )}
+    </View>
+  );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row', gap: 1, backgroundColor: colors.outline },
+  fill: { flex: 1 },
+}));

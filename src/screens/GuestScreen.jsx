@@ -1,5 +1,5 @@
-import ServerScreen from '@/src/components/server/ServerScreen';
+import GuestDetail from '@/src/components/guests/GuestDetail';
 
-export default function GuestScreen() {
-  return <ServerScreen title="Guest" />;
+export default function GuestScreen({ route }) {
+  return <GuestDetail vmid={route.params.vmid} />;
 }

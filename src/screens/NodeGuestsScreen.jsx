@@ -1,5 +1,6 @@
-import ServerScreen from '@/src/components/server/ServerScreen';
+import GuestList from '@/src/components/guests/GuestList';
+import { useOpenGuest } from '@/src/hooks/useOpenGuest';
 
-export default function NodeGuestsScreen() {
-  return <ServerScreen title="NodeGuests" />;
+export default function NodeGuestsScreen({ route }) {
+  return <GuestList node={route.params.node} onOpen={useOpenGuest()} />;
 }

@@ -1,0 +1,31 @@
+import { useGuestConfig } from '@/src/hooks/useGuestConfig';
+import EndingNotice from './EndingNotice';
+import GuestConfig from './GuestConfig';
+import GuestNotices from './GuestNotices';
+import GuestTasks from './GuestTasks';
+import GuestUsage from './GuestUsage';
+import PendingNotice from './PendingNotice';
+import PowerCard from './PowerCard';
+import PowerConfirmation from './PowerConfirmation';
+import { useGuestPower } from './useGuestPower';
+
+/** A node that is not online is asked nothing: each request would only wait for its timeout. */
+export default function GuestCards({ guest: listed, nodeOnline }) {
+  const config = useGuestConfig(listed, { enabled: nodeOnline });
+  // The cluster's list learns of a lock late, and on old servers never.
+  const guest = config.isSuccess ? { ...listed, lock: config.data.lock } : listed;
+  const power = useGuestPower(guest);
+
+  return (
+    <>
+      <PowerCard guest={guest} power={power} />
+      {power.progress?.phase && <PendingNotice power={power} />}
+      {power.progress?.ending && <EndingNotice power={power} />}
+      <GuestNotices guest={guest} nodeOnline={nodeOnline} />
+      <GuestUsage guest={guest} />
+      {nodeOnline && <GuestTasks guest={guest} />}
+      {nodeOnline && <GuestConfig query={config} tags={guest.tags} />}
+      <PowerConfirmation guest={guest} power={power} />
+    </>
+  );
+}

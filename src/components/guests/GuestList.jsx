@@ -1,0 +1,76 @@
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Greyed, ListBody, SearchField } from '@/src/components/kit';
+import ServerScreen from '@/src/components/server/ServerScreen';
+import StaleNotice from '@/src/components/server/StaleNotice';
+import { useGuestList } from '@/src/hooks/useGuestList';
+import GuestFilter from './GuestFilter';
+import GuestRow from './GuestRow';
+import GuestSortButton from './GuestSortButton';
+import NoGuests from './NoGuests';
+
+const keyOf = ({ vmid }) => String(vmid);
+
+/** The guests of `node`, or of the whole cluster without one. Keep `onOpen(vmid)` stable. */
+export default function GuestList({ node, focusSearch = false, selectedVmid, onOpen }) {
+  const { t } = useTranslation();
+  const { query, rows, view, changeView, refresh } = useGuestList(node);
+  const { data: guests, isError } = query;
+  const running = useMemo(
+    () => guests?.filter(({ status }) => status === 'running').length,
+    [guests],
+  );
+
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [view.search, view.sort]);
+
+  const renderRow = useCallback(
+    (guest) => (
+      <Greyed when={isError}>
+        <GuestRow
+          guest={guest}
+          showNode={!node}
+          selected={guest.vmid === selectedVmid}
+          onOpen={onOpen}
+        />
+      </Greyed>
+    ),
+    [isError, node, selectedVmid, onOpen],
+  );
+
+  return (
+    <ServerScreen
+      title={node ?? t('guests.list.title')}
+      subtitle={guests?.length > 0 && t('guests.list.running', { running, count: guests.length })}
+      updatedAt={query.dataUpdatedAt}
+      onRefresh={refresh}
+      actions={<GuestSortButton sort={view.sort} onChangeView={changeView} />}
+      pinned={
+        <SearchField
+          label={t('guests.list.search')}
+          autoFocus={focusSearch}
+          value={view.search}
+          onChangeText={(search) => changeView({ search })}
+        />
+      }
+    >
+      <ListBody
+        ref={list}
+        data={rows}
+        extraData={`${rows[0]?.vmid} ${rows.at(-1)?.vmid}`}
+        keyExtractor={keyOf}
+        renderRow={renderRow}
+        onRefresh={refresh}
+        header={
+          <>
+            <GuestFilter filter={view.filter} onChangeView={changeView} />
+            {guests && isError && <StaleNotice query={query} />}
+          </>
+        }
+        empty={<NoGuests query={query} onChangeView={changeView} />}
+      />
+    </ServerScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/src/components/kit';
+import { isLocked, wordFor } from './guestWords';
+
+/** Why a guest is as it is: its node, its storage, the HA manager, a lock or a migration. */
+export default function GuestNotices({ guest, nodeOnline }) {
+  const { t } = useTranslation();
+  const { vmid, type, node, status, haState, lock } = guest;
+  const [firstNode] = useState(node);
+  const facts = { vmid, node, firstNode, lock: wordFor('locks', lock), context: type };
+  const words = (name) => ({
+    title: t(`guests.notices.${name}.title`, facts),
+    message: t(`guests.notices.${name}.message`, facts),
+  });
+
+  return (
+    <>
+      {!nodeOnline && <Notice tone="danger" {...words('nodeDown')} />}
+      {nodeOnline && status === 'unknown' && <Notice tone="warning" {...words('unreported')} />}
+      {status === 'io-error' && <Notice tone="danger" {...words('ioError')} />}
+      {haState === 'error' && <Notice tone="danger" {...words('haError')} />}
+      {isLocked(guest) && <Notice tone="warning" icon={SquareLock02Icon} {...words('locked')} />}
+      {node !== firstNode && <Notice {...words('moved')} />}
+    </>
+  );
+}

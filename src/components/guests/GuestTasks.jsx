@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Card, RowGroup, Section, Text } from '@/src/components/kit';
+import QueryView from '@/src/components/server/QueryView';
+import TaskRow from '@/src/components/tasks/TaskRow';
+import { useGuestTasks } from '@/src/hooks/useGuestTasks';
+
+export default function GuestTasks({ guest }) {
+  const { t } = useTranslation();
+  const query = useGuestTasks(guest);
+  return (
+    <Section title={t('guests.detail.recentTasks')}>
+      <QueryView query={query} needs="Sys.Audit">
+        {(tasks) =>
+          tasks.length === 0 ? (
+            <Card>
+              <Text tone="muted">{t('guests.detail.noTasks', { node: guest.node })}</Text>
+            </Card>
+          ) : (
+            <RowGroup>
+              {tasks.map((task) => (
+                <TaskRow key={task.upid} task={task} />
+              ))}
+            </RowGroup>
+          )
+        }
+      </QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow, Notice } from '@/src/components/kit';
+import { describeError } from '@/src/components/server/describeError';
+import { needsCooperation } from '@/src/domain/guestPower';
+import { useOnline } from '@/src/hooks/useOnline';
+
+export default function PendingNotice({ power }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { action, phase, trouble, cancelled } = power.progress;
+  const waitsForGuest = phase === 'running' && needsCooperation(action);
+  const stage = waitsForGuest ? 'awaitingGuest' : phase;
+  const facts = { action: t(`guests.actions.${action}.label`) };
+
+  if (trouble) {
+    return (
+      <Notice
+        busy
+        tone="warning"
+        title={t('guests.pending.trouble.title', facts)}
+        message={t('guests.pending.trouble.message', { reason: describeError(trouble).title })}
+      >
+        <Button
+          label={t('guests.pending.stopWaiting')}
+          variant="secondary"
+          onPress={power.dismiss}
+        />
+      </Notice>
+    );
+  }
+  return (
+    <Notice
+      busy
+      title={t(`guests.pending.${stage}.title`, facts)}
+      message={t(`guests.pending.${stage}.message`)}
+    >
+      {waitsForGuest && (
+        <ButtonRow>
+          <Button
+            label={t('common.cancel')}
+            variant="secondary"
+            busy={cancelled}
+            disabled={!online}
+            onPress={power.cancel}
+          />
+          <Button
+            label={t('guests.actions.forceStop.label')}
+            variant="danger"
+            disabled={!power.allows('forceStop')}
+            onPress={() => power.request('forceStop')}
+          />
+        </ButtonRow>
+      )}
+    </Notice>
+  );
+}

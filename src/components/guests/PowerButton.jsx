@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Spinner, Text, Touchable } from '@/src/components/kit';
+import { radius, size, themedStyles } from '@/src/theme';
+import { actionLooks } from './guestLooks';
+
+export default function PowerButton({ action, busy, ...props }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(`guests.actions.${action}.label`);
+  return (
+    <Touchable aria-label={label} aria-busy={busy} style={styles.button} {...props}>
+      <View style={styles.disc}>
+        {busy ? <Spinner tone="text" /> : <Icon {...actionLooks[action]} size={22} />}
+      </View>
+      <Text variant="detailStrong" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  button: { flexGrow: 1, alignItems: 'center', gap: 6 },
+  disc: {
+    width: size.control,
+    height: size.control,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.raised,
+  },
+  // A label may overhang its disc a little, which keeps the discs evenly spaced.
+  label: { fontSize: 12, marginHorizontal: -6 },
+}));

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card, Pill, Text } from '@/src/components/kit';
+import { formatDuration } from '@/src/domain/format';
+import { space } from '@/src/theme';
+import { describeStatus, wordFor } from './guestWords';
+import PowerButton from './PowerButton';
+
+const haTones = new Map([
+  ['error', 'danger'],
+  ['fence', 'warning'],
+  ['recovery', 'warning'],
+]);
+
+/** A guest's status above its power buttons. Children go beneath them. */
+export default function PowerCard({ guest, power, children }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { progress } = power;
+  const { haState, uptime } = guest;
+  return (
+    <Card>
+      <View style={styles.facts}>
+        <Pill dot {...describeStatus(guest, progress)} />
+        {haState && (
+          <Pill
+            tone={haTones.get(haState)}
+            label={wordFor('haStates', haState, t('guests.detail.haState', { state: haState }))}
+          />
+        )}
+        {uptime > 0 && (
+          <Text live variant="detail" tone="muted" style={styles.uptime}>
+            {t('guests.detail.uptime', { duration: formatDuration(uptime) })}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.buttons, fontScale > 1 && styles.spread]}>
+        {power.actions.map((action) => (
+          <PowerButton
+            key={action}
+            action={action}
+            busy={Boolean(progress?.phase) && progress.action === action}
+            disabled={!power.allows(action)}
+            onPress={() => power.request(action)}
+          />
+        ))}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  uptime: { marginLeft: 'auto' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginHorizontal: -6 },
+  spread: { columnGap: space.lg },
+});

@@ -1,0 +1,31 @@
+import { t } from '@/src/strings';
+import guests from '@/src/strings/en/guests.json';
+
+/** Our words for one of the server's terms. A term that we do not know keeps its name. */
+export const wordFor = (group, term, otherwise = term) =>
+  Object.hasOwn(guests[group], term) ? t(`guests.${group}.${term}`) : otherwise;
+
+/** "VM 104" or "Container 101". */
+export const guestLabel = ({ type, vmid }) => t(`guests.labels.${type}`, { vmid });
+
+const statusTones = new Map([
+  ['running', 'good'],
+  ['stopped', 'muted'],
+  ['hibernated', 'muted'],
+  ['io-error', 'danger'],
+  ['internal-error', 'danger'],
+  ['guest-panicked', 'danger'],
+]);
+
+/** A guest's status as `{ label, tone }`. An action that is pending takes its place. */
+export function describeStatus({ status, lock }, progress) {
+  if (progress?.phase) {
+    return { label: t(`guests.actions.${progress.action}.pending`), tone: 'accent' };
+  }
+  const term = status === 'stopped' && lock === 'suspended' ? 'hibernated' : status;
+  return { label: wordFor('statuses', term), tone: statusTones.get(term) ?? 'warning' };
+}
+
+/** Hibernation is a lock too, but it shows as the status and Start lifts it. */
+export const isLocked = ({ status, lock }) =>
+  Boolean(lock) && lock !== 'suspended' && status !== 'unknown';
