@@ -6,8 +6,14 @@ const HA_TASKS = { start: ['hastart'], shutdown: ['hastop', 'hashutdown'], stop:
 
 export const canRebootGuests = ({ serverVersion }) => versionAtLeast(serverVersion, '6.1');
 
-/** Such a task ends once the HA manager has the request, before the guest changes. */
-export const onlyQueuesRequest = ({ type }) => Object.values(HA_TASKS).flat().includes(type);
+/**
+ * What is still to happen once this task has succeeded, if anything.
+ * An HA task only queues the request. A VM's reboot ends when the VM is off; another task starts it.
+ */
+export function sequelOf({ type }) {
+  if (Object.values(HA_TASKS).flat().includes(type)) return 'ha';
+  return type === 'qmreboot' ? 'restart' : null;
+}
 
 /** Resolves with the action's task. `recovery` is sendOnce's `onLost` and `reread`. */
 export function sendGuestAction(client, guest, action, recovery) {

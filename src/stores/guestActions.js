@@ -6,8 +6,9 @@ import { selectConnection, useConnections } from './connections';
  * The latest power action of each guest, by connection id and then vmid, in memory only.
  *
  * Each has its `action`, and a `upid` once its task is known.
- * While pending it has a `phase` (sending, searching, running or awaitingHa), and `trouble` while
- * its progress cannot be read. If it ends in anything but plain success, it stays with an `ending`.
+ * While pending it has a `phase` (sending, searching, running, awaitingHa or restarting), and
+ * `trouble` while its progress cannot be read.
+ * If it ends in anything but plain success, it stays with an `ending`.
  */
 export const useGuestActions = create(() => ({}));
 

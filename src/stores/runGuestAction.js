@@ -1,6 +1,6 @@
 import { statusAfter } from '@/src/domain/guestPower';
 import { pause } from '@/src/domain/pause';
-import { onlyQueuesRequest, sendGuestAction } from '@/src/proxmox/guestPower';
+import { sendGuestAction, sequelOf } from '@/src/proxmox/guestPower';
 import { fetchGuestState } from '@/src/proxmox/guests';
 import { fetchTask } from '@/src/proxmox/tasks';
 import { publishGuestState } from './freshGuestStates';
@@ -12,7 +12,11 @@ import { clientFor } from './sessions';
 const POLL_MS = 2000;
 // Most actions take a second or two, so the first looks come sooner.
 const FIRST_POLLS_MS = [500, 1000, 1000, 1000];
-const HA_PATIENCE_MS = 180_000;
+
+const sequels = {
+  ha: { phase: 'awaitingHa', patienceMs: 180_000, overdue: 'haSilent' },
+  restart: { phase: 'restarting', patienceMs: 60_000, overdue: 'notRestarted' },
+};
 
 function beginRun(connectionId, guest, action) {
   const controller = new AbortController();
@@ -47,17 +51,18 @@ async function awaitTask({ read }, upid) {
   }
 }
 
-async function awaitHaManager(run) {
-  run.update({ phase: 'awaitingHa' });
+/** Resolves with null once the guest has the status asked for, else with an ending. */
+async function awaitStatus(run, { phase, patienceMs, overdue }) {
+  run.update({ phase });
   invalidate(run, 'guest', run.guest.vmid);
-  for (let waited = 0; waited < HA_PATIENCE_MS; waited += POLL_MS) {
+  for (let waited = 0; waited < patienceMs; waited += POLL_MS) {
     const state = await run.read((client) => renewState(run, client));
     if (!state) return 'unknown';
-    if (state.status === statusAfter(run.action)) return 'ok';
+    if (state.status === statusAfter(run.action)) return null;
     if (state.haState === 'error') return 'haFailed';
     await pause(POLL_MS);
   }
-  return 'haSilent';
+  return overdue;
 }
 
 async function carryOut(run) {
@@ -72,7 +77,11 @@ async function carryOut(run) {
 
   const { outcome, status } = await awaitTask(run, task.upid);
   const failed = outcome === 'failed';
-  if (!failed && onlyQueuesRequest(task)) return { ending: await awaitHaManager(run) };
+  const sequel = !failed && sequelOf(task);
+  if (sequel) {
+    const mishap = await awaitStatus(run, sequels[sequel]);
+    return { ending: mishap ?? outcome };
+  }
   // The result is known, so it is not held back for this: the cluster's list follows anyway.
   await renewState(run, clientFor(connectionId, signal)).catch(() => {});
   return { ending: failed && run.progress()?.cancelled ? 'cancelled' : outcome, words: status };

@@ -38,6 +38,16 @@ function askHaManager(world, guest, { ha, leaves }, facts) {
   });
 }
 
+/** A VM's reboot task ends once the VM is off. The node then starts it, in a task of its own. */
+const startAfterReboot = (world, guest) =>
+  runTask(world, {
+    node: guest.node,
+    id: guest.vmid,
+    type: 'qmstart',
+    ms: ACTIONS.start.ms,
+    finish: () => guest.startError ?? world.setGuestStatus(guest, 'running'),
+  });
+
 /** How the task fails, as `[ms, error]`, if it does. */
 function failureOf(guest, name, blocker) {
   const { asksGuest } = ACTIONS[name];
@@ -91,7 +101,8 @@ function power(name, { world, user, params }) {
     finish() {
       if (error) return error;
       if (action.restarts) world.setGuestStatus(guest, 'stopped');
-      world.setGuestStatus(guest, action.leaves);
+      if (name === 'reboot' && guest.type === 'qemu') startAfterReboot(world, guest);
+      else world.setGuestStatus(guest, action.leaves);
       delete guest.lock;
       return warning ? 'WARNINGS: 1' : 'OK';
     },

@@ -1,3 +1,4 @@
+import HistoryCard from '@/src/components/charts/HistoryCard';
 import { useGuestConfig } from '@/src/hooks/useGuestConfig';
 import EndingNotice from './EndingNotice';
 import GuestConfig from './GuestConfig';
@@ -22,6 +23,7 @@ export default function GuestCards({ guest: listed, nodeOnline }) {
       {power.progress?.phase && <PendingNotice power={power} />}
       {power.progress?.ending && <EndingNotice power={power} />}
       <GuestNotices guest={guest} nodeOnline={nodeOnline} />
+      {nodeOnline && <HistoryCard guest={guest} />}
       <GuestUsage guest={guest} />
       {nodeOnline && <GuestTasks guest={guest} />}
       {nodeOnline && <GuestConfig query={config} tags={guest.tags} />}
