@@ -24,7 +24,7 @@ function sumOf(pairs) {
 }
 
 /** Sums over the online nodes. CPU is counted in cores, so a large node weighs more. */
-export function clusterTotals({ nodes, guests, storages }) {
+export function clusterTotals({ nodes, guests, distinctStorages: storages }) {
   const online = nodes.filter(({ status }) => status === 'online');
   const running = guests.filter(({ status }) => status === 'running');
   return {

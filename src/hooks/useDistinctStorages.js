@@ -3,7 +3,7 @@ import { distinctStorages } from '@/src/domain/clusterTotals';
 import { fetchUnmarkedSharedStorages } from '@/src/proxmox/resources';
 import { useServerQuery } from './useServerQuery';
 
-/** The resources, with each shared storage listed once. */
+/** The resources plus `distinctStorages`, which lists a shared storage once. */
 export function useDistinctStorages(resources) {
   const { data: alsoShared } = useServerQuery({
     key: ['unmarkedSharedStorages'],
@@ -11,7 +11,7 @@ export function useDistinctStorages(resources) {
     staleTime: Infinity,
   });
   return useMemo(
-    () => ({ ...resources, storages: distinctStorages(resources.storages, alsoShared) }),
+    () => ({ ...resources, distinctStorages: distinctStorages(resources.storages, alsoShared) }),
     [resources, alsoShared],
   );
 }

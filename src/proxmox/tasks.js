@@ -41,10 +41,10 @@ const readTasks = (reply) =>
 /** Running tasks and the newest few finished ones of every node. */
 export const fetchClusterTasks = async (client) => readTasks(await client.get('/cluster/tasks'));
 
-/** Newest first. Servers before 5.4 list only finished tasks here. */
-export async function fetchNodeTasks(client, node, { vmid, failedOnly, start, limit } = {}) {
-  const source = client.since('5.4') ? 'all' : undefined;
-  const params = { vmid, errors: failedOnly || undefined, start, limit, source };
+/** Newest first. Servers before 5.4 list only finished tasks here, and of every type. */
+export async function fetchNodeTasks(client, node, { vmid, type, failedOnly, start, limit } = {}) {
+  const newer = client.since('5.4') && { source: 'all', typefilter: type };
+  const params = { vmid, errors: failedOnly || undefined, start, limit, ...newer };
   return readTasks(await client.get(apiPath`/nodes/${node}/tasks`, params));
 }
 

@@ -3,10 +3,12 @@ import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import { useTranslation } from 'react-i18next';
 import ClusterOverview from '@/src/components/cluster/ClusterOverview';
 import NodeList from '@/src/components/cluster/NodeList';
+import NoPrivileges from '@/src/components/cluster/NoPrivileges';
 import UpdatedAge from '@/src/components/cluster/UpdatedAge';
 import { IconButton, Skeleton } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
+import { showsNothing } from '@/src/domain/clusterTotals';
 import { useClusterStatus } from '@/src/hooks/useClusterStatus';
 import { useConnection } from '@/src/hooks/useConnection';
 import { useRefresh } from '@/src/hooks/useRefresh';
@@ -26,6 +28,7 @@ export default function DashboardScreen({ navigation }) {
   const resources = useResources();
   const status = useClusterStatus();
   const refresh = useRefresh();
+  const unprivileged = resources.data && showsNothing(resources.data);
 
   return (
     <ServerScreen
@@ -49,12 +52,18 @@ export default function DashboardScreen({ navigation }) {
       }
     >
       <NodeList
-        nodes={resources.data?.nodes}
+        nodes={unprivileged ? undefined : resources.data?.nodes}
         stale={resources.isError}
         onRefresh={refresh}
         header={
           <QueryView query={resources} skeleton={skeleton}>
-            {(data) => <ClusterOverview resources={data} status={status} />}
+            {(data) =>
+              unprivileged ? (
+                <NoPrivileges onCheck={refresh} />
+              ) : (
+                <ClusterOverview resources={data} status={status} stale={resources.isError} />
+              )
+            }
           </QueryView>
         }
       />

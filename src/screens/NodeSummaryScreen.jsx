@@ -1,5 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import NodeSummary from '@/src/components/cluster/NodeSummary';
+import { ScrollBody } from '@/src/components/kit';
+import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
+import { formatDuration } from '@/src/domain/format';
+import { useRefresh } from '@/src/hooks/useRefresh';
+import { useResources } from '@/src/hooks/useResources';
 
-export default function NodeSummaryScreen() {
-  return <ServerScreen title="NodeSummary" />;
+export default function NodeSummaryScreen({ route }) {
+  const { t } = useTranslation();
+  const name = route.params.node;
+  const resources = useResources();
+  const refresh = useRefresh();
+  const node = resources.data?.nodes.find((each) => each.name === name);
+  const subtitle = node?.uptime
+    ? t('cluster.node.onlineFor', { duration: formatDuration(node.uptime) })
+    : node && t(`cluster.node.statuses.${node.status}`);
+
+  return (
+    <ServerScreen
+      title={name}
+      subtitle={subtitle}
+      updatedAt={resources.dataUpdatedAt}
+      onRefresh={refresh}
+    >
+      <ScrollBody onRefresh={refresh}>
+        <QueryView query={resources}>{() => <NodeSummary name={name} node={node} />}</QueryView>
+      </ScrollBody>
+    </ServerScreen>
+  );
 }

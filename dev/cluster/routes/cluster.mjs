@@ -60,10 +60,11 @@ function storageRow(world, storage, node) {
     storage: storage.name,
     node: node.name,
   };
-  if (!forgotten(node)) Object.assign(row, { disk: storage.used, maxdisk: storage.total });
+  const silent = forgotten(node) || storage.inactive;
+  if (!silent) Object.assign(row, { disk: storage.used, maxdisk: storage.total });
   if (world.pve > 4)
     Object.assign(row, {
-      status: forgotten(node) ? 'unknown' : 'available',
+      status: silent ? 'unknown' : 'available',
       shared: storage.shared ? 1 : 0,
     });
   if (world.pve > 6) Object.assign(row, { plugintype: storage.type, content: storage.content });
@@ -116,7 +117,16 @@ function status({ world }) {
   ];
 }
 
+const storageDefinitions = ({ world, user }) =>
+  (can(user, 'Datastore.Audit') ? world.storages : []).map(({ name, type, content, shared }) => ({
+    storage: name,
+    type,
+    content,
+    shared: shared ? 1 : undefined,
+  }));
+
 export const clusterRoutes = [
+  { on: 'GET /storage', answer: storageDefinitions },
   { on: 'GET /cluster/resources', answer: resources },
   { on: 'GET /cluster/status', needs: ['/', 'Sys.Audit'], answer: status },
 ];

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Gauges, Icon, Text, Touchable } from '@/src/components/kit';
 import { clusterTotals } from '@/src/domain/clusterTotals';
-import { formatBytesOf, NO_VALUE } from '@/src/domain/format';
+import { NO_VALUE } from '@/src/domain/format';
 import { size, space } from '@/src/theme';
+import { bytesGauge } from './bytesGauge';
 import QuorumPill from './QuorumPill';
 import Tally from './Tally';
 
@@ -20,12 +21,8 @@ export default function ClusterCard({ resources, status }) {
       fraction: cpu.fraction,
       detail: cpu.total ? t('cluster.ofCores', { count: cpu.total }) : NO_VALUE,
     },
-    { label: t('cluster.ram'), fraction: ram.fraction, detail: formatBytesOf(ram.used, ram.total) },
-    {
-      label: t('cluster.storage'),
-      fraction: storage.fraction,
-      detail: formatBytesOf(storage.used, storage.total),
-    },
+    bytesGauge(t('cluster.ram'), ram.used, ram.total),
+    bytesGauge(t('cluster.storage'), storage.used, storage.total),
   ];
 
   return (

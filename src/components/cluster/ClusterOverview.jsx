@@ -3,14 +3,16 @@ import OpenShells from '@/src/components/console/OpenShells';
 import { Section } from '@/src/components/kit';
 import { useDistinctStorages } from '@/src/hooks/useDistinctStorages';
 import ClusterCard from './ClusterCard';
+import NeedsAttention from './NeedsAttention';
 
 /** All of the Dashboard above its node cards. */
-export default function ClusterOverview({ resources: listed, status }) {
+export default function ClusterOverview({ resources: listed, status, stale }) {
   const { t } = useTranslation();
   const resources = useDistinctStorages(listed);
   return (
     <>
       <ClusterCard resources={resources} status={status} />
+      <NeedsAttention resources={resources} status={status} stale={stale} />
       <OpenShells />
       <Section title={t('cluster.nodes')} />
     </>

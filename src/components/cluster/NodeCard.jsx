@@ -7,18 +7,15 @@ import { Card, IconButton, Meter, Row, Text, Touchable } from '@/src/components/
 import { formatDuration, formatPercent } from '@/src/domain/format';
 import { fractionOf } from '@/src/domain/usage';
 import { useCpuTemperature } from '@/src/hooks/useNodeStatus';
-import { useOnline } from '@/src/hooks/useOnline';
-import { useOpenShell } from '@/src/hooks/useOpenShell';
+import { useNodeShell } from '@/src/hooks/useNodeShell';
 import { size, space } from '@/src/theme';
+import { nodeTones } from './nodeLooks';
 import TemperatureText from './TemperatureText';
-
-const statusTones = { online: 'good', offline: 'danger', unknown: 'warning' };
 
 export default function NodeCard({ node, inView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openShell = useOpenShell();
-  const online = useOnline();
+  const shell = useNodeShell(node);
   const celsius = useCpuTemperature(node, inView);
   const { name, status, uptime } = node;
   const usage = { cpu: node.cpu, ram: fractionOf(node.mem, node.maxmem) };
@@ -29,7 +26,7 @@ export default function NodeCard({ node, inView }) {
       <TemperatureText celsius={celsius} />
     </>
   ) : (
-    <Text variant="detail" tone={statusTones[status]}>
+    <Text variant="detail" tone={nodeTones[status]}>
       {t(`cluster.node.statuses.${status}`)}
     </Text>
   );
@@ -40,7 +37,7 @@ export default function NodeCard({ node, inView }) {
         <Card style={styles.card}>
           <Row
             icon={ServerStack01Icon}
-            tone={statusTones[status]}
+            tone={nodeTones[status]}
             title={name}
             subtitle={subtitle}
             style={styles.heading}
@@ -64,9 +61,8 @@ export default function NodeCard({ node, inView }) {
         raised
         icon={ComputerTerminal01Icon}
         label={t('cluster.node.terminalOn', { name })}
-        disabled={!online || status === 'offline'}
         style={styles.terminal}
-        onPress={() => openShell({ node: name })}
+        {...shell}
       />
     </View>
   );

@@ -13,6 +13,8 @@ const nameOf = ({ name }) => name;
 /** The Dashboard's scrolling body. Only the cards near the screen are drawn. */
 export default function NodeList({ nodes, stale, header, onRefresh }) {
   const [inView, setInView] = useState([]);
+  // FlashList measures its header only when it draws, and would miss one that has changed height.
+  const [headerHeight, setHeaderHeight] = useState(0);
   const noteInView = useCallback(
     ({ viewableItems }) => setInView(viewableItems.map(({ index }) => index)),
     [],
@@ -32,10 +34,18 @@ export default function NodeList({ nodes, stale, header, onRefresh }) {
     <FlashList
       {...useBodyProps(onRefresh)}
       data={nodes}
+      extraData={headerHeight}
       keyExtractor={nameOf}
       renderItem={renderItem}
       maintainVisibleContentPosition={ANCHORED_AT_TOP}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={
+        <View
+          style={styles.header}
+          onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+        >
+          {header}
+        </View>
+      }
       onViewableItemsChanged={noteInView}
     />
   );

@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQueries } from '@tanstack/react-query';
+import { useState } from 'react';
+import { createLimiter } from '@/src/domain/limiter';
+import { ProxmoxError } from '@/src/proxmox/errors';
+import { useServerOptions } from './useServerQuery';
+
+// Phones keep only a few links to one server, and the screen's own requests must find one free.
+const LANES = 3;
+
+const outcomes = (queries) =>
+  queries.map(({ data, error, isPending }) => ({ data, error, isPending }));
+
+/**
+ * One unpolled read for each subject, a few at a time. `describe(subject)` gives what
+ * useServerQuery takes. Each subject comes back with its `data`, `error` and `isPending`.
+ */
+export function useBackgroundReads(subjects, describe) {
+  const toOptions = useServerOptions();
+  const [inLane] = useState(() => createLimiter(LANES));
+
+  const queries = subjects.map(describe).map(({ read, ...description }) =>
+    toOptions({
+      ...description,
+      read: (client, { signal }) =>
+        inLane(() => {
+          if (signal.aborted) throw new ProxmoxError('cancelled');
+          return read(client);
+        }),
+    }),
+  );
+  const results = useQueries({ queries, combine: outcomes, subscribed: useIsFocused() });
+  return subjects.map((subject, index) => ({ ...subject, ...results[index] }));
+}
