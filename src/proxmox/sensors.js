@@ -7,7 +7,10 @@ const CPU_CHIP = /^(coretemp|k10temp|k8temp|zenpower|cpu_thermal)/;
 // Best first. On some AMD processors Tctl runs a fixed offset above the real Tdie.
 const LABELS = [/^(Package|Physical) id/, /^Tdie/, /^Tctl/, /^(Core|Tccd|temp)/];
 
-const isPlausible = (celsius) => celsius > 0 && celsius < 150;
+// Some guides pipe `sensors` through grep, which leaves no chip name, and any chip has a temp1.
+const isOfCpu = ({ chip, label }) => (chip ? CPU_CHIP.test(chip) : !label.startsWith('temp'));
+
+const isPlausible = ({ celsius }) => celsius > 0 && celsius < 150;
 
 const readingsOfChips = (chips) =>
   Object.entries(asRecord(chips)).flatMap(([chip, features]) =>
@@ -46,8 +49,7 @@ export function readCpuTemperature({ PveMod_JsonSensorInfo: pveMod, sensorsOutpu
     ...readingsOfChips(pveMod?.data?.['PVE MOD lm-sensors Enhanced']),
     ...readingsOfText(sensorsOutput),
     ...readingsOfText(thermalstate),
-    // Some guides pipe `sensors` through grep, which leaves no chip name.
-  ].filter(({ chip, celsius }) => (chip === null || CPU_CHIP.test(chip)) && isPlausible(celsius));
+  ].filter((reading) => isOfCpu(reading) && isPlausible(reading));
 
   const best = LABELS.map((wanted) => readings.filter(({ label }) => wanted.test(label))).find(
     ({ length }) => length > 0,

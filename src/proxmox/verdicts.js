@@ -4,6 +4,7 @@ import { fetchClusterTasks, fetchNodeTasks, taskPath } from './tasks';
 
 const PAGE = 100;
 const MOST_TASKS = 3000;
+const OPENING_LINES = 10;
 
 /** The cluster's list holds only the newest few, so it is added to what earlier reads gave. */
 export async function fetchNewestVerdicts(client, earlier = []) {
@@ -24,9 +25,18 @@ export async function fetchNodeVerdicts(client, node, filter) {
   return verdicts;
 }
 
-/** Text that is equal for two runs of one backup job, or null. Runs print its options in any order. */
+// The rest differ between a scheduled run and "Run now", and each run prints them in a new order.
+const WHAT_AND_WHERE = /^(vzdump|all 1|pool |exclude |storage |dumpdir )/;
+
+/** Which guests a backup job saved and where to, as text that is equal for all its runs. Or null. */
 export async function fetchBackupJobIdentity(client, upid) {
-  const [first] = asRows(await client.get(`${taskPath(upid)}/log`, { limit: 1 }));
-  const command = /starting new backup job: (.+)/.exec(asText(first?.t))?.[1];
-  return command?.split(' --').sort().join(' --') ?? null;
+  const log = asRows(await client.get(`${taskPath(upid)}/log`, { limit: OPENING_LINES }));
+  const opening = log.map(({ t }) => asText(t)).join('\n');
+  const words = /starting new backup job: (.+)/.exec(opening)?.[1].split(' --');
+  return (
+    words
+      ?.filter((word) => WHAT_AND_WHERE.test(word))
+      .sort()
+      .join() ?? null
+  );
 }

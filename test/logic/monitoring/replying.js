@@ -1,0 +1,7 @@
+import { versionAtLeast } from '@/src/proxmox/version';
+
+/** A client whose every read gives `reply`, or what `reply(params)` returns. */
+export const replying = (reply, version = '9.1.9') => ({
+  get: jest.fn(async (path, params) => (typeof reply === 'function' ? reply(params) : reply)),
+  since: (wanted) => versionAtLeast(version, wanted),
+});
