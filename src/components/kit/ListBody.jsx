@@ -12,7 +12,16 @@ const STAY_PUT = { disabled: true };
  * A screen's list of any length, drawn as one card. Keep `renderRow(item)` stable between renders,
  * and a refresh redraws only the rows whose item changed. Other props go to FlashList.
  */
-export default function ListBody({ data, renderRow, header, empty, footer, onRefresh, ...props }) {
+export default function ListBody({
+  data,
+  keyExtractor,
+  renderRow,
+  header,
+  empty,
+  footer,
+  onRefresh,
+  ...props
+}) {
   const styles = useStyles();
   const lastIndex = data.length - 1;
 
@@ -31,6 +40,11 @@ export default function ListBody({ data, renderRow, header, empty, footer, onRef
       {...useBodyProps(onRefresh)}
       data={data}
       renderItem={renderItem}
+      keyExtractor={keyExtractor}
+      // A row is not redrawn for moving, yet the card's rounded ends must follow it.
+      extraData={
+        lastIndex >= 0 && [0, lastIndex].map((index) => keyExtractor(data[index], index)).join()
+      }
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={STAY_PUT}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
