@@ -1,4 +1,5 @@
 import WifiDisconnected01Icon from '@hugeicons/core-free-icons/WifiDisconnected01Icon';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Skeleton } from '@/src/components/kit';
 import ErrorNotice from './ErrorNotice';
@@ -6,6 +7,11 @@ import ErrorNotice from './ErrorNotice';
 /** Why a query has no data yet: it failed, it waits for a network, or it is loading. */
 export default function QueryFallback({ query, needs, skeleton = <Skeleton /> }) {
   const { t } = useTranslation();
+  // TanStack forgets the error during each new try, and the notice would blink with every poll.
+  const [lastError, setLastError] = useState(null);
+  const error = query.error ?? (query.errorUpdateCount > 0 ? lastError : null);
+  if (error !== lastError) setLastError(error);
+
   if (query.isPaused) {
     return (
       <Notice
@@ -16,6 +22,8 @@ export default function QueryFallback({ query, needs, skeleton = <Skeleton /> })
       />
     );
   }
-  if (query.error) return <ErrorNotice error={query.error} needs={needs} onRetry={query.refetch} />;
-  return skeleton;
+  if (!error) return skeleton;
+  return (
+    <ErrorNotice error={error} needs={needs} retrying={query.isFetching} onRetry={query.refetch} />
+  );
 }
