@@ -20,7 +20,7 @@ export default function PowerCard({ guest, power, children }) {
   const { haState, uptime } = guest;
   return (
     <Card>
-      <View style={styles.facts}>
+      <View role="group" aria-label={t('guests.detail.status')} style={styles.facts}>
         <Pill dot {...describeStatus(guest, progress)} />
         {haState && (
           <Pill
