@@ -10,6 +10,12 @@ const LOOK_AFTER_MS = [0, 2000, 4000];
 const answerWasLost = ({ kind, status }) =>
   ['timeout', 'unreachable', 'notProxmox'].includes(kind) || status > 501;
 
+/** A node that will not list its tasks may still act. Over a dead link, nothing is sent. */
+function tolerateRefusal(error) {
+  if (!['forbidden', 'unsupported', 'server'].includes(error.kind)) throw error;
+  return null;
+}
+
 const readOrGiveUp = (client) => (read) =>
   read(client).catch(() => Promise.reject(new ProxmoxError('unconfirmed')));
 
@@ -26,13 +32,15 @@ export async function sendOnce(
   { path, params, expected, onLost, reread = readOrGiveUp(client) },
 ) {
   const listTasks = (reader) => fetchLatestTasks(reader, expected);
-  const earlier = new Set((await listTasks(client)).map(({ upid }) => upid));
-  const isOurs = ({ upid, type }) => !earlier.has(upid) && expected.types.includes(type);
+  const earlier = await listTasks(client).catch(tolerateRefusal);
+  const isOurs = ({ upid, type }) =>
+    expected.types.includes(type) && !earlier.some((task) => task.upid === upid);
 
   try {
     return parseUpid(await client.post(path, params));
   } catch (error) {
     if (!answerWasLost(error)) throw error;
+    if (!earlier) throw new ProxmoxError('unconfirmed');
     onLost?.();
     for (const ms of LOOK_AFTER_MS) {
       await pause(ms);

@@ -87,6 +87,11 @@ async function carryOut(run) {
   return { ending: failed && run.progress()?.cancelled ? 'cancelled' : outcome, words: status };
 }
 
+function resultOfError({ progress }, error) {
+  if (error.kind === 'unconfirmed') return { ending: 'unknown' };
+  return { ending: progress()?.phase === 'searching' ? 'notFound' : 'refused', error };
+}
+
 /**
  * Sends a power action and follows it to its end, whichever screen is open.
  * Resolves with the ending, or with nothing if another action was pending or this one was forgotten.
@@ -94,16 +99,14 @@ async function carryOut(run) {
 export async function runGuestAction(connectionId, guest, action) {
   if (getGuestAction(connectionId, guest.vmid)?.phase) return undefined;
   const run = beginRun(connectionId, guest, action);
-  const result = await carryOut(run).catch((error) => ({
-    ending: run.progress()?.phase === 'searching' ? 'notFound' : 'refused',
-    error,
-  }));
+  const result = await carryOut(run).catch((error) => resultOfError(run, error));
   if (run.signal.aborted) return undefined;
 
   if (result.ending === 'ok') forgetGuestAction(connectionId, guest.vmid);
   else putGuestAction(connectionId, guest.vmid, { action, upid: run.progress().upid, ...result });
   invalidate(run, 'resources');
-  invalidate(run, 'tasks');
   invalidate(run, 'guest', guest.vmid);
+  // The result may add a line to Needs attention, or clear one.
+  queryClient.invalidateQueries({ queryKey: [connectionId, 'verdicts'], exact: true });
   return result.ending;
 }

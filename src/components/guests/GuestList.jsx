@@ -59,7 +59,6 @@ export default function GuestList({ node, focusSearch = false, selectedVmid, onO
       <ListBody
         ref={list}
         data={rows}
-        extraData={`${rows[0]?.vmid} ${rows.at(-1)?.vmid}`}
         keyExtractor={keyOf}
         renderRow={renderRow}
         onRefresh={refresh}

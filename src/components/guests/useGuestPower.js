@@ -18,7 +18,8 @@ const isOnShow = (...queryKey) =>
 
 /** Tells of the end on any screen of the same cluster. The guest's own has a notice for trouble. */
 function announce(connectionId, { vmid, name }, action, ending) {
-  if (!ending || !isOnShow(connectionId)) return;
+  // A refusal can end the session, and take the cluster's screens with it.
+  if (!ending || (ending !== 'refused' && !isOnShow(connectionId))) return;
   if (ending === 'ok') {
     showToast(t(`guests.actions.${action}.done`, { name }), 'good');
   } else if (!isOnShow(connectionId, 'guest', vmid)) {

@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { describeEnding } from '@/src/components/guests/describeEnding';
 import { NetworkError } from '@/src/device/network';
 import { sendOnce } from '@/src/proxmox/sendOnce';
 import { patchConnection, useConnections } from '@/src/stores/connections';
@@ -63,6 +64,26 @@ test('a second tap sends nothing while the first is pending', async () => {
   expect(await endings).toEqual(['ok', undefined]);
   expect(writes()).toHaveLength(1);
   expect(progress()).toBeUndefined();
+});
+
+test.each([
+  ['is sent all the same', undefined, 'ok'],
+  ['is never called failed when its answer is lost', never, 'unknown'],
+])('where tasks cannot be listed, an action %s', async (_, answer, expected) => {
+  serve('reset', 'qmreset', answer);
+  standIn.replies['GET /nodes/pve1/tasks'] = refuse(500);
+  const ending = run('reset');
+  await pass(20);
+  expect(await ending).toBe(expected);
+});
+
+test('a write that meets an expired ticket is not sent again after sign-in', async () => {
+  standIn.replies[`POST ${STATUS}/reset`] = refuse(401);
+  await run('reset');
+  signIn();
+  await pass(60);
+  expect(describeEnding(progress()).message).toBe('The sign-in had expired, so nothing was done.');
+  expect(writes()).toHaveLength(1);
 });
 
 describe('when the answer is lost', () => {
