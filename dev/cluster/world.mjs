@@ -24,6 +24,7 @@ export function createWorld({
 }) {
   const nodes = makeNodes(nodeCount, seed);
   const timers = new Set();
+  const cleanUps = [() => timers.forEach(clearTimeout)];
 
   const world = {
     pve,
@@ -72,7 +73,9 @@ export function createWorld({
       timers.add(timer);
     },
 
-    stop: () => timers.forEach(clearTimeout),
+    onStop: (cleanUp) => cleanUps.push(cleanUp),
+
+    stop: () => cleanUps.splice(0).forEach((cleanUp) => cleanUp()),
   };
 
   recordPastTasks(world);

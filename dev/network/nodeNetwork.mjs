@@ -74,13 +74,15 @@ export function createNodeNetwork({ trustedRoots } = {}) {
       };
     });
 
-  const openSocket = ({ url, headers, protocol, pin, signal }) =>
+  const openSocket = ({ url: address, headers, protocol, pin, signal }) =>
     withFailureKind(signal, async () => {
-      const socket = await connect(new URL(url), { pin, trustedRoots, signal });
-      const webSocket = new WebSocket(url, protocol, {
-        headers,
+      const url = new URL(address);
+      // The agent brings the TLS, and saves two round trips when it has a connection to spare.
+      const webSocket = new WebSocket(`ws://localhost${url.pathname}${url.search}`, protocol, {
+        headers: { Host: url.host, ...headers },
         perMessageDeflate: false,
-        createConnection: () => socket,
+        agent: agentFor(url, pin),
+        abandon: signal,
       });
       const pulled = pulledSocket(webSocket);
       webSocket.on('unexpected-response', (_, { statusCode }) =>
