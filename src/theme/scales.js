@@ -37,7 +37,8 @@ export const textVariants = {
     textTransform: 'uppercase',
   },
   tiny: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14 },
-  mono: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 18 },
+  // Its ligatures would draw "--" and "!=" as single signs.
+  mono: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 18, fontVariant: ['no-contextual'] },
 };
 
 export const motion = { quick: 160, sheet: 220 };

@@ -1,6 +1,5 @@
 import { Portal } from '@gorhom/portal';
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { motion } from '@/src/theme';
 import { watchDismissKey } from './dismissKey';
 import { CoverScreen } from './SheetHost';
@@ -22,7 +21,7 @@ export default function Sheet({ open, onClose, ...panel }) {
       const slideOut = setTimeout(() => setMounted(false), motion.sheet);
       return () => clearTimeout(slideOut);
     }
-    const undo = [cover(), watchDismissKey(() => dismiss()), Keyboard.dismiss];
+    const undo = [cover(), watchDismissKey(() => dismiss())];
     return () => undo.forEach((step) => step());
   }, [open, mounted, cover]);
 

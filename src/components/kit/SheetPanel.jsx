@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,11 +19,6 @@ export default function SheetPanel({ open, onClose, title, icon, tone, children 
   const sheet = useRef(null);
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
-  const [keyboardWasUp] = useState(Keyboard.isVisible());
-
-  useEffect(() => {
-    if (keyboardWasUp) Keyboard.dismiss();
-  }, [keyboardWasUp]);
 
   useEffect(() => {
     if (open) sheet.current.expand();

@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 /**
  * The state of one sheet: `show(subject)` opens it, and `props` go on the sheet.
@@ -6,7 +7,11 @@ import { useCallback, useState } from 'react';
  */
 export function useSheet() {
   const [{ open, subject }, setState] = useState({ open: false });
-  const show = useCallback((next) => setState({ open: true, subject: next }), []);
+  const show = useCallback((next) => {
+    // Unlike React Native's own, this also puts away a web view's keyboard.
+    KeyboardController.dismiss();
+    setState({ open: true, subject: next });
+  }, []);
   const onClose = useCallback(() => setState((state) => ({ ...state, open: false })), []);
   return { subject, show, props: { open, onClose } };
 }
