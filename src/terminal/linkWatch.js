@@ -1,0 +1,56 @@
+// Under the 60 seconds after which a default nginx cuts a silent link.
+const KEEP_ALIVE_MS = 20_000;
+const UNANSWERED_MS = 3000;
+
+/**
+ * Keeps a link alive and notices when it is not. Keep-alives get no answer, and neither do keys at
+ * a password prompt, so silence only raises the question: `probe` settles it over HTTP.
+ */
+export function watchLink({ link, probe, onStall, onRecover }) {
+  const keepAlive = setInterval(link.keepAlive, KEEP_ALIVE_MS);
+  let timer;
+  let stalled = false;
+  // Output, or the end of the watch, makes a probe under way obsolete.
+  let round = 0;
+
+  function cancelCheck() {
+    clearTimeout(timer);
+    timer = undefined;
+    round += 1;
+  }
+
+  function recover(heardFromShell) {
+    if (!stalled) return;
+    stalled = false;
+    onRecover(heardFromShell);
+  }
+
+  function stall() {
+    cancelCheck();
+    timer = setTimeout(check, UNANSWERED_MS);
+    if (!stalled) onStall();
+    stalled = true;
+  }
+
+  async function check() {
+    const asked = round;
+    const reachable = await probe();
+    if (asked !== round) return;
+    cancelCheck();
+    if (reachable) recover(false);
+    else stall();
+  }
+
+  return {
+    check,
+    typed: () => (timer ??= setTimeout(check, UNANSWERED_MS)),
+    heard() {
+      cancelCheck();
+      recover(true);
+    },
+    stop() {
+      cancelCheck();
+      clearInterval(keepAlive);
+    },
+  };
+}

@@ -1,0 +1,20 @@
+const ESCAPES =
+  /\x1b\][^\x07\x1b]*(?:\x07|\x1b\\)|\x1b\[[\d;?]*[ -/]*[@-~]|\x1b[()][\dA-Z]|\x1b[=>]/g;
+
+const lastLine = (output) =>
+  output
+    .replace(ESCAPES, '')
+    .split(/[\r\n]/)
+    .pop();
+
+/** Whether output ends in the prompt that root has on a stock node. */
+export const endsInRootPrompt = (output, node) =>
+  lastLine(output).toLowerCase() === `root@${node.toLowerCase()}:~# `;
+
+export const endsInLogin = (output) => /(login|password): ?$/i.test(lastLine(output));
+
+/** False wherever something is plainly running or asking: the user is left to judge the rest. */
+export function mayEndInPrompt(output) {
+  const line = lastLine(output).trim();
+  return line !== '' && !/[:?\]]$|passw|passphrase/i.test(line);
+}

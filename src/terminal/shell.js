@@ -1,0 +1,204 @@
+import { t } from '@/src/strings';
+import { runLink } from './shellLink';
+
+const RETRY_DELAYS_MS = [250, 1000, 2000, 4000, 8000, 15_000];
+const STEADY_AFTER_MS = 5000;
+const PASSING_FAULTS = [
+  'unreachable',
+  'timeout',
+  'gateway',
+  'nodeUnreachable',
+  'consoleRefused',
+  'notProxmox',
+  'redirected',
+];
+
+const isPassing = ({ kind, status }) =>
+  PASSING_FAULTS.includes(kind) || (kind === 'upgradeRefused' && status >= 502);
+
+/**
+ * A shell's life across its links. `onChange` gets parts of its state:
+ *   status      connecting, connected, stalled, resuming, detached, ended or failed
+ *   resumeId    set while a dtach session on the node belongs to this tab
+ *   attached    whether this link is inside that session
+ *   ending      why it ended: closed, exited or gone
+ *   error, blank, canAttach, atLogin, dtachFailed
+ *
+ * `resumables` is `{ wanted(), begin(), forget(id) }`, and `output` takes items for the page.
+ */
+export function createShell({
+  node,
+  resumeId = null,
+  openLink,
+  probe,
+  resumables,
+  output,
+  onChange,
+}) {
+  let state = { resumeId };
+  let size;
+  let current;
+  let attempt = 0;
+  let retries = 0;
+  let retryTimer;
+  let attachedAt = Infinity;
+  let everAttached = Boolean(resumeId);
+
+  function update(change) {
+    if (Object.keys(change).every((key) => state[key] === change[key])) return;
+    state = { ...state, ...change };
+    onChange(change);
+  }
+
+  const note = (name, more) => output({ note: t(`terminal.notes.${name}`), ...more });
+  const redraw = () => size && current?.askForRedraw(() => size);
+
+  function leaveLink(change) {
+    attempt += 1;
+    clearTimeout(retryTimer);
+    current?.stop();
+    current = undefined;
+    update({
+      attached: false,
+      canAttach: false,
+      atLogin: false,
+      error: null,
+      ending: null,
+      ...change,
+    });
+  }
+
+  function resumeSoon(error = null) {
+    if (Date.now() - attachedAt > STEADY_AFTER_MS) retries = 0;
+    attachedAt = Infinity;
+    leaveLink({ status: 'resuming', error });
+    retryTimer = setTimeout(
+      connect,
+      RETRY_DELAYS_MS[Math.min(retries, RETRY_DELAYS_MS.length - 1)],
+    );
+    retries += 1;
+  }
+
+  function forgetSession() {
+    resumables.forget(state.resumeId);
+    everAttached = false;
+    update({ resumeId: null });
+  }
+
+  const outcomes = {
+    attached() {
+      if (everAttached) {
+        note('resumed');
+        redraw();
+      }
+      everAttached = true;
+      attachedAt = Date.now();
+      update({ status: 'connected', attached: true, blank: false });
+    },
+    exited() {
+      forgetSession();
+      leaveLink({ status: 'ended', ending: 'exited' });
+    },
+    failed({ resuming, user }) {
+      // Behind a Linux login the session may only belong to another account, so it stays listed.
+      if (resuming && user !== 'root@pam') outcomes.dropped();
+      else forgetSession();
+      if (resuming) leaveLink({ status: 'ended', ending: 'gone' });
+      else update({ dtachFailed: true });
+    },
+    unanswered: ({ resuming }) =>
+      resuming ? leaveLink({ status: 'detached' }) : outcomes.dropped(),
+    dropped() {
+      everAttached = false;
+      update({ resumeId: null, attached: false });
+    },
+  };
+
+  const resumable = {
+    get id() {
+      return state.resumeId;
+    },
+    wanted: () => !state.dtachFailed && resumables.wanted(),
+    begin() {
+      update({ resumeId: resumables.begin() });
+      return state.resumeId;
+    },
+  };
+
+  function adopt(link) {
+    const facts = { resuming: Boolean(state.resumeId), user: link.user };
+    if (size) link.resize(size);
+    if (!facts.resuming && state.blank !== undefined) note('reconnected', { reset: true });
+    if (!facts.resuming) update({ status: 'connected', blank: true });
+
+    current = runLink({
+      link,
+      node,
+      resumable,
+      probe,
+      output(chunk) {
+        output(chunk);
+        update({ blank: false });
+      },
+      on: {
+        prompt: update,
+        outcome: (name) => outcomes[name](facts),
+        stall: () => state.status === 'connected' && update({ status: 'stalled' }),
+        recover(heardFromShell) {
+          // The server is back but this socket may be dead, and a resumable shell loses little.
+          if (!heardFromShell && current.resumesItself()) resumeSoon();
+          else if (state.status === 'stalled') update({ status: 'connected' });
+        },
+        handOver() {
+          note('outerShell', { reset: true });
+          update({ status: 'connected' });
+        },
+        end() {
+          if (current.resumesItself()) resumeSoon();
+          else
+            leaveLink(
+              state.resumeId ? { status: 'detached' } : { status: 'ended', ending: 'closed' },
+            );
+        },
+      },
+    });
+  }
+
+  async function connect() {
+    leaveLink({
+      status: state.resumeId ? 'resuming' : 'connecting',
+      error: state.status === 'resuming' ? state.error : null,
+    });
+    const thisAttempt = attempt;
+    try {
+      const link = await openLink(() => size);
+      if (thisAttempt === attempt) adopt(link);
+      else link.close();
+    } catch (error) {
+      if (thisAttempt !== attempt) return;
+      if (state.resumeId && isPassing(error)) resumeSoon(error);
+      else leaveLink({ status: 'failed', error });
+    }
+  }
+
+  return {
+    connect,
+    redraw,
+    close: () => leaveLink({ status: 'ended' }),
+    attach: () => current?.attach(),
+    reviewResumable: () => current?.review(),
+
+    /** After the phone slept or changed network. */
+    check: () => (state.status === 'resuming' && !current ? connect() : current?.check()),
+
+    /** Keys that cannot go now are dropped: sent late, they could land in anything. */
+    write: (bytes, typed) => state.status === 'connected' && current.write(bytes, typed),
+
+    resize(newSize) {
+      if (size?.cols === newSize.cols && size?.rows === newSize.rows) return;
+      size = newSize;
+      current?.resize(size);
+      update({ size });
+    },
+  };
+}
