@@ -40,6 +40,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: { project: 'jsconfig.json' } } },
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import/no-unresolved': ['error', { ignore: ['^@/webviews/built/'] }],
       'prefer-const': 'error',
       // Playwright reads a fixture's dependencies from this pattern.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
@@ -73,6 +74,9 @@ module.exports = defineConfig([
     message: 'Pages speak to the app by messages alone.',
   }),
   banImports(['dev/**'], { regex: '(^@|\\.\\.)/test/', message: 'Imports run test → dev → src.' }),
-  { files: ['**/*.mjs', '*.config.js', 'test/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.mjs', '*.config.js', 'scripts/**', 'test/**'],
+    languageOptions: { globals: globals.node },
+  },
   { files: ['test/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
 ]);

@@ -19,6 +19,7 @@ const project = (displayName, platform, folder) => ({
 });
 
 module.exports = {
+  globalSetup: '<rootDir>/scripts/buildPages.js',
   testTimeout: 60_000,
   projects: [
     project('logic', 'ios', 'logic'),

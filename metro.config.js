@@ -1,5 +1,9 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const buildPages = require('./scripts/buildPages');
+
+// Every way of bundling the app loads this file, so the console pages are never stale.
+buildPages();
 
 const config = getDefaultConfig(__dirname);
 

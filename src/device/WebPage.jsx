@@ -1,0 +1,62 @@
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+// Any other origin would be handed to the phone's browser before it could be refused below.
+const ALL_ORIGINS = ['*'];
+const onlyOwnPage = ({ url }) => url === 'about:blank';
+
+/**
+ * Hosts a bundled page. Its ref has `send(message)` and `focus()`. `onMessage` gets the page's
+ * messages, and `{ type: 'lost' }` when its process has died and a new page is on its way.
+ */
+export default function WebPage({ ref, html, label, onMessage }) {
+  const webView = useRef(null);
+  const [generation, setGeneration] = useState(0);
+  const source = useMemo(() => ({ html }), [html]);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      send: (message) =>
+        webView.current?.injectJavaScript(
+          `window.receiveFromApp?.(${JSON.stringify(message)});true`,
+        ),
+      focus: () => webView.current?.requestFocus(),
+    }),
+    [],
+  );
+
+  function replacePage() {
+    onMessage({ type: 'lost' });
+    setGeneration((count) => count + 1);
+  }
+
+  return (
+    <WebView
+      key={generation}
+      ref={webView}
+      source={source}
+      aria-label={label}
+      style={styles.page}
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={onlyOwnPage}
+      onMessage={({ nativeEvent }) => onMessage(JSON.parse(nativeEvent.data))}
+      onRenderProcessGone={replacePage}
+      onContentProcessDidTerminate={replacePage}
+      keyboardDisplayRequiresUserAction={false}
+      hideKeyboardAccessoryView
+      textZoom={100}
+      scrollEnabled={false}
+      bounces={false}
+      overScrollMode="never"
+      setBuiltInZoomControls={false}
+      automaticallyAdjustContentInsets={false}
+      allowsLinkPreview={false}
+      dataDetectorTypes={['none']}
+      saveFormDataDisabled
+    />
+  );
+}
+
+const styles = StyleSheet.create({ page: { backgroundColor: 'transparent' } });

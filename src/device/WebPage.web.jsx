@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef } from 'react';
+
+// Gives the page the bridge that a phone's web view would.
+const BRIDGE = `<script>
+window.ReactNativeWebView = { postMessage: (text) => parent.postMessage(text, '*') };
+addEventListener('message', ({ source, data }) => source === parent && window.receiveFromApp?.(data));
+</script>`;
+
+const FILL = { position: 'absolute', width: '100%', height: '100%', border: 0 };
+
+export default function WebPage({ ref, html, label, hidden = false, onMessage }) {
+  const frame = useRef(null);
+  const document = useMemo(() => html.replace('<body>', `<body>${BRIDGE}`), [html]);
+  const receive = useEffectEvent(onMessage);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      send: (message) => frame.current?.contentWindow.postMessage(message, '*'),
+      focus: () => frame.current?.focus(),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    const listener = ({ source, data }) =>
+      source === frame.current?.contentWindow && receive(JSON.parse(data));
+    window.addEventListener('message', listener);
+    return () => window.removeEventListener('message', listener);
+  }, []);
+
+  return (
+    <iframe
+      ref={frame}
+      title={label}
+      inert={hidden}
+      sandbox="allow-scripts"
+      srcDoc={document}
+      style={FILL}
+    />
+  );
+}

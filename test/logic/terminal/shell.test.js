@@ -1,0 +1,182 @@
+import fc from 'fast-check';
+import { CLEAR_ON_ATTACH, FAREWELL, signal } from '@/src/terminal/dtach';
+import { createShell } from '@/src/terminal/shell';
+import { cutAt } from '../../support/cutAt';
+
+const ID = '0a1b2c3d';
+const PROMPT = 'Linux pve1\r\n\x1b[?2004h\x1b]0;root@pve1: ~\x07root@pve1:~# ';
+const ATTACHED = `echo of the command\r\n${signal(ID, 'attaching')}${CLEAR_ON_ATTACH}`;
+
+const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+
+function fakeLink(user) {
+  let deliver;
+  const link = { user, written: '', resize: jest.fn(), keepAlive: jest.fn(), close: jest.fn() };
+  return Object.assign(link, {
+    write: (bytes) => (link.written += bytes),
+    read: () => new Promise((resolve) => (deliver = resolve)),
+    async emit(bytes) {
+      deliver(bytes && btoa(bytes));
+      await pass();
+    },
+  });
+}
+
+async function start({ user = 'root@pam', wanted = true, resumeId } = {}) {
+  const world = { state: {}, screen: '', reachable: true, forget: jest.fn() };
+  world.openLink = jest.fn(async () => {
+    if (!world.reachable) throw { kind: world.failure ?? 'unreachable' };
+    return (world.link = fakeLink(user));
+  });
+  world.shell = createShell({
+    node: 'pve1',
+    resumeId,
+    openLink: world.openLink,
+    probe: async () => world.reachable,
+    resumables: { wanted: () => wanted, begin: () => ID, forget: world.forget },
+    output: (item) => (world.screen += item.note ? `[${item.note}]` : atob(item)),
+    onChange: (change) => Object.assign(world.state, change),
+  });
+  await world.shell.connect();
+  return world;
+}
+
+async function startAttached() {
+  const world = await start();
+  await world.link.emit(PROMPT);
+  await world.link.emit(ATTACHED);
+  return world;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+test.each([
+  ['a login prompt', 'oncall@pve', 'pve1 login: '],
+  ['a password prompt', 'root@pam', "root@pve1's password: "],
+  ['a question from ssh', 'root@pam', 'Are you sure you want to continue connecting (yes/no)? '],
+  ['a program that is still printing', 'root@pam', 'updating\r\n'],
+])('nothing is typed or offered at %s', async (_, user, output) => {
+  const { link, state, shell } = await start({ user });
+  await link.emit(output);
+  await pass(60_000);
+  shell.attach();
+  expect(link.written).toBe('');
+  expect(state.canAttach).toBe(false);
+});
+
+test.each([
+  ['a prompt of its own', '~ > '],
+  ['a prompt inside tmux', `\x1b[?1049h${PROMPT}`],
+  ["another host's prompt", 'root@other:~# '],
+])('at %s the user is given a button', async (_, output) => {
+  const { link, state, shell } = await start();
+  await link.emit(output);
+  expect([link.written, state.canAttach]).toEqual(['', true]);
+  shell.attach();
+  expect(link.written).toContain('dtach -c');
+});
+
+test('a key pressed before the prompt stops the automatic attach', async () => {
+  const { link, shell } = await start();
+  shell.write('vim\r', true);
+  await link.emit(PROMPT);
+  expect(link.written).toBe('vim\r');
+});
+
+test('attaching leaves the same screen wherever its output is cut', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.nat()), async (places) => {
+      const world = await start();
+      for (const piece of [...cutAt(PROMPT, places), ...cutAt(`${ATTACHED}inner# `, places)])
+        await world.link.emit(piece);
+      expect([world.screen, world.state.attached]).toEqual([`${PROMPT}\r\x1b[Kinner# `, true]);
+    }),
+    { seed: 11, numRuns: 50 },
+  );
+});
+
+test('after a drop it backs off, only attaches, and replays no key', async () => {
+  const world = await startAttached();
+  world.reachable = false;
+  await world.link.emit(null);
+  world.shell.write('reboot\r', true);
+  await pass(60_000);
+  expect(world.openLink).toHaveBeenCalledTimes(8);
+
+  world.reachable = true;
+  await world.shell.check();
+  world.shell.write('reboot\r', true);
+  await world.link.emit(PROMPT);
+  await world.link.emit(ATTACHED);
+  expect(world.link.written).toContain('dtach -a');
+  expect(world.link.written).not.toMatch(/dtach -c|reboot/);
+  expect(world.screen).toMatch(/\x1b\[K\[Resumed[^\]]*missing\]$/);
+});
+
+test('a refusal that will not pass stops the retries and keeps the session', async () => {
+  const world = await startAttached();
+  Object.assign(world, { reachable: false, failure: 'unauthorized' });
+  await world.link.emit(null);
+  await pass(60_000);
+  expect(world.openLink).toHaveBeenCalledTimes(2);
+  expect(world.state).toMatchObject({ status: 'failed', resumeId: ID });
+});
+
+test('exit ends the shell even when the server leaves the socket open', async () => {
+  const world = await startAttached();
+  await world.link.emit(`exit\r\n${FAREWELL}${signal(ID, 'ended')}`);
+  await pass(60_000);
+  expect(world.state).toMatchObject({ status: 'ended', ending: 'exited', resumeId: null });
+  expect(world.openLink).toHaveBeenCalledTimes(1);
+});
+
+test('a session that has gone is forgotten, and not started again', async () => {
+  const world = await start({ resumeId: ID });
+  await world.link.emit(PROMPT);
+  await world.link.emit(`${signal(ID, 'attaching')}No such file\r\n${signal(ID, 'failed')}`);
+  await pass(60_000);
+  expect(world.state).toMatchObject({ status: 'ended', ending: 'gone' });
+  expect(world.forget).toHaveBeenCalledWith(ID);
+  expect(world.openLink).toHaveBeenCalledTimes(1);
+});
+
+test('a Linux login that times out is not reopened for ever', async () => {
+  const world = await start({ user: 'oncall@pve', resumeId: ID });
+  await world.link.emit('pve1 login: ');
+  await pass(60_000);
+  await world.link.emit(null);
+  await pass(60_000);
+  expect(world.state).toMatchObject({ status: 'detached' });
+  expect(world.openLink).toHaveBeenCalledTimes(1);
+});
+
+test('without dtach the shell goes on as a plain one', async () => {
+  const world = await start();
+  await world.link.emit(PROMPT);
+  await world.link.emit(`${signal(ID, 'attaching')}not found\r\n${signal(ID, 'failed')}${PROMPT}`);
+  expect(world.state).toMatchObject({
+    status: 'connected',
+    dtachFailed: true,
+    resumeId: null,
+    canAttach: false,
+  });
+});
+
+test('a silent link is kept alive, and silence alone is no stall', async () => {
+  const { link, shell, state } = await start({ wanted: false });
+  shell.write('a', true);
+  await pass(59_000);
+  expect(link.keepAlive).toHaveBeenCalledTimes(2);
+  expect(state.status).toBe('connected');
+});
+
+test('a resumable shell takes a new link once a stalled server is back', async () => {
+  const world = await startAttached();
+  world.reachable = false;
+  await world.shell.check();
+  expect(world.state.status).toBe('stalled');
+  world.reachable = true;
+  await pass(5000);
+  expect(world.openLink).toHaveBeenCalledTimes(2);
+});

@@ -1,0 +1,31 @@
+// Cursor keys, mouse reports, focus reports, the alternate screen and bracketed paste.
+const TRACKED = [1, 1000, 1002, 1003, 1004, 1006, 1049, 2004];
+
+/** Reports the private modes that are on, so that the app can restore them to a new page. */
+export function watchModes(terminal, onChange) {
+  const on = new Set();
+  const record = (change) => (params) => {
+    const modes = params.filter((mode) => TRACKED.includes(mode));
+    modes.forEach(change);
+    if (modes.length > 0) onChange([...on]);
+    return false;
+  };
+  const turnOff = record((mode) => on.delete(mode));
+  terminal.parser.registerCsiHandler(
+    { prefix: '?', final: 'h' },
+    record((mode) => on.add(mode)),
+  );
+  terminal.parser.registerCsiHandler({ prefix: '?', final: 'l' }, turnOff);
+  terminal.parser.registerEscHandler({ final: 'c' }, () => turnOff(TRACKED));
+}
+
+export const restoreModes = (modes) => modes.map((mode) => `\x1b[?${mode}h`).join('');
+
+/** Undoes whatever a program that was cut off had set, and keeps the scrollback. */
+export function resetModes(terminal) {
+  // Leaving the alternate screen also moves the cursor, so it is done only when on it.
+  const modes = TRACKED.filter(
+    (mode) => mode !== 1049 || terminal.buffer.active.type === 'alternate',
+  );
+  return `\x18\x1b[?${modes.join(';')}l\x1b[!p`;
+}

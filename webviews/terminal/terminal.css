@@ -1,0 +1,57 @@
+@font-face {
+  font-family: 'JetBrains Mono';
+  src: url('@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf');
+}
+
+@font-face {
+  font-family: 'JetBrains Mono';
+  font-weight: 700;
+  src: url('@expo-google-fonts/jetbrains-mono/700Bold/JetBrainsMono_700Bold.ttf');
+}
+
+.stage {
+  position: fixed;
+  inset: 0;
+  /* "!=" must not be drawn as one sign in a shell. */
+  font-variant-ligatures: none;
+}
+
+/* Out of view, where xterm stops drawing but can still measure. */
+.tab {
+  position: absolute;
+  inset: 0 8px 0 12px;
+  visibility: hidden;
+  transform: translateX(-200vw);
+}
+
+.tab.active {
+  visibility: visible;
+  transform: none;
+}
+
+.xterm .xterm-viewport {
+  background: none;
+}
+
+.xterm .scrollbar.vertical .slider {
+  left: auto !important;
+  right: -5px;
+  width: 3px !important;
+  border-radius: 2px;
+}
+
+.handle {
+  position: fixed;
+  top: -12px;
+  left: -22px;
+  z-index: 20;
+  width: 44px;
+  height: 44px;
+  background: radial-gradient(circle at 22px 20px, var(--accent) 8px, transparent 9px);
+}
+
+/* A handle being dragged must stay in the layout, or it would lose its pointer. */
+.handle[hidden] {
+  display: block;
+  visibility: hidden;
+}
