@@ -2,11 +2,13 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import TerminalLayer from '@/src/components/console/TerminalLayer';
 import ConnectionFormScreen from '@/src/screens/ConnectionFormScreen';
 import ConnectionsScreen from '@/src/screens/ConnectionsScreen';
 import LicencesScreen from '@/src/screens/LicencesScreen';
 import PaywallScreen from '@/src/screens/PaywallScreen';
 import SettingsScreen from '@/src/screens/SettingsScreen';
+import SnippetFormScreen from '@/src/screens/SnippetFormScreen';
 import SnippetsScreen from '@/src/screens/SnippetsScreen';
 import TerminalScreen from '@/src/screens/TerminalScreen';
 import { useTheme } from '@/src/theme';
@@ -44,9 +46,11 @@ export default function RootNavigator() {
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Snippets" component={SnippetsScreen} />
+          <Stack.Screen name="SnippetForm" component={SnippetFormScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Navigator>
+        <TerminalLayer />
       </View>
     </NavigationContainer>
   );

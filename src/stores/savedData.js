@@ -1,9 +1,18 @@
 import { create } from 'zustand';
 import { purgeSecretsOfEarlierInstall } from '@/src/device/secrets';
 import { useConnections } from './connections';
+import { useResumableShells } from './resumableShells';
 import { useSettings } from './settings';
+import { useSnippets } from './snippets';
+import { useTerminalOptions } from './terminalOptions';
 
-const savedStores = [useConnections, useSettings];
+const savedStores = [
+  useConnections,
+  useResumableShells,
+  useSettings,
+  useSnippets,
+  useTerminalOptions,
+];
 
 export const useSavedData = create(() => ({ loaded: false, unreadable: false }));
 

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '@/src/theme';
+
+/** A console's full-screen ground. Its content stays clear of the notch and above the keyboard. */
+export default function ConsoleFrame({ children }) {
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.ground}>
+      <View
+        style={[
+          styles.content,
+          { marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left },
+        ]}
+      >
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  ground: { flex: 1, backgroundColor: colors.terminal },
+  content: { flex: 1, paddingVertical: 6, gap: 6 },
+}));

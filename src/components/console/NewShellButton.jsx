@@ -1,0 +1,42 @@
+import PlusSignIcon from '@hugeicons/core-free-icons/PlusSignIcon';
+import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
+import { useTranslation } from 'react-i18next';
+import { IconButton, MenuSheet, useSheet } from '@/src/components/kit';
+import { useShellsOf } from '@/src/hooks/useShells';
+import { queryClient } from '@/src/stores/queryClient';
+import { addShell, resumeShell } from '@/src/stores/shells';
+import { leftRunningRow } from './leftRunningRow';
+
+export default function NewShellButton({ shell: { connectionId, target } }) {
+  const { t } = useTranslation();
+  const menu = useSheet();
+  const { tabless } = useShellsOf(connectionId);
+  // The terminal polls nothing, so these are the nodes as the Dashboard last saw them.
+  const knownNodes = () =>
+    queryClient.getQueryData([connectionId, 'resources'])?.nodes ?? [{ name: target.node }];
+
+  const items = [
+    ...tabless.map((session) => ({
+      ...leftRunningRow(session),
+      label: t('terminal.resumeOn', session),
+      onPress: () => resumeShell(session),
+    })),
+    ...(menu.subject ?? []).map(({ name, status }) => ({
+      icon: ServerStack01Icon,
+      label: name,
+      ...(status === 'offline' && { tone: 'danger', subtitle: t('terminal.lastSeenOffline') }),
+      onPress: () => addShell(connectionId, { node: name }),
+    })),
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={PlusSignIcon}
+        label={t('terminal.newShell')}
+        onPress={() => menu.show(knownNodes())}
+      />
+      <MenuSheet title={t('terminal.newShell')} items={items} {...menu.props} />
+    </>
+  );
+}

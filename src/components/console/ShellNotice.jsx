@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reportSave } from '@/src/components/kit';
+import { chooseResumable, useResumableShells } from '@/src/stores/resumableShells';
+import { closeShell, display } from '@/src/stores/shells';
+import ConsoleNotice from './ConsoleNotice';
+import { shellAdvice } from './shellAdvice';
+
+export default function ShellNotice({ shell }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, connectionId } = shell;
+  const [dismissed, setDismissed] = useState(null);
+  const advice = shellAdvice(
+    shell,
+    useResumableShells(({ choices }) => choices[connectionId]),
+  );
+  if (!advice || advice.name === dismissed) return null;
+
+  const { connect, attach } = display.shell(id);
+  const handlers = {
+    retry: connect,
+    reconnect: connect,
+    resume: connect,
+    resumeHere: attach,
+    makeResumable: attach,
+    close: () => closeShell(id),
+    dismiss: () => setDismissed(advice.name),
+    turnOn: () => reportSave(chooseResumable(connectionId, true)),
+    notNow: () => reportSave(chooseResumable(connectionId, false)),
+    signIn: () => navigation.navigate('Cluster', { connectionId }, { pop: true }),
+    usePassword: () =>
+      navigation.navigate('ConnectionForm', { connectionId, authMethod: 'password' }),
+  };
+
+  const { name, actions, ...notice } = advice;
+  return (
+    <ConsoleNotice
+      {...notice}
+      actions={actions.map((action) => ({
+        label: t(`terminal.actions.${action}`),
+        onPress: () => handlers[action](),
+      }))}
+    />
+  );
+}

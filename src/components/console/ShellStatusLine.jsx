@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/src/components/kit';
+import { joinFacts } from '@/src/domain/format';
+import { selectConnection, useConnections } from '@/src/stores/connections';
+import { space } from '@/src/theme';
+import { shellStatus } from './shellLooks';
+
+const small = { variant: 'detail', tone: 'muted', numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
+/** Names the connection too, since nodes of different clusters are often both called "pve". */
+export default function ShellStatusLine({ shell }) {
+  const connection = useConnections(selectConnection(shell.connectionId));
+  return (
+    <View style={styles.line}>
+      <Text role="status" aria-live="polite" {...small}>
+        {shellStatus(shell)}
+      </Text>
+      <Text role="heading" aria-level={1} ellipsizeMode="middle" style={styles.place} {...small}>
+        {joinFacts(connection?.name, shell.size && `${shell.size.cols}×${shell.size.rows}`)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+  },
+  place: { flexShrink: 1, maxWidth: 200 },
+});

@@ -1,0 +1,26 @@
+import { getStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { showToast, useSheet } from '@/src/components/kit';
+import { preparePaste } from '@/src/terminal/paste';
+
+/** The one way that text reaches a console in bulk. Render a PasteSheet with the result. */
+export function usePaste(deliver) {
+  const { t } = useTranslation();
+  const preview = useSheet();
+
+  /** Returns whether the text went at once. */
+  function offer(pasted) {
+    const { refused, text, needsPreview } = preparePaste(pasted);
+    if (refused) showToast(t(`terminal.paste.${refused}`), 'warning');
+    else if (needsPreview) preview.show(text);
+    else deliver(text);
+    return !refused && !needsPreview;
+  }
+
+  return {
+    offer,
+    deliver,
+    preview,
+    fromClipboard: async () => offer(await getStringAsync().catch(() => '')),
+  };
+}

@@ -1,0 +1,18 @@
+import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
+import { useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+/**
+ * Lets a console turn on request, even under the phone's rotation lock, until it is left.
+ * `rotate` resolves with false where the device refuses, as tablets and browsers do.
+ */
+export function useRotation() {
+  const { width, height } = useWindowDimensions();
+  useEffect(() => () => void unlockAsync().catch(() => {}), []);
+
+  return () =>
+    lockAsync(width > height ? OrientationLock.PORTRAIT_UP : OrientationLock.LANDSCAPE).then(
+      () => true,
+      () => false,
+    );
+}
