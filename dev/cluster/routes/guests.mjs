@@ -78,7 +78,7 @@ const needs = ['/vms/{vmid}', 'VM.Audit'];
 
 export const guestRoutes = [
   { on: 'GET /nodes/{node}/{type}/{vmid}/status/current', needs, answer: currentStatus },
-  { on: 'GET /nodes/{node}/{type}/{vmid}/config', needs, answer: config },
+  { on: 'GET /nodes/{node}/{type}/{vmid}/config', needs, params: { current: {} }, answer: config },
   {
     on: 'GET /nodes/{node}/{type}/{vmid}/rrddata',
     needs,

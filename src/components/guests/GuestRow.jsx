@@ -10,11 +10,11 @@ import { typeLooks } from './guestLooks';
 import { describeStatus, guestLabel, isLocked } from './guestWords';
 
 /** The one thing besides its status that a row has room to say. */
-function remarkOn(guest, progress) {
+function remarkOn(guest, progress, showNode) {
   if (progress?.phase) return null;
   if (guest.haState === 'error') return { title: t('guests.haStates.error'), tone: 'danger' };
   if (progress) return describeEnding({ action: progress.action, ending: progress.ending });
-  if (!isLocked(guest)) return null;
+  if (!isLocked(guest)) return showNode ? { title: guest.node, tone: 'muted' } : null;
   const reason = ['backup', 'migrate'].includes(guest.lock) ? guest.lock : 'other';
   return { title: t(`guests.list.locked.${reason}`), tone: 'accent' };
 }
@@ -23,11 +23,11 @@ function GuestRow({ guest, showNode, selected, onOpen }) {
   const styles = useStyles();
   const progress = useGuestProgress(guest.vmid);
   const status = describeStatus(guest, progress);
-  const remark = remarkOn(guest, progress) ?? (showNode && { title: guest.node, tone: 'muted' });
+  const remark = remarkOn(guest, progress, showNode);
   const cpu = formatPercent(guest.cpu);
   const ram = guest.mem !== null && formatBytes(guest.mem);
   const usage = ram && t('guests.list.usage', { cpu, ram });
-  const spoken = [guest.name, guestLabel(guest), status.label, remark.title, usage];
+  const spoken = [guest.name, guestLabel(guest), status.label, remark?.title, usage];
 
   return (
     <Row
