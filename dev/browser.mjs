@@ -20,6 +20,8 @@ export const launchOptions = {
     '--disable-quic',
     '--disable-gpu',
     '--no-first-run',
+    // Keeps a console page in the app's process, so that emulation and throttling reach it too.
+    '--disable-site-isolation-trials',
   ],
 };
 

@@ -1,4 +1,5 @@
-import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { spawn } from 'node:child_process';
+import { existsSync, mkdirSync, mkdtempSync, readdirSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -54,7 +55,11 @@ function scratchFolder(world) {
           // It has just ended by itself.
         }
       }
-      rmSync(world.scratch, { recursive: true, force: true, maxRetries: 5 });
+      // A program may save one last file as it is hung up on, so the removal waits a moment.
+      spawn('sh', ['-c', 'sleep 1; rm -rf -- "$0"', world.scratch], {
+        detached: true,
+        stdio: 'ignore',
+      }).unref();
     });
   }
   return world.scratch;

@@ -1,10 +1,15 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTranslation } from 'react-i18next';
+import { scheduleOnRN } from 'react-native-worklets';
 import { motion, radius, size, space, themedStyles } from '@/src/theme';
 import IconTile from './IconTile';
 import Text from './Text';
@@ -19,6 +24,12 @@ export default function SheetPanel({ open, onClose, title, icon, tone, children 
   const sheet = useRef(null);
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
+  const [arrived, setArrived] = useState(false);
+
+  useAnimatedReaction(
+    () => position.get() > -0.01,
+    (atRest) => atRest && scheduleOnRN(setArrived, true),
+  );
 
   useEffect(() => {
     if (open) sheet.current.expand();
@@ -73,6 +84,8 @@ export default function SheetPanel({ open, onClose, title, icon, tone, children 
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
+      {/* The second half of a double tap must not confirm what has not been read yet. */}
+      {!arrived && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
