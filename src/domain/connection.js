@@ -18,3 +18,13 @@ export const connectionSchema = z.object({
   lastSeenAt: z.iso.datetime().nullable(),
   serverVersion: z.string().nullable(),
 });
+
+export const usesToken = ({ authMethod }) => authMethod === 'token';
+
+export const userIdOf = ({ username, realm }) => `${username}@${realm}`;
+
+/** Who signs in: "root@pam" or "root@pam!phone". */
+export const loginOf = (connection) =>
+  usesToken(connection) ? connection.tokenId : userIdOf(connection);
+
+export const secretKindOf = (connection) => (usesToken(connection) ? 'tokenSecret' : 'password');
