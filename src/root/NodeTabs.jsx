@@ -11,6 +11,9 @@ import NodeGuestsScreen from '@/src/screens/NodeGuestsScreen';
 import NodeStorageScreen from '@/src/screens/NodeStorageScreen';
 import NodeSummaryScreen from '@/src/screens/NodeSummaryScreen';
 import NodeTasksScreen from '@/src/screens/NodeTasksScreen';
+import TabScene from './TabScene';
+
+const inTabScene = ({ children }) => <TabScene>{children}</TabScene>;
 
 const Tabs = createBottomTabNavigator();
 
@@ -34,6 +37,7 @@ export default function NodeTabs({ route }) {
     <Tabs.Navigator
       key={node}
       backBehavior="none"
+      screenLayout={inTabScene}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -80,8 +80,12 @@ export function createStandIn(moreReplies) {
     }
   }
 
-  async function request({ body, ...config }) {
-    const { statusText, data, ...reply } = await adapter({ ...config, data: body });
+  async function request({ body, signal, ...config }) {
+    const aborted = new Promise((_, reject) => signal.addEventListener('abort', reject));
+    const { statusText, data, ...reply } = await Promise.race([
+      adapter({ ...config, data: body }),
+      aborted,
+    ]);
     return { ...reply, reason: statusText, body: JSON.stringify(data) };
   }
 

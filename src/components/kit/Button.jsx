@@ -49,6 +49,6 @@ const useStyles = themedStyles(({ colors }) => ({
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
   danger: { backgroundColor: colors.danger },
-  secondary: { backgroundColor: colors.raised },
+  secondary: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.hairline },
   plain: { minHeight: size.target },
 }));

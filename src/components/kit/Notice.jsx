@@ -3,7 +3,7 @@ import AlertCircleIcon from '@hugeicons/core-free-icons/AlertCircleIcon';
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import { StyleSheet, View } from 'react-native';
-import { space, tint, useTheme } from '@/src/theme';
+import { space, useTheme } from '@/src/theme';
 import Card from './Card';
 import Icon from './Icon';
 import Spinner from './Spinner';
@@ -22,8 +22,8 @@ export default function Notice({
 }) {
   const { colors } = useTheme();
   return (
-    <Card style={[styles.card, { borderColor: `${colors[tone]}44` }]}>
-      <View style={[StyleSheet.absoluteFill, { backgroundColor: tint(colors[tone]) }]} />
+    <Card style={[styles.card, { borderColor: `${colors[tone]}59` }]}>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: `${colors[tone]}12` }]} />
       <View
         accessible
         role={tone === 'danger' ? 'alert' : 'status'}

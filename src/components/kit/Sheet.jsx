@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useContext, useEffect, useEffectEvent, useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useId, useState } from 'react';
 import { motion } from '@/src/theme';
 import { watchDismissKey } from './dismissKey';
 import { CoverScreen } from './SheetHost';
@@ -10,6 +10,8 @@ import SheetPanel from './SheetPanel';
  * Children are drawn at the SheetHost, one render late, so an input's state belongs inside them.
  */
 export default function Sheet({ open, onClose, ...panel }) {
+  // The portal lists its children unkeyed, so one sheet would inherit another's closing.
+  const key = useId();
   const cover = useContext(CoverScreen);
   const dismiss = useEffectEvent(onClose);
   const [mounted, setMounted] = useState(open);
@@ -28,7 +30,7 @@ export default function Sheet({ open, onClose, ...panel }) {
   return (
     mounted && (
       <Portal>
-        <SheetPanel open={open} onClose={onClose} {...panel} />
+        <SheetPanel key={key} open={open} onClose={onClose} {...panel} />
       </Portal>
     )
   );

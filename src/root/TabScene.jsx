@@ -1,0 +1,4 @@
+/** Phones detach a hidden tab by themselves. */
+export default function TabScene({ children }) {
+  return children;
+}
