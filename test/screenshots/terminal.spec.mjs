@@ -1,0 +1,84 @@
+import { expect, tap, test, text } from '../support/screenshots.mjs';
+import { terminalOf } from '../support/terminal.mjs';
+
+test('the terminal at work', async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  await enter(cluster);
+  await tap(page, 'Terminal on atlas');
+  const terminal = await terminalOf(page);
+  await terminal.atPrompt();
+  await shoot('terminal-offer');
+  await tap(page, 'Turn on');
+
+  await tap(page, 'New shell');
+  await shoot('terminal-new-shell');
+  await tap(page, 'borealis');
+  await page.getByRole('tab', { name: 'atlas' }).tap();
+  await terminal.focus();
+  for (const [command, answer] of [
+    ['pvecm status | grep -E "Yes|$"', 'Quorate'],
+    ['qm list', 'build-runner'],
+    ['pvesm status | grep -E "9.\\..*|$"', 'offsite'],
+  ]) {
+    await terminal.run(command);
+    await terminal.shows(new RegExp(`${answer}[^]*#$`));
+  }
+  await terminal.hold(await terminal.pointOf('backup-nfs'));
+  await terminal.keys('Ctrl');
+  await shoot('terminal');
+  await terminal.keys('Ctrl', 'Fn', 'Fn');
+  await shoot('terminal-function-keys');
+  await terminal.keys('Ctrl');
+
+  await page.getByRole('menuitem', { name: 'Find' }).tap();
+  await page.getByRole('textbox', { name: 'Find' }).fill('running');
+  await shoot('terminal-find');
+  await tap(page, 'Close');
+  await terminal.paste('apt update\napt dist-upgrade\n');
+  await shoot('terminal-paste');
+  await tap(page, 'Cancel');
+  await tap(page, 'More');
+  await shoot('terminal-menu');
+  await tap(page, 'Compose');
+  await page.getByRole('textbox', { name: 'Compose' }).fill('echo 你好');
+  await shoot('terminal-compose');
+  await tap(page, 'Close');
+
+  await terminal.run('htop');
+  await terminal.shows('Help');
+  await shoot('terminal-htop');
+  await terminal.type('q');
+  await terminal.atPrompt();
+
+  const restore = cluster.faults.add({ cut: 'before' });
+  cluster.cutLinks();
+  await expect(text(page, 'keeps trying')).toBeVisible();
+  await shoot('terminal-resuming');
+  restore();
+  await terminal.shows('Resumed');
+  await shoot('terminal-resumed');
+  await tap(page, 'Back');
+  await shoot('dashboard-shells');
+});
+
+test('snippets', async ({ page, startCluster, enter, shoot }) => {
+  await enter(await startCluster(), 'token');
+  await tap(page, 'Terminal on atlas');
+  await expect(text(page, 'Log in with a Linux account')).toBeVisible();
+  await shoot('terminal-login');
+  await tap(page, 'Snippets');
+  await shoot('terminal-snippets');
+  await tap(page, 'Edit snippets');
+  await shoot('snippets');
+  await tap(page, 'Add snippet');
+  await page.getByRole('textbox', { name: 'Command' }).fill('zpool status -x');
+  await tap(page, 'Save');
+  await shoot('snippet-form');
+});
+
+test('a terminal that is refused', async ({ page, startCluster, enter, shoot }) => {
+  await enter(await startCluster(), 'auditor');
+  await tap(page, 'Terminal on atlas');
+  await expect(text(page, 'Sys.Console')).toBeVisible();
+  await shoot('terminal-no-permission');
+});

@@ -1,0 +1,123 @@
+import { expect, tap, text } from './browser.mjs';
+
+/** Drives the terminal as a person does: by touch, the key bar and the soft keyboard. */
+export async function terminalOf(page) {
+  const devTools = await page.context().newCDPSession(page);
+  const frame = page.frameLocator('iframe[title="Terminal"]');
+  const screen = frame.locator('.tab.active .xterm-rows');
+  const lines = async () =>
+    (await screen.locator('> div').allTextContents()).map((line) =>
+      line.replaceAll('\u00a0', ' ').trimEnd(),
+    );
+
+  // Touches carry their own times, so that a busy machine cannot turn a fling into a slow drag.
+  let clock = Date.now() / 1000;
+  const touch = (type, touchPoints, afterMs = 16) =>
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints,
+      timestamp: (clock += afterMs / 1000),
+    });
+
+  async function move(paths, { fling = false } = {}) {
+    const at = (share) =>
+      paths.map(([from, to], id) => ({
+        id,
+        x: from.x + (to.x - from.x) * share,
+        y: from.y + (to.y - from.y) * share,
+      }));
+    clock = Math.max(clock, Date.now() / 1000);
+    await Promise.all([touch('touchStart', at(0)), touch('touchMove', at(0.25))]);
+    for (const share of [0.5, 0.75, 1]) await touch('touchMove', at(share));
+    await touch('touchEnd', [], fling ? 8 : 300);
+  }
+
+  const terminal = {
+    frame,
+    screen,
+    lines,
+    devTools,
+    move,
+    shows: (wanted) =>
+      expect.poll(async () => (await lines()).join('\n').trimEnd()).toMatch(wanted),
+    atPrompt: () => terminal.shows(/root@[\w-]+:~#$/),
+    type: (words) => page.keyboard.insertText(words),
+
+    async run(command) {
+      await terminal.type(command);
+      await page.keyboard.press('Enter');
+    },
+
+    async keys(...names) {
+      for (const name of names)
+        await page.getByRole('toolbar').getByLabel(name, { exact: true }).tap();
+    },
+
+    async focus() {
+      await terminal.keys('Keyboard');
+      await expect(frame.locator('.keyboard-input')).toBeFocused();
+    },
+
+    /** The middle of the cell where `words` last begin, or of the one `offset` cells on. */
+    async pointOf(words, offset = 0) {
+      await terminal.shows(words);
+      const [all, box, size] = await Promise.all([lines(), screen.boundingBox(), terminal.size()]);
+      const row = all.findLastIndex((line) => line.includes(words));
+      return {
+        x: box.x + ((all[row].indexOf(words) + offset + 0.5) * box.width) / size.cols,
+        y: box.y + ((row + 0.5) * box.height) / all.length,
+      };
+    },
+
+    async size() {
+      const [cols, rows] = /(\d+)×(\d+)/
+        .exec(await text(page, /\d+×\d+/).innerText())
+        .slice(1)
+        .map(Number);
+      return { cols, rows };
+    },
+
+    swipe: (distance, options) =>
+      move(
+        [
+          [
+            { x: 200, y: 400 - distance / 2 },
+            { x: 200, y: 400 + distance / 2 },
+          ],
+        ],
+        options,
+      ),
+
+    async hold(point) {
+      await touch('touchStart', [point]);
+      await expect(frame.locator('.handle').first()).toBeVisible();
+      await touch('touchEnd', [], 600);
+    },
+
+    async paste(words) {
+      await page.evaluate((copied) => navigator.clipboard.writeText(copied), words);
+      await terminal.keys('Paste');
+    },
+  };
+  return terminal;
+}
+
+/** From the Dashboard to a focused prompt on atlas, answering the offer of resumable shells. */
+export async function openShell(page, answer = 'Not now') {
+  await tap(page, 'Terminal on atlas');
+  const terminal = await terminalOf(page);
+  await terminal.atPrompt();
+  await tap(page, answer);
+  if (answer === 'Turn on') await expect(text(page, 'Connected · resumable')).toBeVisible();
+  await terminal.focus();
+  await terminal.atPrompt();
+  // The offer has gone, and the screen has grown into its place.
+  await expect
+    .poll(
+      async () =>
+        (await terminal.frame.locator('.stage').boundingBox()).height -
+        (await terminal.screen.boundingBox()).height,
+    )
+    .toBeLessThan(20);
+  return terminal;
+}
