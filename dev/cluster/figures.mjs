@@ -45,9 +45,8 @@ export const HISTORY_PARAMS = {
 
 /** rrddata. Where `figuresAt` gives nothing, a point holds only its time. */
 export function history(world, timeframe, figuresAt) {
-  const fine = world.pve >= 9 && timeframe !== 'hour';
-  const step = SPANS[timeframe] / (fine ? 1440 : 60);
-  const count = world.pve >= 9 ? SPANS[timeframe] / step : 70;
+  const count = world.pve >= 9 ? ({ hour: 60, week: 336 }[timeframe] ?? 1440) : 70;
+  const step = SPANS[timeframe] / (world.pve >= 9 ? count : 60);
   const end = Math.floor(nowSeconds() / step) * step;
   return Array.from({ length: count }, (_, index) => {
     const time = end - (count - 1 - index) * step;

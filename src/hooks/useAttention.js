@@ -7,7 +7,7 @@ export function useAttention(resources, status) {
   const { nodes, guests } = resources;
   const guestsById = useMemo(() => new Map(guests.map((guest) => [guest.vmid, guest])), [guests]);
   const inFigures = useMemo(() => resourceProblems(resources), [resources]);
-  const { failures, checking, ...taskErrors } = useFailedTasks(nodes, guestsById);
+  const { failures, checking, rechecking, ...taskErrors } = useFailedTasks(nodes, guestsById);
 
   const { quorate, standalone, localNode } = status.data ?? {};
   const inQuorum =
@@ -21,9 +21,17 @@ export function useAttention(resources, status) {
     guest: guestsById.get(task.vmid),
   }));
 
+  const problems = [...inQuorum, ...inFigures, ...inTasks];
+  const missed = missedChecks(resources, {
+    quorumError: !standalone && status.error,
+    ...taskErrors,
+  });
+  const clear = problems.length + missed.length === 0;
+  // Known problems stand while they are checked again, but an earlier all-clear does not.
   return {
-    problems: [...inQuorum, ...inFigures, ...inTasks],
-    missed: missedChecks(resources, { quorumError: !standalone && status.error, ...taskErrors }),
-    checking: checking || status.isPending,
+    problems,
+    missed,
+    clear,
+    checking: checking || status.isPending || (clear && rechecking),
   };
 }

@@ -9,11 +9,11 @@ import { useServerOptions } from './useServerQuery';
 const LANES = 3;
 
 const outcomes = (queries) =>
-  queries.map(({ data, error, isPending }) => ({ data, error, isPending }));
+  queries.map(({ data, error, isPending, isFetching }) => ({ data, error, isPending, isFetching }));
 
 /**
  * One unpolled read for each subject, a few at a time. `describe(subject)` gives what
- * useServerQuery takes. Each subject comes back with its `data`, `error` and `isPending`.
+ * useServerQuery takes. Each subject comes back with the state of its query.
  */
 export function useBackgroundReads(subjects, describe) {
   const toOptions = useServerOptions();

@@ -5,9 +5,11 @@ import { useServerQuery } from './useServerQuery';
 
 /** The resources plus `distinctStorages`, which lists a shared storage once. */
 export function useDistinctStorages(resources) {
+  const node = resources.nodes.find(({ status }) => status === 'online')?.name;
   const { data: alsoShared } = useServerQuery({
     key: ['unmarkedSharedStorages'],
-    read: fetchUnmarkedSharedStorages,
+    read: (client) => fetchUnmarkedSharedStorages(client, node),
+    enabled: Boolean(node),
     staleTime: Infinity,
   });
   return useMemo(

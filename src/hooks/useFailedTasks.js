@@ -72,6 +72,7 @@ export function useFailedTasks(nodes, guestsById) {
   return {
     failures: openFailures(verdicts, identities).filter(isConfirmed),
     checking: awaited.size > 0 || [newest, ...lists].some(({ isPending }) => isPending),
+    rechecking: lists.some(({ isFetching }) => isFetching),
     newestError: newest.error,
     unread: [...lists, ...runs].filter(({ error }) => error),
   };

@@ -1,3 +1,4 @@
+import { apiPath } from './apiPath';
 import { ProxmoxError } from './errors';
 import { asFlag, asNumber, asRows, asText } from './fields';
 
@@ -80,9 +81,9 @@ export async function fetchResources(client) {
   return resources;
 }
 
-/** Old servers do not mark shared storage among the resources, so their configuration is asked. */
-export async function fetchUnmarkedSharedStorages(client) {
+/** Old servers do not mark shared storage among the resources, so a node is asked. */
+export async function fetchUnmarkedSharedStorages(client, node) {
   if (client.since('5.4')) return [];
-  const definitions = asRows(await client.get('/storage'));
-  return definitions.filter(({ shared }) => asFlag(shared)).map(({ storage }) => asText(storage));
+  const storages = asRows(await client.get(apiPath`/nodes/${node}/storage`));
+  return storages.filter(({ shared }) => asFlag(shared)).map(({ storage }) => asText(storage));
 }

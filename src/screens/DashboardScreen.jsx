@@ -61,7 +61,7 @@ export default function DashboardScreen({ navigation }) {
               unprivileged ? (
                 <NoPrivileges onCheck={refresh} />
               ) : (
-                <ClusterOverview resources={data} status={status} stale={resources.isError} />
+                <ClusterOverview resources={data} status={status} />
               )
             }
           </QueryView>

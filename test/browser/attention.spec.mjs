@@ -78,6 +78,10 @@ test('a slow node delays nothing, and all is not called well until it has answer
   mend();
   await text(page, 'Retry').tap();
   await expect(text(page, 'All is well')).toBeVisible();
+
+  cluster.faults.add({ on: /borealis/, hang: 'before' });
+  await tap(page, 'Refresh');
+  await expect(text(page, 'Still checking')).toBeVisible();
 });
 
 test('a hundred problems leave the nodes within reach', async ({ page, startCluster, enter }) => {

@@ -117,16 +117,7 @@ function status({ world }) {
   ];
 }
 
-const storageDefinitions = ({ world, user }) =>
-  (can(user, 'Datastore.Audit') ? world.storages : []).map(({ name, type, content, shared }) => ({
-    storage: name,
-    type,
-    content,
-    shared: shared ? 1 : undefined,
-  }));
-
 export const clusterRoutes = [
-  { on: 'GET /storage', answer: storageDefinitions },
   { on: 'GET /cluster/resources', answer: resources },
   { on: 'GET /cluster/status', needs: ['/', 'Sys.Audit'], answer: status },
 ];

@@ -1,3 +1,4 @@
+import { can } from '../accounts.mjs';
 import { history, HISTORY_PARAMS, lastReading, nodeFigures, wasDown } from '../figures.mjs';
 import { GiB, nowSeconds } from '../units.mjs';
 
@@ -72,9 +73,25 @@ function nodeHistory({ world, params }) {
   });
 }
 
+function nodeStorages({ world, user, params }) {
+  return (can(user, 'Datastore.Audit') ? world.storagesOn(params.node) : [])
+    .filter(({ content }) => content.includes(params.content ?? ''))
+    .map(({ name, type, content, shared, inactive, total, used }) => ({
+      storage: name,
+      type,
+      content,
+      shared: shared ? 1 : 0,
+      enabled: world.pve > 4 ? 1 : undefined,
+      ...(inactive
+        ? { active: 0, total: 0, used: 0, avail: 0 }
+        : { active: 1, total, used, avail: total - used }),
+    }));
+}
+
 const needs = ['/nodes/{node}', 'Sys.Audit'];
 
 export const nodeRoutes = [
+  { on: 'GET /nodes/{node}/storage', params: { content: {}, enabled: {} }, answer: nodeStorages },
   { on: 'GET /nodes/{node}/status', needs, answer: nodeStatus },
   { on: 'GET /nodes/{node}/rrddata', needs, params: HISTORY_PARAMS, answer: nodeHistory },
 ];

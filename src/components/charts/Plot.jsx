@@ -48,7 +48,7 @@ export default function Plot({ points, fields, ceiling, start, span, width, mark
           fill="none"
           stroke={colors[lineLooks[index].tone]}
           strokeDasharray={lineLooks[index].dashes}
-          strokeWidth={points.length > width ? 1 : 2}
+          strokeWidth={points.length > width / 2 ? 1 : 2}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

@@ -27,7 +27,7 @@ export default function ClusterCard({ resources, status }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.heading]}>
         <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.name}>
           {status.data?.name ?? status.data?.localNode ?? t('cluster.unnamed')}
         </Text>
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
+  heading: { rowGap: space.sm },
   name: { flexShrink: 1 },
   tally: {
     minHeight: size.target,

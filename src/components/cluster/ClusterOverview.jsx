@@ -6,13 +6,13 @@ import ClusterCard from './ClusterCard';
 import NeedsAttention from './NeedsAttention';
 
 /** All of the Dashboard above its node cards. */
-export default function ClusterOverview({ resources: listed, status, stale }) {
+export default function ClusterOverview({ resources: listed, status }) {
   const { t } = useTranslation();
   const resources = useDistinctStorages(listed);
   return (
     <>
       <ClusterCard resources={resources} status={status} />
-      <NeedsAttention resources={resources} status={status} stale={stale} />
+      <NeedsAttention resources={resources} status={status} />
       <OpenShells />
       <Section title={t('cluster.nodes')} />
     </>

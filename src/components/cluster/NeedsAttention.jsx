@@ -1,10 +1,9 @@
-import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
-import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, Row, RowGroup, Section, Spinner } from '@/src/components/kit';
+import { Button, ButtonRow, RowGroup, Section } from '@/src/components/kit';
 import { useAttention } from '@/src/hooks/useAttention';
-import { useOnline } from '@/src/hooks/useOnline';
+import CalmRow from './CalmRow';
+import CheckingRow from './CheckingRow';
 import MissedCheckRow from './MissedCheckRow';
 import ProblemRow from './ProblemRow';
 
@@ -12,14 +11,13 @@ import ProblemRow from './ProblemRow';
 const FIRST_ROWS = 4;
 const MORE_ROWS = 20;
 
-export default function NeedsAttention({ resources, status, stale }) {
+export default function NeedsAttention({ resources, status }) {
   const { t } = useTranslation();
-  const online = useOnline();
-  const { problems, missed, checking } = useAttention(resources, status);
+  const { problems, missed, clear, checking } = useAttention(resources, status);
   const [limit, setLimit] = useState(FIRST_ROWS);
   const hidden = problems.length - limit;
-  const calm = !checking && problems.length + missed.length === 0;
 
+  if (clear) return <RowGroup>{checking ? <CheckingRow /> : <CalmRow />}</RowGroup>;
   return (
     <Section title={t('cluster.attention.title')}>
       <RowGroup>
@@ -51,21 +49,7 @@ export default function NeedsAttention({ resources, status, stale }) {
         {missed.map((each) => (
           <MissedCheckRow key={each.check} {...each} />
         ))}
-        {checking && (
-          <Row
-            icon={Search01Icon}
-            tone="muted"
-            title={t(online ? 'cluster.attention.checking' : 'cluster.attention.waiting')}
-            trailing={online && <Spinner tone="muted" />}
-          />
-        )}
-        {calm && (
-          <Row
-            icon={CheckmarkCircle02Icon}
-            tone="good"
-            title={t(online && !stale ? 'cluster.attention.calm' : 'cluster.attention.calmEarlier')}
-          />
-        )}
+        {checking && <CheckingRow />}
       </RowGroup>
     </Section>
   );

@@ -1,6 +1,7 @@
 import ComputerTerminal01Icon from '@hugeicons/core-free-icons/ComputerTerminal01Icon';
 import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconButton, Meter, Row, Text, Touchable } from '@/src/components/kit';
@@ -12,7 +13,7 @@ import { size, space } from '@/src/theme';
 import { nodeTones } from './nodeLooks';
 import TemperatureText from './TemperatureText';
 
-export default function NodeCard({ node, inView }) {
+function NodeCard({ node, inView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shell = useNodeShell(node);
@@ -67,6 +68,8 @@ export default function NodeCard({ node, inView }) {
     </View>
   );
 }
+
+export default memo(NodeCard);
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm, gap: 0 },

@@ -8,6 +8,8 @@ import NodeCard from './NodeCard';
 // FlashList would otherwise hold the nodes still and push a new problem off the top.
 const ANCHORED_AT_TOP = { disabled: true };
 
+const DRAW_AHEAD = 120;
+
 const nameOf = ({ name }) => name;
 
 /** The Dashboard's scrolling body. Only the cards near the screen are drawn. */
@@ -35,6 +37,7 @@ export default function NodeList({ nodes, stale, header, onRefresh }) {
       {...useBodyProps(onRefresh)}
       data={nodes}
       extraData={headerHeight}
+      drawDistance={DRAW_AHEAD}
       keyExtractor={nameOf}
       renderItem={renderItem}
       maintainVisibleContentPosition={ANCHORED_AT_TOP}

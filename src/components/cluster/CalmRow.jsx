@@ -1,0 +1,25 @@
+import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/src/components/kit';
+import { useNow } from '@/src/hooks/useNow';
+import { useOnline } from '@/src/hooks/useOnline';
+import { useResources } from '@/src/hooks/useResources';
+
+// The longest refresh interval plus a timeout.
+const CURRENT_FOR_MS = 75_000;
+
+/** Speaks in the present only while the figures are current. */
+export default function CalmRow() {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const now = useNow();
+  const { isError, dataUpdatedAt } = useResources();
+  const current = online && !isError && now - dataUpdatedAt < CURRENT_FOR_MS;
+  return (
+    <Row
+      icon={CheckmarkCircle02Icon}
+      tone={current ? 'good' : 'muted'}
+      title={t(current ? 'cluster.attention.calm' : 'cluster.attention.calmEarlier')}
+    />
+  );
+}
