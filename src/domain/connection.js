@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { apiBaseUrl } from './address';
 
 /** A connection as it is stored. `username` has no realm; `tokenId` is `user@realm!name`. */
 export const connectionSchema = z.object({
@@ -28,3 +29,10 @@ export const loginOf = (connection) =>
   usesToken(connection) ? connection.tokenId : userIdOf(connection);
 
 export const secretKindOf = (connection) => (usesToken(connection) ? 'tokenSecret' : 'password');
+
+/** Whether a session opened for one is good for the other. */
+export const sameAccess = (one, other) =>
+  Boolean(one && other) &&
+  apiBaseUrl(one) === apiBaseUrl(other) &&
+  loginOf(one) === loginOf(other) &&
+  one.certFingerprint === other.certFingerprint;

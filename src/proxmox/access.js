@@ -14,7 +14,7 @@ export const tokenCredentials = ({ tokenId }, secret) => ({ token: `${tokenId}=$
 /** Every 401 reads the same, so `refused` records what it was that the server turned down. */
 export const refusal = (refused) => new ProxmoxError('unauthorized', { refused });
 
-export const blame = (refused) => (error) => {
+const blame = (refused) => (error) => {
   throw error.kind === 'unauthorized' ? refusal(refused) : error;
 };
 

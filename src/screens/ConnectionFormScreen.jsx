@@ -1,5 +1,41 @@
-import ServerScreen from '@/src/components/server/ServerScreen';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import FormActions from '@/src/components/connections/FormActions';
+import LoginFields from '@/src/components/connections/LoginFields';
+import SecurityFields from '@/src/components/connections/SecurityFields';
+import ServerFields from '@/src/components/connections/ServerFields';
+import { DiscardGuard, Screen, ScrollBody } from '@/src/components/kit';
+import { useConnectionForm } from '@/src/hooks/useConnectionForm';
 
-export default function ConnectionFormScreen() {
-  return <ServerScreen title="ConnectionForm" />;
+export default function ConnectionFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const form = useConnectionForm(route.params ?? {});
+  const body = useRef(null);
+  const report = form.test.result ?? form.test.error;
+  const failed = form.outcome === 'failed';
+
+  // A notice appears above Test and Save, and would push them off the screen.
+  useEffect(() => {
+    if (report || failed) body.current.scrollToEnd();
+  }, [report, failed]);
+
+  useEffect(() => {
+    if (form.outcome === 'saved') navigation.goBack();
+  }, [form.outcome, navigation]);
+
+  return (
+    <Screen
+      title={t(form.saved ? 'connections.editTitle' : 'connections.addTitle')}
+      subtitle={form.saved?.name}
+      onBack={() => navigation.goBack()}
+    >
+      <ScrollBody form ref={body}>
+        <ServerFields form={form} />
+        <SecurityFields form={form} />
+        <LoginFields form={form} />
+        <FormActions form={form} />
+      </ScrollBody>
+      <DiscardGuard when={form.unsaved} />
+    </Screen>
+  );
 }

@@ -1,30 +1,69 @@
-import { useEffect, useState } from 'react';
-import { ScrollBody } from '@/src/components/kit';
-import ErrorNotice from '@/src/components/server/ErrorNotice';
-import ServerScreen from '@/src/components/server/ServerScreen';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import CertificatePrompt from '@/src/components/connections/CertificatePrompt';
+import ConnectFailure from '@/src/components/connections/ConnectFailure';
+import { describeFailure } from '@/src/components/connections/describeFailure';
+import PasswordStep from '@/src/components/connections/PasswordStep';
+import SavedSecretStep from '@/src/components/connections/SavedSecretStep';
+import SecondFactorStep from '@/src/components/connections/SecondFactorStep';
+import Wordmark from '@/src/components/connections/Wordmark';
+import { Button, reportSave, Screen, ScrollBody } from '@/src/components/kit';
+import OfflineBanner from '@/src/components/server/OfflineBanner';
+import { shortAddress } from '@/src/domain/address';
 import { useConnection } from '@/src/hooks/useConnection';
-import { offerPassword, tokenCredentials } from '@/src/proxmox/access';
-import { getConnection } from '@/src/stores/connections';
-import { useSessions } from '@/src/stores/sessions';
-import { openSession, readSavedSecret } from '@/src/stores/signIn';
+import { useOnline } from '@/src/hooks/useOnline';
+import { useSignIn } from '@/src/hooks/useSignIn';
+import { size, space } from '@/src/theme';
 
-async function connect(connection) {
-  const secret = await readSavedSecret(connection);
-  const credentials = connection.tokenId
-    ? tokenCredentials(connection, secret)
-    : (await offerPassword(connection, secret)).credentials;
-  await openSession(connection, credentials);
-}
+const STEPS = { saved: SavedSecretStep, password: PasswordStep, secondFactor: SecondFactorStep };
+// These are shown beside the field that was mistyped.
+const MISTAKES = ['password', 'code', 'passwordOrCode', 'recoveryKey'];
 
-export default function SignInScreen() {
-  const { id, name } = useConnection();
-  const [error, setError] = useState(useSessions.getState().endings[id]);
-  useEffect(() => {
-    if (!useSessions.getState().endings[id]) connect(getConnection(id)).catch(setError);
-  }, [id]);
+export default function SignInScreen({ navigation }) {
+  const { t } = useTranslation();
+  const connection = useConnection();
+  const online = useOnline();
+  const signIn = useSignIn(connection, reportSave);
+  const { error } = signIn;
+  const Step = STEPS[signIn.step];
+  const mistake = MISTAKES.includes(error?.refused) ? describeFailure(error, connection) : null;
+  const edit = () => navigation.navigate('ConnectionForm', { connectionId: connection.id });
+
   return (
-    <ServerScreen title={name}>
-      <ScrollBody>{error && <ErrorNotice error={error} />}</ScrollBody>
-    </ServerScreen>
+    <Screen
+      title={connection.name}
+      subtitle={shortAddress(connection)}
+      pinned={!online && <OfflineBanner />}
+      onBack={() => navigation.goBack()}
+    >
+      <ScrollBody form>
+        <View style={styles.column}>
+          {error && !mistake ? (
+            <ConnectFailure error={error} connection={connection}>
+              {!error.expired && (
+                <Button label={t('connections.editTitle')} variant="secondary" onPress={edit} />
+              )}
+            </ConnectFailure>
+          ) : (
+            <Wordmark />
+          )}
+          <Step
+            connection={connection}
+            signIn={signIn}
+            mistake={mistake && t('signIn.mistake', mistake)}
+            onEdit={edit}
+          />
+        </View>
+      </ScrollBody>
+      <CertificatePrompt
+        error={error}
+        connection={connection}
+        onAccept={(fingerprint) => reportSave(signIn.trustCertificate(fingerprint))}
+      />
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: size.form, alignSelf: 'center', gap: space.md },
+});

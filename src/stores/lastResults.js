@@ -32,3 +32,10 @@ queryClient.getQueryCache().subscribe(({ action, query }) => {
   if (savedAgo < SAVE_EVERY_MS) noteResult(connectionId, 'ok');
   else noteSeen(connectionId);
 });
+
+useSessions.subscribe(({ endings }, before) => {
+  for (const [connectionId, ending] of Object.entries(endings)) {
+    if (ending && ending !== before.endings[connectionId])
+      noteResult(connectionId, ending.signedOut ? undefined : ending.kind);
+  }
+});

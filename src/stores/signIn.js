@@ -1,14 +1,46 @@
-import { readSecret } from '@/src/device/secrets';
-import { secretKindOf } from '@/src/domain/connection';
-import { clientWith } from '@/src/proxmox/access';
-import { fetchVersion } from '@/src/proxmox/version';
+import { deleteSecrets, readSecret, saveSecret } from '@/src/device/secrets';
+import { sameAccess, secretKindOf, usesToken } from '@/src/domain/connection';
+import { offerPassword, refusal, tokenCredentials } from '@/src/proxmox/access';
+import { ProxmoxError } from '@/src/proxmox/errors';
+import { checkCredentials } from '@/src/proxmox/probe';
+import { getConnection, patchConnection } from './connections';
 import { noteSeen } from './lastResults';
 import { startSession } from './sessions';
 
-export const readSavedSecret = (connection) => readSecret(connection.id, secretKindOf(connection));
+export async function readSavedSecret(connection) {
+  const secret = await readSecret(connection.id, secretKindOf(connection)).catch(() => null);
+  if (!secret) throw refusal(usesToken(connection) ? 'tokenLost' : 'passwordLost');
+  return secret;
+}
+
+export const forgetPassword = (connectionId) =>
+  Promise.all([deleteSecrets(connectionId), patchConnection(connectionId, { hasSecret: false })]);
+
+/** A typed password that worked replaces the saved one, or leaves none. */
+export async function settlePassword({ id, hasSecret }, { password, remember }) {
+  if (remember) {
+    await saveSecret(id, 'password', password);
+    await patchConnection(id, { hasSecret: true });
+  } else if (hasSecret) await forgetPassword(id);
+}
+
+/** Gives what offerPassword gives. A refused password is forgotten, lest it lock the account. */
+export async function offerSavedSecret(connection) {
+  const secret = await readSavedSecret(connection);
+  if (usesToken(connection)) return { credentials: tokenCredentials(connection, secret) };
+  try {
+    return await offerPassword(connection, secret);
+  } catch (error) {
+    if (error.refused !== 'password') throw error;
+    await forgetPassword(connection.id).catch(() => {});
+    throw refusal('savedPassword');
+  }
+}
 
 export async function openSession(connection, credentials) {
-  const serverVersion = await fetchVersion(clientWith(connection, credentials));
+  const serverVersion = await checkCredentials(connection, credentials);
+  // It may have been edited or deleted while the server was answering.
+  if (!sameAccess(connection, getConnection(connection.id))) throw new ProxmoxError('cancelled');
   noteSeen(connection.id, { serverVersion });
   startSession(connection.id, credentials, serverVersion);
 }

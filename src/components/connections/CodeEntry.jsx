@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Text } from '@/src/components/kit';
+import { CODE_LENGTH } from '@/src/domain/secondFactor';
+import { space } from '@/src/theme';
+import CodeField from './CodeField';
+
+export default function CodeEntry({ signIn, mistake }) {
+  const { t } = useTranslation();
+  const [{ code, incomplete }, setEntry] = useState({ code: '' });
+  const [tries, setTries] = useState(0);
+  const problem = incomplete ? t('signIn.code.incomplete') : !code && mistake;
+
+  async function submit() {
+    if (code.length < CODE_LENGTH) return setEntry({ code, incomplete: true });
+    await signIn.submitFactor({ factor: 'code', value: code });
+    // A code counts once, and each repeat is a step towards a lockout: the boxes start empty.
+    setEntry({ code: '' });
+    return setTries(tries + 1);
+  }
+
+  return (
+    <>
+      <CodeField
+        key={tries}
+        invalid={Boolean(problem)}
+        onChange={(next) => setEntry({ code: next })}
+        onSubmit={submit}
+      />
+      {problem ? (
+        <Text role="alert" variant="detail" tone="danger" centered>
+          {problem}
+        </Text>
+      ) : null}
+      <Button
+        label={t('signIn.submit')}
+        busy={signIn.busy}
+        style={styles.submit}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ submit: { marginTop: space.sm } });

@@ -1,0 +1,78 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import OtpTextInput from 'react-native-otp-textinput';
+import { CODE_LENGTH, codeAfterInput } from '@/src/domain/secondFactor';
+import { fonts, radius, themedStyles, useTheme } from '@/src/theme';
+
+/**
+ * Six boxes that act as one field. Left to itself the library keeps one digit of a paste, ignores
+ * a paste with a space in it, and throws on Backspace after a skipped box.
+ */
+export default function CodeField({ invalid, onChange, onSubmit }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors, dark } = useTheme();
+  const boxes = useRef(null);
+  const code = useRef('');
+
+  const nextBox = () => Math.min(code.current.length, CODE_LENGTH - 1);
+  const focusNextBox = () => boxes.current?.inputs[nextBox()].focus();
+
+  function show(next) {
+    code.current = next;
+    boxes.current.setValue(next);
+    onChange(next);
+  }
+
+  const take = (text, index) => show(codeAfterInput(code.current, text, index));
+
+  return (
+    <OtpTextInput
+      ref={boxes}
+      autoFocus
+      aria-label={t('signIn.code.label')}
+      aria-invalid={invalid}
+      autoComplete="one-time-code"
+      keyboardType="number-pad"
+      keyboardAppearance={dark ? 'dark' : 'light'}
+      inputCount={CODE_LENGTH}
+      maxLength={undefined}
+      maxFontSizeMultiplier={1.4}
+      tintColor={colors.accent}
+      offTintColor={invalid ? colors.danger : colors.outline}
+      containerStyle={styles.row}
+      textInputStyle={styles.box}
+      handleCellTextChange={take}
+      handleTextChange={focusNextBox}
+      onFocus={focusNextBox}
+      onChange={({ nativeEvent: { text } }) => /[^\da-z]/i.test(text) && take(text, nextBox())}
+      onKeyPress={({ nativeEvent: { key } }) => {
+        // In a filled box, Backspace arrives as a change of text instead.
+        if (key === 'Backspace' && code.current.length < CODE_LENGTH)
+          show(code.current.slice(0, -1));
+      }}
+      onSubmitEditing={onSubmit}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { gap: 7 },
+  box: {
+    flex: 1,
+    minWidth: 0,
+    height: 56,
+    margin: 0,
+    padding: 0,
+    borderWidth: 1.5,
+    borderBottomWidth: 1.5,
+    borderRadius: radius.key,
+    backgroundColor: colors.raised,
+    color: colors.text,
+    fontFamily: fonts.bold,
+    fontWeight: 'normal',
+    fontSize: 24,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

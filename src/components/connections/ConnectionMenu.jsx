@@ -1,0 +1,75 @@
+import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
+import Edit02Icon from '@hugeicons/core-free-icons/Edit02Icon';
+import Key01Icon from '@hugeicons/core-free-icons/Key01Icon';
+import Logout01Icon from '@hugeicons/core-free-icons/Logout01Icon';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  ConfirmSheet,
+  MenuSheet,
+  Notice,
+  reportSave,
+  showToast,
+  useSheet,
+} from '@/src/components/kit';
+import { usesToken } from '@/src/domain/connection';
+import { useShellsLeftRunning } from '@/src/hooks/useShells';
+import { deleteConnection } from '@/src/stores/editConnections';
+import { signOut, useSessions } from '@/src/stores/sessions';
+import { forgetPassword } from '@/src/stores/signIn';
+
+export default function ConnectionMenu({ connection, ...sheet }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, name } = connection;
+  const signedIn = useSessions(({ sessions }) => Boolean(sessions[id]));
+  const shells = useShellsLeftRunning(id);
+  const deletion = useSheet();
+
+  const items = [
+    {
+      icon: Edit02Icon,
+      label: t('connections.edit'),
+      onPress: () => navigation.navigate('ConnectionForm', { connectionId: id }),
+    },
+    signedIn && { icon: Logout01Icon, label: t('connections.signOut'), onPress: () => signOut(id) },
+    connection.hasSecret &&
+      !usesToken(connection) && {
+        icon: Key01Icon,
+        label: t('connections.forgetPassword'),
+        onPress: () => reportSave(forgetPassword(id)),
+      },
+    {
+      icon: Delete02Icon,
+      tone: 'danger',
+      label: t('connections.delete.confirm'),
+      onPress: deletion.show,
+    },
+  ];
+
+  return (
+    <>
+      <MenuSheet title={name} items={items} {...sheet} />
+      <ConfirmSheet
+        icon={Delete02Icon}
+        title={t('connections.delete.title', { name })}
+        message={t('connections.delete.message')}
+        confirmLabel={t('connections.delete.confirm')}
+        onConfirm={() =>
+          deleteConnection(id).catch(() => showToast(t('connections.delete.failed'), 'danger'))
+        }
+        {...deletion.props}
+      >
+        {shells.length > 0 && (
+          <Notice
+            tone="warning"
+            message={t('connections.delete.shells', {
+              count: shells.length,
+              nodes: [...new Set(shells.map(({ node }) => node))].join(', '),
+            })}
+          />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { Platform } from 'react-native';
+import { describeError } from '@/src/components/server/describeError';
+import { usesToken } from '@/src/domain/connection';
+import { causeBeforeSession } from '@/src/proxmox/probe';
+import { t } from '@/src/strings';
+
+function causeOf(error, connection) {
+  const cause = causeBeforeSession(error);
+  if (cause) return cause;
+  if (error.expired) return 'expired';
+  if (error.kind === 'unauthorized' && usesToken(connection)) return 'token';
+  if (error.kind === 'redirected') return connection.https ? 'gateway' : 'wantsHttps';
+  if (error.kind === 'certificateUntrusted')
+    return connection.acceptSelfSigned ? 'notAccepted' : 'selfSignedOff';
+  return undefined;
+}
+
+/** Why Test or signing in failed, as a `title` and a `message`. */
+export function describeFailure(error, connection) {
+  const cause = causeOf(error, connection);
+  if (cause) {
+    return {
+      title: t(`signIn.failures.${cause}.title`),
+      message: t(`signIn.failures.${cause}.message`),
+    };
+  }
+  const { title, message } = describeError(error);
+  const mayLackPermission =
+    Platform.OS === 'ios' && ['unreachable', 'timeout'].includes(error.kind);
+  return { title, message: mayLackPermission ? `${message} ${t('signIn.localNetwork')}` : message };
+}

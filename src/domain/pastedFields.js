@@ -1,0 +1,37 @@
+import { splitAddress, tidyPathPrefix } from './address';
+
+// Chat apps and web pages slip these into copied text.
+const INVISIBLE = /[\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/g;
+
+function splitToken(text) {
+  const bare = text.replace(/^(Authorization:\s*)?PVEAPIToken[= ]/i, '');
+  const [, tokenId, tokenSecret] = /^(\S+@[^\s@!]+![^\s=]+)(?:[\s=]+(.*))?$/.exec(bare) ?? [];
+  return tokenId && { authMethod: 'token', tokenId, ...(tokenSecret && { tokenSecret }) };
+}
+
+/** A directory's usernames can be mail addresses, so an ending with a dot is not taken for a realm. */
+function splitUser(text, chosenRealm) {
+  const [, username, realm] = /^(.+)@([^@]+)$/.exec(text) ?? [];
+  const isRealm = realm && (realm === chosenRealm || !realm.includes('.'));
+  return isRealm ? { username, realm } : { username: text };
+}
+
+const splitters = {
+  port: (port) => ({ port }),
+  pathPrefix: (text) => ({ pathPrefix: tidyPathPrefix(text) }),
+  host: splitAddress,
+  realm: (text) => ({ realm: text.replace(/^@/, '') }),
+  username: (text, { realm }) => ({
+    username: '',
+    ...(splitToken(text) ?? splitUser(text, realm)),
+  }),
+  tokenSecret: (text) => ({ tokenSecret: '', ...(splitToken(text) ?? { tokenSecret: text }) }),
+  tokenId: (text, { authMethod }) => ({ tokenId: text, ...splitToken(text), authMethod }),
+};
+
+/** The form's values, with what was pasted into the named fields moved to where it belongs. */
+export const spreadPasted = (values, names = Object.keys(splitters)) =>
+  names.reduce(
+    (all, name) => ({ ...all, ...splitters[name]?.(all[name].replace(INVISIBLE, '').trim(), all) }),
+    values,
+  );

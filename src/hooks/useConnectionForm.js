@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { apiBaseUrl, originOf } from '@/src/domain/address';
+import { sameAccess, usesToken } from '@/src/domain/connection';
+import { draftOf, formSchema, formValuesOf, pinOf } from '@/src/domain/connectionForm';
+import { spreadPasted } from '@/src/domain/pastedFields';
+import { probeServer } from '@/src/proxmox/probe';
+import { getConnection, useConnections } from '@/src/stores/connections';
+import { saveConnection } from '@/src/stores/editConnections';
+import { noteResult } from '@/src/stores/lastResults';
+import { readSavedSecret } from '@/src/stores/signIn';
+
+const TESTED_FIELDS = ['host', 'port', 'pathPrefix', 'tokenId', 'tokenSecret'];
+
+/** A test's outcome is shown only while these stay as they were. */
+const testedPart = (values) =>
+  JSON.stringify([
+    apiBaseUrl(values),
+    pinOf(values),
+    values.acceptSelfSigned,
+    usesToken(values) ? [values.tokenId, values.tokenSecret] : values.realm,
+  ]);
+
+async function probe({ connection, tokenSecret }) {
+  try {
+    const secret = usesToken(connection) && (tokenSecret ?? (await readSavedSecret(connection)));
+    return { result: await probeServer(connection, secret) };
+  } catch (error) {
+    return { error };
+  }
+}
+
+/** The form that adds a connection, or edits `connectionId`. `authMethod` preselects a method. */
+export function useConnectionForm({ connectionId, authMethod }) {
+  const [subject] = useState(() => ({
+    id: connectionId ?? randomUUID(),
+    saved: getConnection(connectionId),
+  }));
+  const { id, saved } = subject;
+  const others = useConnections().connections.filter((each) => each.id !== id);
+  const form = useForm({
+    defaultValues: { ...formValuesOf(saved), ...(authMethod && { authMethod }) },
+    resolver: zodResolver(formSchema({ saved, others })),
+  });
+  const { isDirty, isSubmitting, errors } = form.formState;
+  const values = useWatch({ control: form.control });
+  const [test, setTest] = useState({});
+  const [outcome, setOutcome] = useState(null);
+
+  function change(fields) {
+    const tested = testedPart(form.getValues());
+    for (const [name, value] of Object.entries(fields)) {
+      if (value !== form.getValues(name)) form.setValue(name, value, { shouldDirty: true });
+    }
+    if (testedPart(form.getValues()) !== tested) setTest({});
+    if (Object.keys(errors).length > 0) form.trigger(Object.keys(errors));
+  }
+
+  const tidy = (names) => change(spreadPasted(form.getValues(), names));
+
+  async function runTest() {
+    tidy();
+    if (!(await form.trigger(TESTED_FIELDS, { shouldFocus: true }))) return;
+    const tested = testedPart(form.getValues());
+    const draft = draftOf(form.getValues(), subject);
+    setTest({ busy: true });
+    const found = await probe(draft);
+    if (!draft.tokenSecret && sameAccess(draft.connection, getConnection(id)))
+      noteResult(id, found.error?.kind ?? 'ok');
+    if (testedPart(form.getValues()) === tested) setTest(found);
+  }
+
+  const store = (valid) =>
+    saveConnection(draftOf(valid, subject)).then(
+      () => setOutcome('saved'),
+      () => setOutcome('failed'),
+    );
+
+  return {
+    control: form.control,
+    values,
+    saved,
+    unsaved: isDirty && outcome !== 'saved',
+    saving: isSubmitting || outcome === 'saved',
+    outcome,
+    test,
+    change,
+    tidy,
+    runTest,
+
+    save() {
+      tidy();
+      setOutcome(null);
+      return form.handleSubmit(store)();
+    },
+
+    trustCertificate(certFingerprint) {
+      change({ certFingerprint, pinOrigin: originOf(form.getValues()) });
+      return runTest();
+    },
+  };
+}

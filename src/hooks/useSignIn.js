@@ -1,0 +1,96 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useReducer, useRef } from 'react';
+import { usesToken } from '@/src/domain/connection';
+import { answerChallenge, offerPassword } from '@/src/proxmox/access';
+import { getConnection, patchConnection } from '@/src/stores/connections';
+import { noteResult } from '@/src/stores/lastResults';
+import { useSessions } from '@/src/stores/sessions';
+import { offerSavedSecret, openSession, settlePassword } from '@/src/stores/signIn';
+
+const AT_REST = { busy: false, typing: false, challenge: undefined, error: undefined };
+
+const merge = (state, change) => ({ ...state, ...change });
+
+function opening({ id, hasSecret }) {
+  const ending = useSessions.getState().endings[id];
+  // After any other ending, signing in unasked would undo a sign-out or loop on a 401.
+  if (hasSecret && (!ending || ending.expired)) return { ...AT_REST, busy: true };
+  return { ...AT_REST, error: ending?.signedOut ? undefined : ending };
+}
+
+function stepOf(connection, { challenge, typing }) {
+  if (challenge) return 'secondFactor';
+  return usesToken(connection) || (connection.hasSecret && !typing) ? 'saved' : 'password';
+}
+
+/**
+ * Signing in, at the step 'saved', 'password' or 'secondFactor'. It starts over whenever the screen
+ * comes into view. `reportSave` takes the writes to storage that signing in does not wait for.
+ */
+export function useSignIn(connection, reportSave) {
+  const { id } = connection;
+  const [state, update] = useReducer(merge, connection, opening);
+  const running = useRef(false);
+  const lastOffer = useRef(null);
+  const typed = useRef(null);
+
+  const attempt = useCallback(
+    async (offer) => {
+      if (running.current) return;
+      running.current = true;
+      lastOffer.current = offer;
+      update({ busy: true, error: undefined });
+      try {
+        const target = getConnection(id);
+        const { challenge, credentials } = await offer(target);
+        if (challenge) {
+          update({ busy: false, challenge });
+          return;
+        }
+        await openSession(target, credentials);
+        if (typed.current) reportSave(settlePassword(target, typed.current));
+      } catch (error) {
+        noteResult(id, error.kind);
+        update({ busy: false, error, ...(error.refused === 'passwordLost' && { typing: true }) });
+      } finally {
+        running.current = false;
+      }
+    },
+    [id, reportSave],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (running.current) return;
+      const first = opening(getConnection(id));
+      typed.current = null;
+      lastOffer.current = null;
+      update(first);
+      if (first.busy) attempt(offerSavedSecret);
+    }, [id, attempt]),
+  );
+
+  return {
+    ...state,
+    step: stepOf(connection, state),
+    submitSaved: () => attempt(offerSavedSecret),
+    typePassword: () => update({ ...AT_REST, typing: true }),
+
+    submitPassword(password, remember) {
+      typed.current = { password, remember };
+      return attempt((target) => offerPassword(target, password));
+    },
+
+    submitFactor: (answer) =>
+      attempt(async (target) => ({
+        credentials: await answerChallenge(target, state.challenge, answer),
+      })),
+
+    /** The refused handshake sent nothing, so what it held back now goes for the first time. */
+    async trustCertificate(certFingerprint) {
+      await patchConnection(id, { certFingerprint });
+      update({ error: undefined });
+      if (lastOffer.current) attempt(lastOffer.current);
+    },
+  };
+}
