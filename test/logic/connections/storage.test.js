@@ -1,0 +1,97 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deleteAllSecrets, readSecret, saveSecret } from '@/src/device/secrets';
+import { getConnection, patchConnection, useConnections } from '@/src/stores/connections';
+import { deleteConnection, saveConnection } from '@/src/stores/editConnections';
+import { clientFor, useSessions } from '@/src/stores/sessions';
+import { openSession } from '@/src/stores/signIn';
+import { connection, setUpDevice } from '../../support/device';
+import { deleteItemAsync, keychain, setItemAsync } from '../../support/secureStore';
+
+const withToken = { ...connection, authMethod: 'token', tokenId: 'root@pam!a', hasSecret: true };
+const failOnce = (mock) => mock.mockRejectedValueOnce(new Error('full'));
+
+beforeEach(async () => {
+  await setUpDevice({
+    connections: [withToken],
+    replies: { 'GET /version': { version: '6.4-14' } },
+  });
+  await saveSecret('lab', 'tokenSecret', 'old');
+});
+
+test('saves made together all count, and a failed one changes nothing', async () => {
+  failOnce(AsyncStorage.setItem);
+  await Promise.allSettled(
+    [{ host: 'lost' }, { name: 'A' }, { port: 1 }].map((change) => patchConnection('lab', change)),
+  );
+  await useConnections.load();
+  expect(getConnection('lab')).toEqual({ ...withToken, name: 'A', port: 1 });
+});
+
+test.each(['{"format":1,', '{"format":99,"data":{"connections":[]}}'])(
+  '%s is kept aside',
+  async (text) => {
+    await AsyncStorage.setItem('quorate.connections', text);
+    expect(await useConnections.load()).toEqual({ keptAside: true });
+    await useConnections.save({ connections: [] });
+    expect((await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).flat()).toContain(text);
+  },
+);
+
+test('no secret survives deleting them all', async () => {
+  await saveSecret('other', 'password', 'word');
+  await deleteAllSecrets();
+  expect(keychain.size).toBe(0);
+});
+
+test('no secret survives a reinstall', async () => {
+  await AsyncStorage.clear();
+  expect(await readSecret('lab', 'tokenSecret')).toBeNull();
+});
+
+test.each([
+  ['secure store', setItemAsync],
+  ['storage', AsyncStorage.setItem],
+])('a failing %s leaves nothing of a new connection', async (_, write) => {
+  failOnce(write);
+  await expect(
+    saveConnection({ connection: { ...withToken, id: 'new' }, tokenSecret: 'new' }),
+  ).rejects.toThrow();
+  expect(getConnection('new')).toBeUndefined();
+  expect(await readSecret('new', 'tokenSecret')).toBeNull();
+});
+
+test('a save cut short never leaves the old secret at a new address', async () => {
+  failOnce(setItemAsync);
+  await expect(
+    saveConnection({ connection: { ...withToken, host: 'other.test' }, tokenSecret: 'new' }),
+  ).rejects.toThrow();
+  expect(await readSecret('lab', 'tokenSecret')).toBeNull();
+  expect(useSessions.getState().sessions.lab).toBeUndefined();
+});
+
+test('renaming keeps the session and the secret', async () => {
+  await saveConnection({ connection: { ...withToken, name: 'Renamed' }, tokenSecret: null });
+  expect(await readSecret('lab', 'tokenSecret')).toBe('old');
+  expect(useSessions.getState().sessions.lab).toBeDefined();
+});
+
+test('a connection stays until its secret is really gone', async () => {
+  failOnce(deleteItemAsync);
+  await expect(deleteConnection('lab')).rejects.toThrow();
+  expect(getConnection('lab')).toBeDefined();
+  await deleteConnection('lab');
+  expect([getConnection('lab'), keychain.size]).toEqual([undefined, 0]);
+});
+
+test('a session knows its server version even when storage fails', async () => {
+  failOnce(AsyncStorage.setItem);
+  await openSession(withToken, { token: 'token' });
+  expect(clientFor('lab').since('7')).toBe(false);
+});
+
+test('a sign-in that outlasts an edit opens no session', async () => {
+  await saveConnection({ connection: { ...withToken, host: 'other.test' } });
+  await expect(openSession(withToken, { token: 'token' })).rejects.toMatchObject({
+    kind: 'cancelled',
+  });
+});

@@ -1,0 +1,79 @@
+import {
+  card,
+  chooseFromMenu,
+  expectDashboard,
+  field,
+  fill,
+  submitCode,
+  submitPassword,
+  toggle,
+  unremembered,
+  wrongCode,
+} from '../support/connections.mjs';
+import { button, demoConnection, tap, test, text } from '../support/screenshots.mjs';
+
+test('adding a connection', async ({ page, openApp, startCluster, shoot }) => {
+  const cluster = await startCluster();
+  await openApp([]);
+  await button(page, 'Add').waitFor();
+  await shoot('connections-empty');
+  await tap(page, 'Add');
+  await fill(page, { Name: 'Home lab', Host: 'localhost', Port: 70000 });
+  await tap(page, 'Save');
+  await shoot('connections-form-error');
+  await fill(page, { Port: cluster.port });
+  await tap(page, 'Test');
+  await button(page, 'Accept').waitFor();
+  await shoot('connections-certificate');
+  await tap(page, 'Accept');
+  await text(page, 'The server is reachable').waitFor();
+  await shoot('connections-form-tested');
+  await toggle(page, 'Use HTTPS');
+  await page.getByRole('radio', { name: 'API token' }).tap();
+  await shoot('connections-form-token');
+});
+
+test('the list', async ({ page, openApp, startCluster, shoot }) => {
+  const cluster = await startCluster();
+  const name = 'Frankfurt production cluster, second row';
+  const certFingerprint = cluster.fingerprint.split(':').reverse().join(':');
+  await openApp([
+    demoConnection(cluster, 'root'),
+    demoConnection(cluster, 'auditor', { name, certFingerprint }),
+    demoConnection(cluster, 'token'),
+  ]);
+  await card(page, name).tap();
+  await text(page, 'The certificate has changed').waitFor();
+  await shoot('sign-in-certificate-changed');
+  await tap(page, 'Back');
+  await card(page).first().tap();
+  await expectDashboard(page);
+  await tap(page, 'Back');
+  await shoot('connections-list');
+  await page.context().setOffline(true);
+  await tap(page, 'Options for Home lab');
+  await shoot('connections-menu-offline');
+  await tap(page, 'Sign out');
+  await chooseFromMenu(page, 'Delete');
+  await shoot('connections-delete');
+});
+
+test('signing in', async ({ page, openApp, startCluster, shoot }) => {
+  const cluster = await startCluster();
+  const user = cluster.logins.totp;
+  await openApp([unremembered(cluster, 'totp', { name: 'Home lab' })]);
+  await card(page).tap();
+  await shoot('sign-in-password');
+  cluster.faults.add({ times: 1, cut: 'before' });
+  await submitPassword(page, user.password);
+  await text(page, "Can't reach the server").waitFor();
+  await shoot('sign-in-unreachable');
+  await tap(page, 'Sign in');
+  await submitCode(page, wrongCode(user));
+  await text(page, /^Wrong code/).waitFor();
+  await shoot('sign-in-wrong-code');
+  await field(page, 'Code').first().fill('481');
+  await shoot('sign-in-code');
+  await tap(page, 'Use a recovery key');
+  await shoot('sign-in-recovery-key');
+});
