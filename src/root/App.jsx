@@ -4,6 +4,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Toast } from '@/src/components/kit';
 import { loadSavedData, useSavedData } from '@/src/stores/savedData';
+import { keepTicketsFresh } from '@/src/stores/sessions';
 import { fontFiles } from '@/src/theme/fontFiles';
 import Providers from './Providers';
 import RootNavigator from './RootNavigator';
@@ -14,6 +15,7 @@ export default function App() {
 
   useEffect(() => {
     loadSavedData();
+    return keepTicketsFresh();
   }, []);
 
   useEffect(() => {
