@@ -113,6 +113,14 @@ test('a dead node is named, is never asked, and runs no guests', async ({
   await expect(text(page, '74 °C')).toHaveCSS('color', AMBER);
 });
 
+test("a node's shell is one tap away", async ({ page, startCluster, enter }) => {
+  const cluster = await startCluster();
+  cluster.faults.add({ on: /termproxy/, hang: 'before' });
+  await enter(cluster);
+  await tap(page, 'Terminal on borealis');
+  await expect.poll(() => cluster.sent(/POST \/nodes\/borealis\/termproxy/)).toHaveLength(1);
+});
+
 test('one 403 names its privilege and blanks nothing else', async ({
   page,
   startCluster,

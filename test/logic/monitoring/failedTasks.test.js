@@ -1,3 +1,4 @@
+import { problemRows } from '@/src/components/cluster/problemRows';
 import { jobsToCompare, openFailures } from '@/src/domain/failedTasks';
 import { createLimiter } from '@/src/domain/limiter';
 import {
@@ -93,6 +94,18 @@ test('a failure is found behind pages of closed consoles, and older pages are le
     'no space',
   ]);
   expect(client.get).toHaveBeenCalledTimes(3);
+});
+
+test.each([
+  ['vzdump:', 'Backup job on a failed'],
+  ['qmstart:100', 'Start of guest 100 failed'],
+  ['srvrestart:pveproxy', 'Service restart of pveproxy on a failed'],
+])('a failed %s reads "%s" and leads to its log', async (work, title) => {
+  const [task] = await verdictsOf(row(work, 5, 'exit code 1'));
+  expect(problemRows.failedTask({ task })).toMatchObject({
+    title,
+    route: ['Task', { upid: task.upid }],
+  });
 });
 
 test('a read that hangs or fails holds up no other, and lanes are not exceeded', async () => {
