@@ -32,8 +32,11 @@ async function probe({ connection, tokenSecret }) {
   }
 }
 
-/** The form that adds a connection, or edits `connectionId`. `authMethod` preselects a method. */
-export function useConnectionForm({ connectionId, authMethod }) {
+/**
+ * The form that adds a connection, or edits `connectionId`. `authMethod` preselects a method.
+ * `onInvalid(errors)` is called when Save is refused, before the first such field takes the focus.
+ */
+export function useConnectionForm({ connectionId, authMethod }, onInvalid) {
   const [subject] = useState(() => ({
     id: connectionId ?? randomUUID(),
     saved: getConnection(connectionId),
@@ -93,7 +96,7 @@ export function useConnectionForm({ connectionId, authMethod }) {
     save() {
       tidy();
       setOutcome(null);
-      return form.handleSubmit(store)();
+      return form.handleSubmit(store, onInvalid)();
     },
 
     trustCertificate(certFingerprint) {

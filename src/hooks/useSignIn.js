@@ -7,7 +7,7 @@ import { noteResult } from '@/src/stores/lastResults';
 import { useSessions } from '@/src/stores/sessions';
 import { offerSavedSecret, openSession, settlePassword } from '@/src/stores/signIn';
 
-const AT_REST = { busy: false, typing: false, challenge: undefined, error: undefined };
+const AT_REST = { busy: false, typing: false, challenge: null, earned: null, error: undefined };
 
 const merge = (state, change) => ({ ...state, ...change });
 
@@ -82,9 +82,14 @@ export function useSignIn(connection, reportSave) {
     },
 
     submitFactor: (answer) =>
-      attempt(async (target) => ({
-        credentials: await answerChallenge(target, state.challenge, answer),
-      })),
+      attempt(async (target) => {
+        const credentials = await answerChallenge(target, state.challenge, answer);
+        update({ earned: credentials });
+        return { credentials };
+      }),
+
+    /** A code or key is spent once accepted, so a dropped link after that must not cost another. */
+    finish: () => attempt(() => ({ credentials: state.earned })),
 
     /** The refused handshake sent nothing, so what it held back now goes for the first time. */
     async trustCertificate(certFingerprint) {

@@ -9,8 +9,11 @@ import { useConnectionForm } from '@/src/hooks/useConnectionForm';
 
 export default function ConnectionFormScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const form = useConnectionForm(route.params ?? {});
   const body = useRef(null);
+  const form = useConnectionForm(route.params ?? {}, ({ name, host, port, pathPrefix }) => {
+    // Focus alone can leave these under the header.
+    if (name || host || port || pathPrefix) body.current.scrollTo({ y: 0, animated: false });
+  });
   const report = form.test.result ?? form.test.error;
   const failed = form.outcome === 'failed';
 

@@ -5,9 +5,11 @@ import {
   expectDashboard,
   field,
   fill,
+  submitPassword,
   toggle,
 } from '../support/connections.mjs';
 import { hasNginx, startProxyFromManual } from '../support/proxyFromManual.mjs';
+import { terminalOf } from '../support/terminal.mjs';
 
 const stored = (page) =>
   page.evaluate(() => JSON.parse(localStorage['quorate.connections']).data.connections);
@@ -52,7 +54,11 @@ test('acceptance 3: Test goes through the path prefix', async ({ page, openApp, 
   expect(await stored(page)).toMatchObject([{ certFingerprint: cluster.fingerprint }]);
 });
 
-test('acceptance 3: Test goes through a real nginx', async ({ page, openApp, startCluster }) => {
+test('acceptance 3: Test and a shell go through a real nginx', async ({
+  page,
+  openApp,
+  startCluster,
+}) => {
   test.skip(!hasNginx() && !process.env.CI, 'nginx is not installed');
   const cluster = await startCluster();
   const proxy = await startProxyFromManual(cluster);
@@ -60,6 +66,15 @@ test('acceptance 3: Test goes through a real nginx', async ({ page, openApp, sta
     await openApp([]);
     await testThroughProxy(page, proxy);
     expect(cluster.sent()[0].fullPath).toBe('/api2/json/version');
+
+    await tap(page, 'Save');
+    await card(page, 'Proxied').tap();
+    await submitPassword(page, cluster.logins.root.password);
+    await page
+      .getByRole('button', { name: /^Terminal/ })
+      .first()
+      .tap();
+    await (await terminalOf(page)).atPrompt();
   } finally {
     await proxy.close();
   }

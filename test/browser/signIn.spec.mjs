@@ -66,7 +66,9 @@ test('the code boxes take pastes and stray keys, and a recovery key signs in', a
 
   await tap(page, 'Use a recovery key');
   await fill(page, { 'Recovery key': ` ${cluster.logins.totp.recoveryKeys[0].toUpperCase()} ` });
+  cluster.faults.add({ on: /version/, times: 1, cut: 'before' });
   await tap(page, 'Sign in');
+  await tap(page, 'Retry');
   await expectDashboard(page);
   expect(cluster.sent(/POST/)).toHaveLength(2);
 });

@@ -45,7 +45,8 @@ function signIn(call) {
   if (params.password !== account.password) throw refusal();
   if (!account.totp) return accounts.issueTicket(account);
 
-  if (world.pve === 4 || params.otp) {
+  if (world.pve === 4 && !params.otp) throw refusal();
+  if (params.otp) {
     checkCode(world, account, params.otp);
     return accounts.issueTicket(account);
   }

@@ -13,17 +13,21 @@ export default function CodeEntry({ signIn, mistake }) {
   const problem = incomplete ? t('signIn.code.incomplete') : !code && mistake;
 
   async function submit() {
-    if (code.length < CODE_LENGTH) return setEntry({ code, incomplete: true });
+    if (code.length < CODE_LENGTH) {
+      setEntry({ code, incomplete: true });
+      return;
+    }
     await signIn.submitFactor({ factor: 'code', value: code });
     // A code counts once, and each repeat is a step towards a lockout: the boxes start empty.
     setEntry({ code: '' });
-    return setTries(tries + 1);
+    setTries(tries + 1);
   }
 
   return (
     <>
       <CodeField
         key={tries}
+        filled={code.length}
         invalid={Boolean(problem)}
         onChange={(next) => setEntry({ code: next })}
         onSubmit={submit}

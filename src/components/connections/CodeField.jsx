@@ -8,12 +8,17 @@ import { fonts, radius, themedStyles, useTheme } from '@/src/theme';
  * Six boxes that act as one field. Left to itself the library keeps one digit of a paste, ignores
  * a paste with a space in it, and throws on Backspace after a skipped box.
  */
-export default function CodeField({ invalid, onChange, onSubmit }) {
+export default function CodeField({ filled, invalid, onChange, onSubmit }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const boxes = useRef(null);
   const code = useRef('');
+
+  const borders = Array.from({ length: CODE_LENGTH }, (_, index) => {
+    if (invalid) return colors.danger;
+    return index === filled ? colors.accent : colors.outline;
+  });
 
   const nextBox = () => Math.min(code.current.length, CODE_LENGTH - 1);
   const focusNextBox = () => boxes.current?.inputs[nextBox()].focus();
@@ -38,8 +43,8 @@ export default function CodeField({ invalid, onChange, onSubmit }) {
       inputCount={CODE_LENGTH}
       maxLength={undefined}
       maxFontSizeMultiplier={1.4}
-      tintColor={colors.accent}
-      offTintColor={invalid ? colors.danger : colors.outline}
+      tintColor={borders}
+      offTintColor={borders}
       containerStyle={styles.row}
       textInputStyle={styles.box}
       handleCellTextChange={take}

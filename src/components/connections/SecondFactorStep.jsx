@@ -13,6 +13,21 @@ export default function SecondFactorStep({ connection, signIn, mistake, onEdit }
   const other = factors.find((each) => each !== factor);
   const login = loginOf(connection);
 
+  if (signIn.earned) {
+    return (
+      <SignInCard
+        title={t(signIn.busy ? 'signIn.connecting' : 'signIn.title')}
+        subtitle={t('signIn.factorAccepted')}
+      >
+        <Button
+          label={t(signIn.busy ? 'signIn.submit' : 'common.retry')}
+          busy={signIn.busy}
+          onPress={signIn.finish}
+        />
+      </SignInCard>
+    );
+  }
+
   if (!factor) {
     return (
       <SignInCard
