@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Greyed, ListBody, SearchField } from '@/src/components/kit';
 import ServerScreen from '@/src/components/server/ServerScreen';
@@ -8,6 +8,8 @@ import GuestFilter from './GuestFilter';
 import GuestRow from './GuestRow';
 import GuestSortButton from './GuestSortButton';
 import NoGuests from './NoGuests';
+
+const DRAW_AHEAD = 250;
 
 const keyOf = ({ vmid }) => String(vmid);
 
@@ -21,9 +23,10 @@ export default function GuestList({ node, focusSearch = false, selectedVmid, onO
     [guests],
   );
 
+  const [typing, setTyping] = useState(focusSearch);
   const list = useRef(null);
   useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
+    list.current.scrollToTop();
   }, [view.search, view.sort]);
 
   const renderRow = useCallback(
@@ -52,6 +55,8 @@ export default function GuestList({ node, focusSearch = false, selectedVmid, onO
           label={t('guests.list.search')}
           autoFocus={focusSearch}
           value={view.search}
+          onFocus={() => setTyping(true)}
+          onBlur={() => setTyping(false)}
           onChangeText={(search) => changeView({ search })}
         />
       }
@@ -60,6 +65,8 @@ export default function GuestList({ node, focusSearch = false, selectedVmid, onO
         ref={list}
         data={rows}
         keyExtractor={keyOf}
+        // A keystroke replaces every drawn row, so none is drawn ahead until a drag ends the typing.
+        drawDistance={typing ? 0 : DRAW_AHEAD}
         renderRow={renderRow}
         onRefresh={refresh}
         header={

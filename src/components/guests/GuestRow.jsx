@@ -7,27 +7,33 @@ import { t } from '@/src/strings';
 import { radius, space, themedStyles } from '@/src/theme';
 import { describeEnding } from './describeEnding';
 import { typeLooks } from './guestLooks';
-import { describeStatus, guestLabel, isLocked } from './guestWords';
+import { describeStatus, guestLabel, isLocked, wordFor } from './guestWords';
 
-/** The one thing besides its status that a row has room to say. */
-function remarkOn(guest, progress, showNode) {
-  if (progress?.phase) return null;
-  if (guest.haState === 'error') return { title: t('guests.haStates.error'), tone: 'danger' };
-  if (progress) return describeEnding({ action: progress.action, ending: progress.ending });
-  if (!isLocked(guest)) return showNode ? { title: guest.node, tone: 'muted' } : null;
-  const reason = ['backup', 'migrate'].includes(guest.lock) ? guest.lock : 'other';
-  return { title: t(`guests.list.locked.${reason}`), tone: 'accent' };
+/** The guest's status, and the one thing besides that a row has room to say. */
+function describeRow(guest, progress, showNode) {
+  const status = describeStatus(guest, progress);
+  const withRemark = (label, tone) => ({ status, remark: { label, tone } });
+  if (progress?.phase) return { status };
+  if (guest.haState === 'error') return withRemark(t('guests.haStates.error'), 'danger');
+  if (progress) {
+    const { title, tone } = describeEnding({ action: progress.action, ending: progress.ending });
+    return withRemark(title, tone);
+  }
+  if (!isLocked(guest)) return showNode ? withRemark(guest.node, 'muted') : { status };
+
+  const activity = guest.status === 'running' && wordFor('activities', guest.lock, null);
+  if (activity) return { status: { label: activity, tone: 'accent' } };
+  return withRemark(t('guests.list.locked'), 'warning');
 }
 
 function GuestRow({ guest, showNode, selected, onOpen }) {
   const styles = useStyles();
   const progress = useGuestProgress(guest.vmid);
-  const status = describeStatus(guest, progress);
-  const remark = remarkOn(guest, progress, showNode);
+  const { status, remark } = describeRow(guest, progress, showNode);
   const cpu = formatPercent(guest.cpu);
   const ram = guest.mem !== null && formatBytes(guest.mem);
   const usage = ram && t('guests.list.usage', { cpu, ram });
-  const spoken = [guest.name, guestLabel(guest), status.label, remark?.title, usage];
+  const spoken = [guest.name, guestLabel(guest), status.label, remark?.label, usage];
 
   return (
     <Row
@@ -42,7 +48,7 @@ function GuestRow({ guest, showNode, selected, onOpen }) {
           {remark && ' · '}
           {remark && (
             <Text variant="detail" tone={remark.tone}>
-              {remark.title}
+              {remark.label}
             </Text>
           )}
         </>

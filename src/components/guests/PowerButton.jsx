@@ -1,19 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, Spinner, Text, Touchable } from '@/src/components/kit';
-import { radius, size, themedStyles } from '@/src/theme';
+import { radius, size, space, themedStyles } from '@/src/theme';
 import { actionLooks } from './guestLooks';
+
+const NARROW_PHONE = 370;
 
 export default function PowerButton({ action, busy, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const narrow = useWindowDimensions().width < NARROW_PHONE;
   const label = t(`guests.actions.${action}.label`);
   return (
     <Touchable aria-label={label} aria-busy={busy} style={styles.button} {...props}>
       <View style={styles.disc}>
         {busy ? <Spinner tone="text" /> : <Icon {...actionLooks[action]} size={22} />}
       </View>
-      <Text variant="detailStrong" style={styles.label}>
+      <Text variant={narrow ? 'tiny' : 'detailStrong'} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -31,5 +34,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.raised,
   },
   // A label may overhang its disc a little, which keeps the discs evenly spaced.
-  label: { fontSize: 12, marginHorizontal: -6 },
+  label: { marginHorizontal: -space.sm },
 }));

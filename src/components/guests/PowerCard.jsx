@@ -34,7 +34,7 @@ export default function PowerCard({ guest, power, children }) {
           </Text>
         )}
       </View>
-      <View style={[styles.buttons, fontScale > 1 && styles.spread]}>
+      <View style={[styles.buttons, fontScale > 1.15 && styles.spread]}>
         {power.actions.map((action) => (
           <PowerButton
             key={action}
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   uptime: { marginLeft: 'auto' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginHorizontal: -6 },
-  spread: { columnGap: space.lg },
+  spread: { columnGap: space.xl },
 });
