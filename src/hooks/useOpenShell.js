@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { hasTermproxy } from '@/src/proxmox/termproxy';
+import { clientFor } from '@/src/stores/sessions';
 import { openShell } from '@/src/stores/shells';
 import { useConnectionId } from './useConnection';
 
-/** Gives a function that opens the terminal on a `{ node }` or a guest's text console. */
+/**
+ * Gives a function that opens the terminal on a `{ node }` or a guest's text console.
+ * A server that has no terminals shows a picture of one, through VNC.
+ */
 export function useOpenShell() {
   const navigation = useNavigation();
   const connectionId = useConnectionId();
   return (target) => {
+    if (!hasTermproxy(clientFor(connectionId))) return navigation.navigate('Console', target);
     openShell(connectionId, target);
-    navigation.navigate('Terminal');
+    return navigation.navigate('Terminal');
   };
 }

@@ -23,6 +23,8 @@ export const keyLayout = ([first, second, third]) => [
 ];
 
 export const TERMINAL_KEYS = keyLayout(actions('paste', 'snippets', 'compose'));
+export const VM_KEYS = keyLayout([...actions('paste', 'ctrlAltDel'), ...keys('Meta')]);
+export const VNC_SHELL_KEYS = keyLayout([...actions('paste'), ...keys(':', ';')]);
 
 /** A tap latches a modifier for one key, a second locks it, and a third lets go. */
 export function tapModifier(held, name) {

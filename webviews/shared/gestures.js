@@ -3,7 +3,8 @@ const LONG_PRESS_MS = 450;
 const VELOCITY_WINDOW_MS = 100;
 
 const pointOf = ({ clientX, clientY }) => ({ x: clientX, y: clientY });
-const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+const middleOf = (a, b) => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
+export const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
 /** Points per millisecond over the last moments of a drag. */
 function velocityOf(trail, now) {
@@ -16,7 +17,8 @@ function velocityOf(trail, now) {
 
 /**
  * Tells touches apart. `on` may have: touch(), tap(point), hold(point), holdMove(point),
- * holdEnd(), drag(step, point), dragEnd(velocity, point), pinch(scale) and pinchEnd().
+ * holdEnd(), drag(step, point), dragEnd(velocity, point), pinchStart(middle, spread),
+ * pinch(scale, middle) and pinchEnd().
  */
 export function watchGestures(element, on) {
   let gesture;
@@ -27,7 +29,9 @@ export function watchGestures(element, on) {
     const points = [...touches].map(pointOf);
     if (points.length > 1) {
       if (gesture?.kind === 'hold') on.holdEnd?.();
-      if (gesture?.kind !== 'pinch') gesture = { kind: 'pinch', spread: distance(...points) };
+      if (gesture?.kind === 'pinch') return;
+      gesture = { kind: 'pinch', spread: distance(...points) };
+      on.pinchStart?.(middleOf(...points), gesture.spread);
       return;
     }
     gesture = { kind: 'tap', trail: [{ ...points[0], time: timeStamp }] };
@@ -41,7 +45,9 @@ export function watchGestures(element, on) {
   function move({ touches, timeStamp }) {
     const points = [...touches].map(pointOf);
     if (gesture.kind === 'pinch')
-      return points.length > 1 && on.pinch?.(distance(...points) / gesture.spread);
+      return (
+        points.length > 1 && on.pinch?.(distance(...points) / gesture.spread, middleOf(...points))
+      );
     if (gesture.kind === 'hold') return on.holdMove?.(points[0]);
 
     const last = gesture.trail.at(-1);

@@ -17,7 +17,13 @@ const icons = {
   compose: Edit02Icon,
   keyboard: KeyboardIcon,
 };
-const glyphs = { ArrowUp: '↑', ArrowDown: '↓', ArrowLeft: '←', ArrowRight: '→' };
+const glyphs = {
+  ArrowUp: '↑',
+  ArrowDown: '↓',
+  ArrowLeft: '←',
+  ArrowRight: '→',
+  ctrlAltDel: 'Ctrl\nAlt Del',
+};
 
 /** `state` is a modifier's: once or locked. */
 export default function KeyCap({ cap, state, onPress }) {
@@ -29,6 +35,7 @@ export default function KeyCap({ cap, state, onPress }) {
 
   const name = cap.key ?? cap.modifier ?? cap.action;
   const label = /^(.|F\d+)$/.test(name) ? name : t(`terminal.keys.${name}`);
+  const face = glyphs[name] ?? label;
 
   function startRepeating() {
     onPress();
@@ -55,12 +62,12 @@ export default function KeyCap({ cap, state, onPress }) {
           <Icon icon={icons[name]} />
         ) : (
           <Text
-            variant={label.length > 4 && !glyphs[name] ? 'tiny' : 'detailStrong'}
+            variant={face.length > 4 ? 'tiny' : 'detailStrong'}
             tone={state ? 'onFill' : 'text'}
             centered
             allowFontScaling={false}
           >
-            {glyphs[name] ?? label}
+            {face}
           </Text>
         )}
         {state === 'locked' && <View style={styles.lock} />}

@@ -4,14 +4,14 @@ import { showToast, useSheet } from '@/src/components/kit';
 import { preparePaste } from '@/src/terminal/paste';
 
 /** The one way that text reaches a console in bulk. Render a PasteSheet with the result. */
-export function usePaste(deliver) {
+export function usePaste(deliver, prepare = preparePaste) {
   const { t } = useTranslation();
   const preview = useSheet();
 
   /** Returns whether the text went at once. */
   function offer(pasted) {
-    const { refused, text, needsPreview } = preparePaste(pasted);
-    if (refused) showToast(t(`terminal.paste.${refused}`), 'warning');
+    const { refused, facts, text, needsPreview } = prepare(pasted);
+    if (refused) showToast(t(`terminal.paste.${refused}`, facts), 'warning');
     else if (needsPreview) preview.show(text);
     else deliver(text);
     return !refused && !needsPreview;

@@ -1,0 +1,24 @@
+import ComputerIcon from '@hugeicons/core-free-icons/ComputerIcon';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/src/components/kit';
+import { useGuestConfig } from '@/src/hooks/useGuestConfig';
+import { useGuestTerminal } from '@/src/hooks/useGuestTerminal';
+import { useOnline } from '@/src/hooks/useOnline';
+
+export default function ConsoleButton({ guest }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  // Guest detail fetches the configuration. Until it has, the Console screen does the choosing.
+  const openTerminal = useGuestTerminal(guest, useGuestConfig(guest, { enabled: false }).data);
+  return (
+    <Button
+      icon={ComputerIcon}
+      label={t('console.title')}
+      variant={guest.status === 'stopped' ? 'secondary' : 'primary'}
+      disabled={!online || guest.status === 'unknown'}
+      onPress={openTerminal ?? (() => navigation.navigate('Console', { vmid: guest.vmid }))}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import GuestDetail from '@/src/components/guests/GuestDetail';
+import { useGuest } from '@/src/hooks/useGuest';
+import GuestConsole from './GuestConsole';
+
+/** Follows the guest to whichever node has it. Its detail explains one that has gone. */
+export default function GuestConsoleById({ vmid }) {
+  const guest = useGuest(vmid).data?.guest;
+  return guest ? <GuestConsole key={guest.node} guest={guest} /> : <GuestDetail vmid={vmid} />;
+}

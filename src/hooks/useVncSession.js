@@ -1,0 +1,46 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { watchForeground } from '@/src/device/connectivity';
+import { openVnc } from '@/src/proxmox/vnc';
+import { openConsoleLink } from '@/src/stores/consoleLink';
+import { createVncSession } from '@/src/terminal/vncSession';
+import { useTheme } from '@/src/theme';
+import { useConnectionId } from './useConnection';
+
+/** Keeps a VNC page connected to its target. `handlers` take the messages that are not the link's. */
+export function useVncSession(page, { node, type, vmid }, handlers) {
+  const connectionId = useConnectionId();
+  const { terminal: ground, accent, outline } = useTheme().colors;
+  const session = useRef(null);
+  const [pageReady, setPageReady] = useState(false);
+  const [state, setState] = useState({ status: 'connecting' });
+
+  useEffect(() => {
+    if (pageReady) page.current.send({ type: 'look', ground, accent, outline });
+  }, [page, pageReady, ground, accent, outline]);
+
+  useEffect(() => {
+    if (!pageReady) return undefined;
+    const current = createVncSession({
+      openLink: () => openConsoleLink(connectionId, { node, type, vmid }, openVnc),
+      outlivesLink: Boolean(vmid),
+      toPage: (message) => page.current?.send(message),
+      onChange: setState,
+    });
+    session.current = current;
+    current.connect();
+    const checkIf = (isBack) => isBack && current.check();
+    const undo = [onlineManager.subscribe(checkIf), watchForeground(checkIf), current.close];
+    return () => undo.forEach((step) => step());
+  }, [page, pageReady, connectionId, node, type, vmid]);
+
+  return {
+    ...state,
+    reconnect: () => session.current?.connect(),
+    onMessage(message) {
+      if (['ready', 'lost'].includes(message.type)) setPageReady(message.type === 'ready');
+      if (message.id) session.current.onMessage(message);
+      else handlers[message.type]?.(message);
+    },
+  };
+}
