@@ -17,6 +17,8 @@ export DEMO_INNER=1
 `;
 
 const LOGIN = String.raw`
+trap 'echo; exec bash -c "$BASH_EXECUTION_STRING"' INT
+stty echo
 while read -r -p "$DEMO_HOST login: " name && read -r -s -p 'Password: ' password; do
   echo
   [ "$name" = root ] && [ "$password" = "$DEMO_PASSWORD" ] && exec bash

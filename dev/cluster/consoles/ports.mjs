@@ -4,6 +4,15 @@ import { endTask, openTask } from '../tasks.mjs';
 import { hex8, nowSeconds } from '../units.mjs';
 
 const ACCEPT_WITHIN_S = 10;
+const WATCH_GUEST_MS = 100;
+
+function endWithGuest(link, world, params) {
+  const watch = setInterval(() => {
+    const guest = world.guest(params.vmid);
+    if (guest?.node !== params.node || guest.status === 'stopped') link.end();
+  }, WATCH_GUEST_MS);
+  link.on('close', () => clearInterval(watch));
+}
 
 /** Opens a console's port, which `serve(link, ticket)` takes over once a WebSocket reaches it. */
 export function openConsolePort({ world, user, params }, serve, ticketPrefix = '') {
@@ -30,6 +39,7 @@ export function connectToPort({ world, params, beside }) {
     entry.spent = true;
     entry.task.onStop = link.end;
     link.on('close', () => endTask(entry.task));
+    if (params.vmid) endWithGuest(link, world, params);
     return entry.serve(link, params.vncticket);
   };
 }
