@@ -1,14 +1,18 @@
 import { z } from 'zod';
 import { createSavedStore } from './savedStore';
 
-export const REFRESH_CHOICES = [5, 10, 30, 60];
+export const SETTING_CHOICES = {
+  refreshSec: [5, 10, 30, 60],
+  tempUnit: ['C', 'F'],
+  theme: ['blue', 'dark', 'light'],
+};
 
 export const useSettings = createSavedStore({
   name: 'settings',
   schema: z.object({
-    refreshSec: z.literal(REFRESH_CHOICES),
-    tempUnit: z.enum(['C', 'F']),
-    theme: z.enum(['blue', 'dark', 'light']),
+    refreshSec: z.literal(SETTING_CHOICES.refreshSec),
+    tempUnit: z.literal(SETTING_CHOICES.tempUnit),
+    theme: z.literal(SETTING_CHOICES.theme),
   }),
   initial: { refreshSec: 10, tempUnit: 'C', theme: 'blue' },
 });

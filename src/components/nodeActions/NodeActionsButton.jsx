@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, MenuSheet, useSheet } from '@/src/components/kit';
+import ProPill from '@/src/components/pro/ProPill';
+import { useProStanding } from '@/src/hooks/useProStanding';
+import { space } from '@/src/theme';
+import NodeActionQuestion from './NodeActionQuestion';
+import { nodeActionLooks } from './nodeActionLooks';
+
+/** `actions` comes from useNodeActions. */
+export default function NodeActionsButton({ node, actions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const locked = useProStanding() !== 'active';
+  const menu = useSheet();
+  const question = useSheet();
+  const pill = locked && <ProPill />;
+
+  const items = Object.entries(nodeActionLooks).map(([action, looks]) => ({
+    ...looks,
+    label: t(`nodeActions.${action}.label`),
+    subtitle: t(`nodeActions.${action}.purpose`),
+    trailing: pill,
+    disabled: !actions.possible,
+    onPress: () => (locked ? navigation.navigate('Paywall') : question.show(action)),
+  }));
+
+  return (
+    <>
+      <Button
+        label={t('nodeActions.label')}
+        variant="secondary"
+        trailing={pill}
+        busy={actions.busy}
+        disabled={!actions.possible}
+        style={styles.button}
+        onPress={() => menu.show(node.name)}
+      />
+      <MenuSheet title={node.name} items={items} {...menu.props} />
+      {menu.subject && (
+        <NodeActionQuestion
+          node={node}
+          action={question.subject}
+          blocked={!actions.possible}
+          onRun={actions.run}
+          {...question.props}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: space.md } });

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { showToast } from '@/src/components/kit';
+import { describeError } from '@/src/components/server/describeError';
+import { joinFacts } from '@/src/domain/format';
+import { useConnectionId } from '@/src/hooks/useConnection';
+import { useOnline } from '@/src/hooks/useOnline';
+import { runNodeAction } from '@/src/stores/runNodeAction';
+import { t } from '@/src/strings';
+
+/** Sends a node's actions, one at a time, and leads on to the task or the paywall. */
+export function useNodeActions({ name, status }) {
+  const connectionId = useConnectionId();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const mutationKey = [connectionId, 'nodeAction', name];
+  const busy = useIsMutating({ mutationKey }) > 0;
+
+  const { mutate, error, variables } = useMutation({
+    mutationKey,
+    mutationFn: (order) => runNodeAction(connectionId, { ...order, node: name }),
+    onSuccess({ locked, task }) {
+      if (!navigation.isFocused()) return;
+      if (locked) navigation.navigate('Paywall');
+      if (task) navigation.navigate('Task', { upid: task.upid });
+    },
+    onError(failure, { action }) {
+      if (navigation.isFocused()) return;
+      const label = t(`nodeActions.${action}.label`);
+      showToast(joinFacts(name, label, describeError(failure).title), 'danger');
+    },
+  });
+
+  return {
+    run: mutate,
+    busy,
+    error,
+    needs: variables?.vmids ? 'VM.PowerMgmt' : 'Sys.PowerMgmt',
+    possible: online && status !== 'offline',
+  };
+}

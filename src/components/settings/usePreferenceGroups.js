@@ -1,0 +1,99 @@
+import FlashIcon from '@hugeicons/core-free-icons/FlashIcon';
+import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
+import LicenseIcon from '@hugeicons/core-free-icons/LicenseIcon';
+import Logout01Icon from '@hugeicons/core-free-icons/Logout01Icon';
+import PaintBoardIcon from '@hugeicons/core-free-icons/PaintBoardIcon';
+import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
+import Sun03Icon from '@hugeicons/core-free-icons/Sun03Icon';
+import TemperatureIcon from '@hugeicons/core-free-icons/TemperatureIcon';
+import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
+import { reportSave, Row, showToast, SwitchRow } from '@/src/components/kit';
+import { loginOf } from '@/src/domain/connection';
+import { useConnections } from '@/src/stores/connections';
+import { signOut, useSessions } from '@/src/stores/sessions';
+import { SETTING_CHOICES, useSettings } from '@/src/stores/settings';
+import { useTerminalOptions } from '@/src/stores/terminalOptions';
+import { t } from '@/src/strings';
+import ChoiceRow from './ChoiceRow';
+import DeleteAllRow from './DeleteAllRow';
+import ResumableRow from './ResumableRow';
+import TextSizeRow from './TextSizeRow';
+
+const choiceIcons = { refreshSec: RefreshIcon, tempUnit: TemperatureIcon, theme: PaintBoardIcon };
+
+const choiceRows = (settings) =>
+  Object.entries(SETTING_CHOICES).map(([id, values]) => ({
+    id,
+    Control: ChoiceRow,
+    icon: choiceIcons[id],
+    label: t(`settings.${id}.label`),
+    options: values.map((value) => ({
+      value,
+      ...t(`settings.${id}.options.${value}`, { returnObjects: true }),
+    })),
+    value: settings[id],
+    onChange: (value) => reportSave(useSettings.save({ [id]: value })),
+  }));
+
+const signOutRow = ({ id, name, ...connection }) => ({
+  id,
+  Control: Row,
+  icon: Logout01Icon,
+  title: t('settings.signOut', { name }),
+  subtitle: loginOf(connection),
+  trailing: false,
+  lines: 0,
+  onPress() {
+    signOut(id);
+    showToast(t('settings.signedOut', { name }));
+  },
+});
+
+/** Settings as data: rows by group. Each row names the `Control` that draws it, and its props. */
+export function usePreferenceGroups() {
+  const navigation = useNavigation();
+  const settings = useSettings();
+  const { keepAwake } = useTerminalOptions();
+  const { connections } = useConnections();
+  const { sessions } = useSessions();
+
+  const link = (id, icon, route) => ({
+    id,
+    Control: Row,
+    icon,
+    title: t(`settings.${id}.label`),
+    onPress: () => navigation.navigate(route),
+  });
+
+  return {
+    general: choiceRows(settings),
+    terminal: [
+      { id: 'textSize', Control: TextSizeRow },
+      {
+        id: 'keepAwake',
+        Control: SwitchRow,
+        icon: Sun03Icon,
+        label: t('settings.keepAwake.label'),
+        subtitle: t('settings.keepAwake.purpose'),
+        value: keepAwake,
+        onChange: (value) => reportSave(useTerminalOptions.save({ keepAwake: value })),
+      },
+      ...(connections.length > 0 ? [{ id: 'resumable', Control: ResumableRow, connections }] : []),
+      link('snippets', FlashIcon, 'Snippets'),
+    ],
+    signedIn: connections.filter(({ id }) => sessions[id]).map(signOutRow),
+    about: [
+      {
+        id: 'version',
+        Control: Row,
+        icon: InformationCircleIcon,
+        title: t('settings.version', { version: Constants.expoConfig?.version }),
+        subtitle: t('settings.independent'),
+        lines: 0,
+      },
+      link('licences', LicenseIcon, 'Licences'),
+    ],
+    data: [{ id: 'deleteAll', Control: DeleteAllRow }],
+  };
+}

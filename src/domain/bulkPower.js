@@ -1,0 +1,28 @@
+// HA leaves a guest alone while its state is "ignored".
+export const managedByHa = ({ haState }) => Boolean(haState) && haState !== 'ignored';
+
+function skipReason(action, guest) {
+  const { status, lock } = guest;
+  if (status === 'unknown') return 'unknown';
+  if (action === 'stopAll' && status === 'stopped') return 'stopped';
+  if (action === 'startAll' && status !== 'stopped')
+    return status === 'running' ? 'running' : 'paused';
+  if (managedByHa(guest)) return 'ha';
+  // Hibernation is a lock too, but starting lifts it.
+  return lock && lock !== 'suspended' ? 'locked' : null;
+}
+
+// What the user would least expect comes first.
+const SKIP_REASONS = ['ha', 'locked', 'unknown', 'paused', 'running', 'stopped'];
+
+/** The guests that 'startAll' or 'stopAll' will touch, and the rest as `{ reason, guests }`. */
+export function planBulkPower(action, node, { guests, templates }) {
+  const onNode = (list) => list.filter((guest) => guest.node === node);
+  const residents = onNode(guests);
+  const withReason = (reason) => residents.filter((guest) => skipReason(action, guest) === reason);
+  const skipped = [
+    ...SKIP_REASONS.map((reason) => ({ reason, guests: withReason(reason) })),
+    { reason: 'template', guests: onNode(templates) },
+  ];
+  return { touched: withReason(null), skipped: skipped.filter((group) => group.guests.length > 0) };
+}

@@ -1,0 +1,60 @@
+import { managedByHa } from './bulkPower';
+
+// A node first shuts its guests down, and each that ignores it holds things up for minutes.
+const GOES_DOWN_WITHIN_MS = 15 * 60_000;
+
+const NO_FIGURES = { cpu: null, mem: null, disk: null, uptime: null };
+
+export const namesNode = (typed, name) => typed.trim().toLowerCase() === name.toLowerCase();
+
+/**
+ * What taking a node down would cost. `cluster` is the cluster's status, where the user may read
+ * it, and `leaving` names the nodes already on their way down.
+ * `carriesLink` tells whether the app is connected through the node, and is null when not known.
+ */
+export function outageImpact(name, { nodes, guests }, cluster, leaving) {
+  const residents = guests.filter(({ node, status }) => node === name && status !== 'stopped');
+  const count = (wanted) => residents.filter(({ status }) => status === wanted).length;
+  const nodesLeft = nodes.filter(
+    (node) => node.status === 'online' && node.name !== name && !leaving.includes(node.name),
+  ).length;
+  const alone = nodes.length === 1;
+  return {
+    running: count('running'),
+    unknown: count('unknown'),
+    halted: residents.length - count('running') - count('unknown'),
+    underHa: residents.filter(managedByHa).length,
+    nodesLeft,
+    losesQuorum: !alone && cluster?.quorate !== false && nodesLeft <= nodes.length / 2,
+    carriesLink: alone || (cluster?.localNode ? cluster.localNode === name : null),
+  };
+}
+
+/**
+ * An outage after a new reading of its node, or undefined once the node is back.
+ * Its `phase` is leaving, silent (the link through it has failed), down or overdue.
+ */
+export function advanceOutage(outage, node, now) {
+  if (!node) return undefined;
+  if (node.status === 'offline') return { ...outage, phase: 'down' };
+  // Between two polls a whole reboot can pass unseen, and then only the uptime tells.
+  const restarted =
+    node.uptime && outage.uptime
+      ? node.uptime < Math.max(outage.uptime, (now - outage.sentAt) / 1000)
+      : outage.phase === 'silent';
+  if (restarted || outage.phase === 'down') return undefined;
+  return { ...outage, phase: now - outage.sentAt > GOES_DOWN_WITHIN_MS ? 'overdue' : 'leaving' };
+}
+
+/** The resources as the cluster would list them with this node down. */
+export function withNodeOffline(resources, name) {
+  const change = (list, key, facts) =>
+    list.map((item) => (item[key] === name ? { ...item, ...facts } : item));
+  const unknownGuest = { ...NO_FIGURES, status: 'unknown', netin: null, netout: null };
+  return {
+    ...resources,
+    nodes: change(resources.nodes, 'name', { ...NO_FIGURES, status: 'offline' }),
+    guests: change(resources.guests, 'node', unknownGuest),
+    storages: change(resources.storages, 'node', { available: false, used: null }),
+  };
+}

@@ -1,0 +1,17 @@
+import { useShallow } from 'zustand/react/shallow';
+import { outageImpact } from '@/src/domain/nodeOutage';
+import { selectOutage, useNodeOutages } from '@/src/stores/nodeOutages';
+import { useConnectionId } from './useConnection';
+
+export const useNodeOutage = (name) => useNodeOutages(selectOutage(useConnectionId(), name));
+
+/** outageImpact, counting as gone the nodes that were told to go down and still look online. */
+export function useOutageImpact(name, resources, cluster) {
+  const connectionId = useConnectionId();
+  const leaving = useNodeOutages(
+    useShallow(({ outages }) =>
+      outages.filter((each) => each.connectionId === connectionId).map(({ node }) => node),
+    ),
+  );
+  return outageImpact(name, resources, cluster, leaving);
+}

@@ -1,0 +1,146 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, renderHook } from '@testing-library/react-native';
+import { billing } from '@/dev/app/billing';
+import { services } from '@/src/device/services';
+import { useProStanding } from '@/src/hooks/useProStanding';
+import { askStore, hasPro, recheckPro, selectStanding, usePro } from '@/src/stores/pro';
+import { loadSavedData } from '@/src/stores/savedData';
+import { setUpDevice } from '../../support/device';
+
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
+const BOUGHT = Date.parse('2027-03-01T12:00:00Z');
+
+const standing = () => selectStanding(usePro.getState());
+const play = (outcome) => AsyncStorage.setItem('localBilling.play', outcome);
+const mendStore = () => AsyncStorage.removeItem('localBilling.play');
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Starts the app afresh, this long after the purchase, and gives the standing that it finds. */
+async function launchAfter(ms) {
+  jest.setSystemTime(BOUGHT + ms);
+  usePro.setState(usePro.getInitialState());
+  await loadSavedData();
+  await pass(0);
+  return standing();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: BOUGHT });
+  await setUpDevice({ billing });
+  await pass(0);
+});
+
+afterEach(() => jest.useRealTimers());
+
+describe('after a purchase, with the store out of reach', () => {
+  beforeEach(async () => {
+    await askStore('buy');
+    await play('failed');
+  });
+
+  test('Pro lasts for 7 days from the last answer, however often the app starts', async () => {
+    expect(await launchAfter(3 * DAY)).toBe('active');
+    expect(await launchAfter(7 * DAY)).toBe('active');
+    expect(await launchAfter(7 * DAY + 1)).toBe('lapsed');
+    expect(JSON.parse(await AsyncStorage.getItem('quorate.entitlement')).data).toMatchObject({
+      verifiedAt: '2027-03-01T12:00:00.000Z',
+      accountId: null,
+    });
+  });
+
+  test('one answer brings it back for another 7 days', async () => {
+    await launchAfter(9 * DAY);
+    await mendStore();
+    expect(await launchAfter(10 * DAY)).toBe('active');
+    await play('failed');
+    expect(await launchAfter(17 * DAY)).toBe('active');
+    expect(await launchAfter(18 * DAY)).toBe('lapsed');
+  });
+
+  test.each([
+    ['to before the purchase', 0, -30 * DAY],
+    ['after Pro has lapsed', 8 * DAY, 2 * DAY],
+    ['just after Pro has lapsed', 7 * DAY + MINUTE, 7 * DAY - MINUTE],
+    ['before Pro lapses', 6 * DAY, DAY],
+  ])('a clock set back %s wins no time, and the store can overrule it', async (_, first, then) => {
+    await launchAfter(first);
+    expect(await launchAfter(then)).toBe('lapsed');
+    await mendStore();
+    expect(await launchAfter(then)).toBe('active');
+  });
+
+  test('a clock that corrects itself by minutes costs nothing', async () => {
+    expect(await launchAfter(-10 * MINUTE)).toBe('active');
+  });
+
+  test('it lapses while the app stays open, and stays lapsed', async () => {
+    await launchAfter(7 * DAY - MINUTE);
+    const { result, unmount } = renderHook(useProStanding);
+    expect(result.current).toBe('active');
+    await pass(2 * MINUTE);
+    expect([result.current, hasPro()]).toEqual(['lapsed', false]);
+    unmount();
+    expect(await launchAfter(7 * DAY - MINUTE)).toBe('lapsed');
+  });
+
+  test('an app left open for a week asks the store again by itself', async () => {
+    await launchAfter(7 * DAY - MINUTE);
+    const { result } = renderHook(useProStanding);
+    await mendStore();
+    await pass(2 * MINUTE);
+    await pass(0);
+    expect(result.current).toBe('active');
+  });
+});
+
+test('a refund ends Pro at the next launch', async () => {
+  await askStore('buy');
+  await AsyncStorage.removeItem('localBilling.owned');
+  expect(await launchAfter(MINUTE)).toBe('free');
+});
+
+test('a store that never answers holds up neither the launch nor Pro', async () => {
+  await askStore('buy');
+  services.billing = { getStatus: () => new Promise(() => {}) };
+  expect(await launchAfter(DAY)).toBe('active');
+});
+
+test.each([
+  ['buy', 'cancelled', 'cancelled'],
+  ['buy', 'pending', 'pending'],
+  ['buy', 'failed', 'buyFailed'],
+  ['restore', 'failed', 'restoreFailed'],
+  ['restore', 'purchased', 'nothingToRestore'],
+])('%s at a store that plays "%s" ends as %s, without Pro', async (errand, played, outcome) => {
+  await play(played);
+  expect(await askStore(errand)).toBe(outcome);
+  expect(standing()).toBe('free');
+});
+
+test('a second tap starts no second purchase', async () => {
+  expect(await Promise.all([askStore('buy'), askStore('buy')])).toEqual(['purchased', null]);
+});
+
+test('a slow answer from before the purchase does not undo it', async () => {
+  let answer;
+  services.billing = { ...billing, getStatus: () => new Promise((resolve) => (answer = resolve)) };
+  const recheck = recheckPro();
+  await askStore('buy');
+  answer({ pro: false, price: null });
+  await recheck;
+  expect(standing()).toBe('active');
+});
+
+test('a purchase counts on a phone that cannot save it', async () => {
+  services.billing = { buy: async () => 'purchased' };
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('full'));
+  expect([await askStore('buy'), standing()]).toEqual(['purchased', 'active']);
+});
+
+test('a build without billing grants nothing, whatever is cached, and has no price', async () => {
+  await askStore('buy');
+  services.billing = undefined;
+  expect(await launchAfter(MINUTE)).toBe('unavailable');
+  expect([await askStore('buy'), hasPro(), usePro.getState().price]).toEqual([null, false, null]);
+});

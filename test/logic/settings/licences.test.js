@@ -1,0 +1,24 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import manifest from '@/package.json';
+import listed from '@/src/components/settings/licences.json';
+
+// An archive from `npm pack` has no lockfile, so there only our own choices have a fixed version.
+const chosen = { ...manifest.dependencies, ...manifest.devDependencies };
+const isPinned = ({ name, version }) => existsSync('.git') || chosen[name] === version;
+
+test('the list is current (if not, run `npm run licences`)', () => {
+  const printed = execFileSync(process.execPath, ['scripts/listLicences.mjs', '--print']);
+  expect(listed.filter(isPinned)).toEqual(JSON.parse(printed).filter(isPinned));
+});
+
+test('it covers the console pages, the fonts and indirect imports, but not the tools', () => {
+  const licences = Object.fromEntries(listed.map(({ name, licence }) => [name, licence]));
+  expect(licences).toMatchObject({
+    '@xterm/xterm': 'MIT',
+    '@expo-google-fonts/inter': expect.stringContaining('OFL-1.1'),
+    '@tanstack/query-core': 'MIT',
+  });
+  expect(licences).not.toHaveProperty('jest');
+  expect(listed.filter(({ homePage }) => !homePage.startsWith('https://'))).toEqual([]);
+});
