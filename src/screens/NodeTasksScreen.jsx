@@ -1,5 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Segments } from '@/src/components/kit';
 import ServerScreen from '@/src/components/server/ServerScreen';
+import TaskList from '@/src/components/tasks/TaskList';
+import { isRunning, TASK_FILTERS } from '@/src/domain/taskList';
+import { useNodeTasks } from '@/src/hooks/useNodeTasks';
+import { useRefresh } from '@/src/hooks/useRefresh';
 
-export default function NodeTasksScreen() {
-  return <ServerScreen title="NodeTasks" />;
+export default function NodeTasksScreen({ route }) {
+  const { t } = useTranslation();
+  const { node } = route.params;
+  const [filter, setFilter] = useState('all');
+  const { query, tasks, loadOlder } = useNodeTasks(node, filter);
+  const refresh = useRefresh();
+  const running = tasks.filter(isRunning).length;
+
+  return (
+    <ServerScreen
+      title={node}
+      subtitle={running > 0 ? t('tasks.list.running', { count: running }) : t('tasks.list.history')}
+      updatedAt={query.dataUpdatedAt}
+      onRefresh={refresh}
+      pinned={
+        <Segments
+          label={t('tasks.list.filter')}
+          options={TASK_FILTERS.map((value) => ({ value, label: t(`tasks.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+    >
+      <TaskList
+        key={filter}
+        query={query}
+        tasks={tasks}
+        filter={filter}
+        onLoadOlder={loadOlder}
+        onRefresh={refresh}
+      />
+    </ServerScreen>
+  );
 }

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/src/components/kit';
-import { formatDuration, formatTime, joinFacts } from '@/src/domain/format';
+import { formatTime, joinFacts } from '@/src/domain/format';
 import { outcomeLooks } from './outcomeLooks';
+import TaskDuration from './TaskDuration';
 import { taskTitle } from './taskTitle';
 
+/** Without a `subject`, the screen around the row already says which guest it is about. */
 export default function TaskRow({ task, subject }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -14,16 +17,21 @@ export default function TaskRow({ task, subject }) {
       icon={icon}
       tone={tone}
       title={taskTitle(task, subject)}
-      subtitle={joinFacts(
-        formatTime(task.starttime),
-        task.endtime && formatDuration(task.endtime - task.starttime),
-      )}
+      subtitle={joinFacts(subject && task.vmid, formatTime(task.starttime), task.user)}
       trailing={
-        <Text variant="detailStrong" tone={tone}>
-          {t(`tasks.outcomes.${task.outcome}`)}
-        </Text>
+        <View style={styles.result}>
+          <TaskDuration task={task} unitCount={1} variant="detail" tone="muted" />
+          <Text variant="detailStrong" tone={tone}>
+            {t(`tasks.outcomes.${task.outcome}`)}
+          </Text>
+        </View>
       }
       onPress={() => navigation.navigate('Task', { upid: task.upid })}
     />
   );
 }
+
+// The outcome is seen first and spoken last.
+const styles = StyleSheet.create({
+  result: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+});

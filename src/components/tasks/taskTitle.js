@@ -6,3 +6,7 @@ export function taskTitle({ type }, subject) {
   const task = Object.hasOwn(tasks.types, type) ? t(`tasks.types.${type}`) : type;
   return subject ? t('tasks.ofSubject', { task, subject }) : task;
 }
+
+/** What a task worked on: a guest's name from `guestNames`, else the server's word for it. */
+export const taskSubject = ({ vmid, subject }, guestNames) =>
+  vmid ? (guestNames[vmid] ?? t('tasks.unnamedGuest', { vmid })) : subject;

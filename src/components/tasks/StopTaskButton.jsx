@@ -1,0 +1,31 @@
+import StopIcon from '@hugeicons/core-free-icons/StopIcon';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmSheet, useSheet } from '@/src/components/kit';
+import { useOnline } from '@/src/hooks/useOnline';
+
+export default function StopTaskButton({ title, stopping }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const confirmation = useSheet();
+  return (
+    <>
+      <Button
+        label={t('tasks.stop.label')}
+        variant="danger"
+        busy={stopping.isPending}
+        disabled={!online}
+        onPress={() => confirmation.show()}
+      />
+      <ConfirmSheet
+        {...confirmation.props}
+        icon={StopIcon}
+        title={t('tasks.stop.question')}
+        message={t('tasks.stop.effect', { title })}
+        confirmLabel={t('tasks.stop.label')}
+        cancelLabel={t('tasks.stop.keep')}
+        confirmDisabled={!online}
+        onConfirm={stopping.mutate}
+      />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, ButtonRow, Card, IconTile, Text } from '@/src/components/kit';
+import ErrorNotice from '@/src/components/server/ErrorNotice';
+import { formatTime, joinFacts } from '@/src/domain/format';
+import { isRunning } from '@/src/domain/taskList';
+import { useOpenGuest } from '@/src/hooks/useOpenGuest';
+import { useStopTask } from '@/src/hooks/useStopTask';
+import { useTaskEndTime } from '@/src/hooks/useTask';
+import { space } from '@/src/theme';
+import { outcomeLooks } from './outcomeLooks';
+import StopTaskButton from './StopTaskButton';
+import TaskDuration from './TaskDuration';
+
+export default function TaskSummary({ task, title, hasGuest }) {
+  const { t } = useTranslation();
+  const openGuest = useOpenGuest();
+  const endtime = useTaskEndTime(task);
+  const stopping = useStopTask(task.upid);
+  const running = isRunning(task);
+  const { icon, tone } = outcomeLooks[task.outcome];
+
+  return (
+    <>
+      <Card role="group" aria-label={t('tasks.detail.result')}>
+        <View style={styles.headline}>
+          <IconTile icon={icon} tone={tone} />
+          <View style={styles.words}>
+            <View style={styles.outcome}>
+              <Text aria-live="polite" variant="heading" tone={tone}>
+                {t(`tasks.outcomes.${task.outcome}`)}
+              </Text>
+              <TaskDuration task={{ ...task, endtime }} variant="label" />
+            </View>
+            <Text variant="detail" tone="muted">
+              {joinFacts(formatTime(task.starttime), task.user)}
+            </Text>
+          </View>
+        </View>
+        {task.outcome === 'failed' && <Text selectable>{task.status}</Text>}
+        {task.outcome === 'warning' && <Text>{t('tasks.detail.warned')}</Text>}
+        {(running || hasGuest) && (
+          <ButtonRow>
+            {hasGuest && (
+              <Button
+                label={t('tasks.detail.openGuest')}
+                variant="secondary"
+                onPress={() => openGuest(task.vmid)}
+              />
+            )}
+            {running && <StopTaskButton title={title} stopping={stopping} />}
+          </ButtonRow>
+        )}
+      </Card>
+      {running && stopping.error && <ErrorNotice error={stopping.error} needs="Sys.Modify" />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  outcome: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+});

@@ -1,0 +1,18 @@
+import { isRunning } from '@/src/domain/taskList';
+import { queryClient } from './queryClient';
+
+const seenRunning = new Set();
+
+function renewWhatChanged(connectionId, { type, node, vmid }) {
+  const keys = [['resources'], ['taskList', node], ['guest', vmid]];
+  if (type === 'vzdump') keys.push(['backups']);
+  for (const key of keys) queryClient.invalidateQueries({ queryKey: [connectionId, ...key] });
+  queryClient.invalidateQueries({ queryKey: [connectionId, 'verdicts'], exact: true });
+}
+
+/** When a task that was seen running has ended, what it may have changed is read again. */
+export function noteTask(connectionId, task) {
+  const key = `${connectionId} ${task.upid}`;
+  if (isRunning(task)) seenRunning.add(key);
+  else if (seenRunning.delete(key)) renewWhatChanged(connectionId, task);
+}
