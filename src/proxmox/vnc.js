@@ -14,7 +14,7 @@ export async function openVnc(client, target) {
   return {
     ...socket,
     // Only eight characters count, so the page never sees a whole ticket.
-    password: (asText(grant.password) ? grant.password : grant.ticket).slice(0, 8),
+    password: (asText(grant.password) ?? asText(grant.ticket)).slice(0, 8),
     keepAlive: () => socket.send(ONE_PIXEL_REQUEST),
   };
 }

@@ -17,7 +17,7 @@ function velocityOf(trail, now) {
 
 /**
  * Tells touches apart. `on` may have: touch(), tap(point), hold(point), holdMove(point),
- * holdEnd(), drag(step, point), dragEnd(velocity, point), pinchStart(middle, spread),
+ * holdEnd(lifted), drag(step, point), dragEnd(velocity, point), pinchStart(middle, spread),
  * pinch(scale, middle) and pinchEnd().
  */
 export function watchGestures(element, on) {
@@ -28,7 +28,7 @@ export function watchGestures(element, on) {
     clearTimeout(holdTimer);
     const points = [...touches].map(pointOf);
     if (points.length > 1) {
-      if (gesture?.kind === 'hold') on.holdEnd?.();
+      if (gesture?.kind === 'hold') on.holdEnd?.(false);
       if (gesture?.kind === 'pinch') return;
       gesture = { kind: 'pinch', spread: distance(...points) };
       on.pinchStart?.(middleOf(...points), gesture.spread);
@@ -67,7 +67,7 @@ export function watchGestures(element, on) {
     gesture = undefined;
     if (kind === 'tap' && type === 'touchend') on.tap?.(trail[0]);
     if (kind === 'drag') on.dragEnd?.(velocityOf(trail, timeStamp), trail.at(-1));
-    if (kind === 'hold') on.holdEnd?.();
+    if (kind === 'hold') on.holdEnd?.(type === 'touchend');
     if (kind === 'pinch') on.pinchEnd?.();
   }
 

@@ -49,9 +49,10 @@ export function touchControls({ view, mouse, onMark, onTapBeside }) {
       mouse.move(point, LEFT);
     },
 
-    holdEnd() {
+    // A hold also ends when a second finger arrives late for a pinch.
+    holdEnd(lifted) {
       if (held?.to) mouse.release(held.to);
-      else if (held) mouse.click(held.from, RIGHT);
+      else if (held && lifted) mouse.click(held.from, RIGHT);
       held = undefined;
     },
 

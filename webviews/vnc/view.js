@@ -1,11 +1,12 @@
 const LARGEST_SCALE = 4;
 const EDGE_MARGIN = 40;
+const HINT_HEIGHT = 64;
 
 const within = (value, middle, reach) => Math.min(Math.max(value, middle - reach), middle + reach);
 
 /**
  * Places the remote screen on the stage: fitted, or zoomed and panned.
- * `onChange({ width, height, zoomed })` is told of a new resolution, and when zooming begins or ends.
+ * `onChange({ width, height, zoomed, roomForHint })` is called when any of these changes.
  */
 export function createView(stage, picture, onChange) {
   let remote;
@@ -47,7 +48,7 @@ export function createView(stage, picture, onChange) {
     };
     for (const [name, value] of Object.entries(box)) picture.style[name] = `${Math.round(value)}px`;
 
-    const facts = { ...remote, zoomed: zoom !== null };
+    const facts = { ...remote, zoomed: zoom !== null, roomForHint: box.top >= HINT_HEIGHT };
     if (JSON.stringify(facts) !== JSON.stringify(reported)) onChange(facts);
     reported = facts;
   }

@@ -6,7 +6,7 @@ import ConsoleFrame from '@/src/components/console/ConsoleFrame';
 import ConsoleNotice from '@/src/components/console/ConsoleNotice';
 import PasteSheet from '@/src/components/console/PasteSheet';
 import { usePaste } from '@/src/components/console/usePaste';
-import { showToast, Spinner } from '@/src/components/kit';
+import { showToast } from '@/src/components/kit';
 import WebPage from '@/src/device/WebPage';
 import { useCramped } from '@/src/hooks/useCramped';
 import { useGuestStatusWatch } from '@/src/hooks/useGuestStatusWatch';
@@ -16,6 +16,7 @@ import { useVncSession } from '@/src/hooks/useVncSession';
 import { useTerminalOptions } from '@/src/stores/terminalOptions';
 import { prepareTyping } from '@/src/terminal/typing';
 import LinkNotice from './LinkNotice';
+import StageOverlay from './StageOverlay';
 import VncHeader from './VncHeader';
 import VncKeys from './VncKeys';
 
@@ -66,11 +67,7 @@ export default function VncConsole({ target, graphical = false, children }) {
             label={t('console.title')}
             onMessage={onMessage}
           />
-          {status === 'connecting' && (
-            <View style={[StyleSheet.absoluteFill, styles.waiting]}>
-              <Spinner tone="accent" />
-            </View>
-          )}
+          <StageOverlay status={status} view={view} />
         </View>
       </View>
       {connected ? (
@@ -97,5 +94,4 @@ const styles = StyleSheet.create({
   main: { flex: 1, gap: 6, overflow: 'hidden' },
   sideBySide: { flexDirection: 'row' },
   page: { flex: 1 },
-  waiting: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });
