@@ -1,6 +1,9 @@
 // HA leaves a guest alone while its state is "ignored".
 export const managedByHa = ({ haState }) => Boolean(haState) && haState !== 'ignored';
 
+// Hibernation is a lock too, and the server's Start all clears backup locks that a crash has left.
+const LIFTED_BY_STARTING = ['suspended', 'backup'];
+
 function skipReason(action, guest) {
   const { status, lock } = guest;
   if (status === 'unknown') return 'unknown';
@@ -8,8 +11,8 @@ function skipReason(action, guest) {
   if (action === 'startAll' && status !== 'stopped')
     return status === 'running' ? 'running' : 'paused';
   if (managedByHa(guest)) return 'ha';
-  // Hibernation is a lock too, but starting lifts it.
-  return lock && lock !== 'suspended' ? 'locked' : null;
+  const lifted = action === 'startAll' && LIFTED_BY_STARTING.includes(lock);
+  return lock && !lifted ? 'locked' : null;
 }
 
 // What the user would least expect comes first.

@@ -25,6 +25,7 @@ export function outageImpact(name, { nodes, guests }, cluster, leaving) {
     halted: residents.length - count('running') - count('unknown'),
     underHa: residents.filter(managedByHa).length,
     nodesLeft,
+    nodeCount: nodes.length,
     losesQuorum: !alone && cluster?.quorate !== false && nodesLeft <= nodes.length / 2,
     carriesLink: alone || (cluster?.localNode ? cluster.localNode === name : null),
   };

@@ -12,10 +12,14 @@ const residentsOf = (world, node) =>
 
 const lockError = ({ lock }) => lock && lock !== 'suspended' && `VM is locked (${lock})`;
 
+const backingUp = ({ tasks }, node) =>
+  tasks.some((task) => task.node === node && task.type === 'vzdump' && !task.endtime);
+
 // Each gives the lines that it adds to the log. A guest's failure does not fail the task.
 const STEPS = {
   startall(world, guest, { force }) {
     if (guest.status !== 'stopped' || !(guest.onboot || force === '1')) return [];
+    if (guest.lock === 'backup' && !backingUp(world, guest.node)) delete guest.lock;
     const line = `Starting ${labelOf(guest)}`;
     const error = lockError(guest) || guest.startError;
     if (error) return [line, `${line} failed: ${error}`];

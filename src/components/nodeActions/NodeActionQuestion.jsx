@@ -12,7 +12,7 @@ const sheets = {
   shutdown: NodePowerSheet,
 };
 
-/** Mounted before an `action` is chosen, so that the facts for its warnings are already fresh. */
+/** Mounted before an `action` is chosen, so that the cluster's status is read in good time. */
 export default function NodeActionQuestion({ node, action, onRun, ...sheet }) {
   const { t } = useTranslation();
   const resources = useResources().data;

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, MenuSheet, useSheet } from '@/src/components/kit';
 import ProPill from '@/src/components/pro/ProPill';
 import { useProStanding } from '@/src/hooks/useProStanding';
+import { useRefresh } from '@/src/hooks/useRefresh';
 import { space } from '@/src/theme';
 import NodeActionQuestion from './NodeActionQuestion';
 import { nodeActionLooks } from './nodeActionLooks';
@@ -13,6 +14,7 @@ export default function NodeActionsButton({ node, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const locked = useProStanding() !== 'active';
+  const refresh = useRefresh();
   const menu = useSheet();
   const question = useSheet();
   const pill = locked && <ProPill />;
@@ -26,6 +28,12 @@ export default function NodeActionsButton({ node, actions }) {
     onPress: () => (locked ? navigation.navigate('Paywall') : question.show(action)),
   }));
 
+  function openMenu() {
+    menu.show(node.name);
+    // The confirmations count guests and votes, and the last poll may be a minute old.
+    if (!locked) refresh();
+  }
+
   return (
     <>
       <Button
@@ -35,7 +43,7 @@ export default function NodeActionsButton({ node, actions }) {
         busy={actions.busy}
         disabled={!actions.possible}
         style={styles.button}
-        onPress={() => menu.show(node.name)}
+        onPress={openMenu}
       />
       <MenuSheet title={node.name} items={items} {...menu.props} />
       {menu.subject && (

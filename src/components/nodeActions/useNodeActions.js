@@ -16,7 +16,7 @@ export function useNodeActions({ name, status }) {
   const mutationKey = [connectionId, 'nodeAction', name];
   const busy = useIsMutating({ mutationKey }) > 0;
 
-  const { mutate, error, variables } = useMutation({
+  const { mutate, error, variables, reset } = useMutation({
     mutationKey,
     mutationFn: (order) => runNodeAction(connectionId, { ...order, node: name }),
     onSuccess({ locked, task }) {
@@ -34,8 +34,7 @@ export function useNodeActions({ name, status }) {
   return {
     run: mutate,
     busy,
-    error,
-    needs: variables?.vmids ? 'VM.PowerMgmt' : 'Sys.PowerMgmt',
     possible: online && status !== 'offline',
+    failure: error && { error, order: variables, onDismiss: reset },
   };
 }

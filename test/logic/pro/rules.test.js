@@ -7,6 +7,7 @@ const guests = [
   guest('off', 'stopped'),
   guest('paused', 'paused'),
   guest('hibernated', 'stopped', { lock: 'suspended' }),
+  guest('crashed', 'stopped', { lock: 'backup' }),
   guest('restoring', 'stopped', { lock: 'create' }),
   guest('saving', 'running', { lock: 'backup' }),
   guest('haUp', 'running', { haState: 'started' }),
@@ -25,7 +26,7 @@ function planned(action) {
 
 test('Start all accounts for every guest of the node', () => {
   expect(planned('startAll')).toEqual([
-    'touched: off,hibernated,haIgnored',
+    'touched: off,hibernated,crashed,haIgnored',
     'ha: haOff',
     'locked: restoring',
     'unknown: silent',
@@ -41,7 +42,7 @@ test('Stop all accounts for every guest of the node', () => {
     'ha: haUp',
     'locked: saving',
     'unknown: silent',
-    'stopped: off,hibernated,restoring,haOff,haIgnored',
+    'stopped: off,hibernated,crashed,restoring,haOff,haIgnored',
     'template: base',
   ]);
 });

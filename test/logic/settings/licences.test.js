@@ -15,6 +15,7 @@ test('the list is current (if not, run `npm run licences`)', () => {
 test('it covers the console pages, the fonts and indirect imports, but not the tools', () => {
   const licences = Object.fromEntries(listed.map(({ name, licence }) => [name, licence]));
   expect(licences).toMatchObject({
+    '@novnc/novnc': 'MPL-2.0',
     '@xterm/xterm': 'MIT',
     '@expo-google-fonts/inter': expect.stringContaining('OFL-1.1'),
     '@tanstack/query-core': 'MIT',

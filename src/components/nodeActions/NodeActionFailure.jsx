@@ -1,0 +1,31 @@
+import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Row } from '@/src/components/kit';
+import ErrorNotice from '@/src/components/server/ErrorNotice';
+import { size } from '@/src/theme';
+
+export default function NodeActionFailure({ order, error, onDismiss }) {
+  const { t } = useTranslation();
+  const verdict = error.kind === 'unconfirmed' ? 'unconfirmed' : 'failed';
+  return (
+    <View>
+      <Row
+        title={t(`nodeActions.${verdict}`, { action: t(`nodeActions.${order.action}.label`) })}
+        trailing={
+          <IconButton
+            icon={Cancel01Icon}
+            label={t('common.dismiss')}
+            tone="muted"
+            onPress={onDismiss}
+          />
+        }
+        lines={0}
+        style={styles.heading}
+      />
+      <ErrorNotice error={error} needs={order.vmids ? 'VM.PowerMgmt' : 'Sys.PowerMgmt'} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { minHeight: size.target, paddingVertical: 0 } });
