@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useCallback, useState } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import GuestDetail from '@/src/components/guests/GuestDetail';
 import GuestList from '@/src/components/guests/GuestList';
@@ -15,7 +15,11 @@ export default function GuestsSplitView({ route }) {
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width >= size.page;
   const openGuest = useOpenGuest();
-  const [vmid, choose] = useState(null);
+  const [vmid, setVmid] = useState(null);
+  const choose = useCallback((chosen) => {
+    Keyboard.dismiss();
+    setVmid(chosen);
+  }, []);
 
   return (
     <View style={styles.panes}>

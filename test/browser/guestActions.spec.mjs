@@ -147,6 +147,19 @@ test.describe('on the newest version', () => {
     await expect(button(page, 'Stop')).toBeEnabled();
   });
 
+  test('an action outlives an expired ticket', async ({ page }) => {
+    await openGuest(page, 'gpu-render');
+    const release = holdTasks(cluster);
+    await tap(page, 'Start');
+    await expectText(page, 'Start under way');
+    cluster.accounts.expireTickets();
+    release();
+    await tap(page, 'Sign in');
+    await openGuest(page, 'gpu-render');
+    await expect(page.getByRole('alert')).toContainText(/Start failed.*no PCI device/);
+    expect(cluster.sent(POWER)).toHaveLength(1);
+  });
+
   test('a changed certificate stops an action before it is sent', async ({ page }) => {
     await openGuest(page, 'build-runner');
     await expectText(page, 'Start at boot');

@@ -53,6 +53,22 @@ test('guest lists', async ({ page, context, startCluster, enter, shoot }) => {
   await shoot('guests-empty');
 });
 
+test('the guest list before any data', async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  let answer;
+  cluster.faults.add({
+    on: /resources/,
+    status: 502,
+    until: new Promise((resolve) => (answer = resolve)),
+  });
+  await enter(cluster);
+  await tap(page, 'Search guests');
+  await shoot('guests-loading');
+  answer();
+  await page.getByRole('alert').waitFor();
+  await shoot('guests-error');
+});
+
 test('guest detail', async ({ page, context, startCluster, enter, shoot }) => {
   const cluster = await startCluster();
   const { world } = cluster;

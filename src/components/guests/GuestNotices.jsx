@@ -1,12 +1,14 @@
 import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/src/components/kit';
+import { Button, Notice } from '@/src/components/kit';
 import { isLocked, wordFor } from './guestWords';
 
 /** Why a guest is as it is: its node, its storage, the HA manager, a lock or a migration. */
 export default function GuestNotices({ guest, nodeOnline }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { vmid, type, node, status, haState, lock } = guest;
   const [firstNode] = useState(node);
   const facts = { vmid, node, firstNode, lock: wordFor('locks', lock), context: type };
@@ -17,7 +19,15 @@ export default function GuestNotices({ guest, nodeOnline }) {
 
   return (
     <>
-      {!nodeOnline && <Notice tone="danger" {...words('nodeDown')} />}
+      {!nodeOnline && (
+        <Notice tone="danger" {...words('nodeDown')}>
+          <Button
+            label={t('guests.notices.nodeDown.open', facts)}
+            variant="secondary"
+            onPress={() => navigation.navigate('Node', { node })}
+          />
+        </Notice>
+      )}
       {nodeOnline && status === 'unknown' && <Notice tone="warning" {...words('unreported')} />}
       {status === 'io-error' && <Notice tone="danger" {...words('ioError')} />}
       {haState === 'error' && <Notice tone="danger" {...words('haError')} />}
