@@ -1,4 +1,4 @@
-const MAX_GATHERED_BYTES = 2 * 1024 * 1024;
+const MAX_GATHERED_BYTES = 1024 * 1024;
 
 /** Turns a WebSocket into the contract's `{ send, read, close }`. */
 export function pulledSocket(webSocket) {
