@@ -6,8 +6,10 @@ import { Toast } from '@/src/components/kit';
 import { loadSavedData, useSavedData } from '@/src/stores/savedData';
 import { keepTicketsFresh } from '@/src/stores/sessions';
 import { fontFiles } from '@/src/theme/fontFiles';
+import ErrorBoundary from './ErrorBoundary';
 import Providers from './Providers';
 import RootNavigator from './RootNavigator';
+import SystemLook from './SystemLook';
 
 export default function App() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
@@ -25,8 +27,11 @@ export default function App() {
   return (
     ready && (
       <Providers>
-        <RootNavigator />
-        <Toast />
+        <SystemLook />
+        <ErrorBoundary>
+          <RootNavigator />
+          <Toast />
+        </ErrorBoundary>
       </Providers>
     )
   );
