@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { describe, test } from 'node:test';
+import { prebuild } from './support/prebuild.mjs';
+import { expo, ROOT } from './support/project.mjs';
+
+const FIREBASE_PACKAGES = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+
+const plain = await prebuild('production');
+const withFirebase = await prebuild('production', {
+  'google-services.production.json': '{"project_info":{}}',
+  'GoogleService-Info.production.plist': '<plist version="1.0"><dict/></plist>',
+});
+
+const assertHas = (text, part) =>
+  assert.ok(text.includes(part), `${part} is missing from:\n${text}`);
+
+function permissions(manifest, { removed }) {
+  const tags = [...manifest.matchAll(/<uses-permission android:name="[\w.]+\.(\w+)"[^>]*>/g)];
+  return tags
+    .filter(([tag]) => tag.includes('tools:node="remove"') === removed)
+    .map(([, name]) => name)
+    .sort();
+}
+
+async function linkedFirebase(project, platform) {
+  const { dependencies } = await project.autolinking('react-native-config', platform);
+  assert.ok('react-native-webview' in dependencies);
+  return FIREBASE_PACKAGES.filter((name) => name in dependencies);
+}
+
+for (const [name, project] of Object.entries({ without: plain, with: withFirebase })) {
+  const { manifest, infoPlist, read } = project;
+
+  describe(`${name} Firebase's files`, () => {
+    test('Android allows plain HTTP, makes no backup and resizes for the keyboard', () => {
+      assertHas(manifest, 'android:usesCleartextTraffic="true"');
+      assertHas(manifest, 'android:allowBackup="false"');
+      assertHas(manifest, 'android:dataExtractionRules="@xml/secure_store_data_extraction_rules"');
+      assertHas(manifest, 'android:windowSoftInputMode="adjustResize"');
+    });
+
+    test("Android's back button reaches the app", () => {
+      assertHas(manifest, 'android:enableOnBackInvokedCallback="false"');
+    });
+
+    test('Android asks for no stray permission', () => {
+      assert.deepEqual(permissions(manifest, { removed: false }), ['INTERNET', 'VIBRATE']);
+      assert.deepEqual(permissions(manifest, { removed: true }), [
+        'READ_EXTERNAL_STORAGE',
+        'SYSTEM_ALERT_WINDOW',
+        'USE_BIOMETRIC',
+        'USE_FINGERPRINT',
+        'WRITE_EXTERNAL_STORAGE',
+      ]);
+    });
+
+    test('iOS explains the local network, and asks for nothing else', () => {
+      assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g), [
+        'NSLocalNetworkUsageDescription',
+      ]);
+      assertHas(infoPlist, 'UsageDescription</key><string>Quorate connects to');
+    });
+
+    test('iOS leaves trust to the module, with no key that would undo that', () => {
+      assertHas(
+        infoPlist,
+        '<key>NSAppTransportSecurity</key><dict><key>NSAllowsArbitraryLoads</key><true/></dict>',
+      );
+    });
+
+    test("both start dark, on the default theme's backdrop", () => {
+      assertHas(infoPlist, '<key>UIUserInterfaceStyle</key><string>Dark</string>');
+      assertHas(infoPlist, `<key>RCTRootViewBackgroundColor</key><integer>${0xff012a6b}</integer>`);
+      assertHas(
+        read('android/app/src/main/res/values/colors.xml'),
+        '"activityBackground">#012A6B<',
+      );
+    });
+
+    test('Firebase is set up and linked to match', async () => {
+      const on = project === withFirebase;
+      assert.equal(
+        read('android/app/build.gradle').includes('com.google.firebase.crashlytics'),
+        on,
+      );
+      assert.equal(
+        read(`${project.iosApp}/AppDelegate.swift`).includes('FirebaseApp.configure()'),
+        on,
+      );
+      const pods = JSON.parse(read('ios/Podfile.properties.json'));
+      assert.equal(pods['ios.useFrameworks'], on ? 'dynamic' : undefined);
+      for (const platform of ['android', 'ios']) {
+        assert.deepEqual(await linkedFirebase(project, platform), on ? FIREBASE_PACKAGES : []);
+      }
+    });
+  });
+}
+
+test('the network module is autolinked', async () => {
+  const resolved = async (platform) => JSON.stringify(await plain.autolinking('resolve', platform));
+  assertHas(await resolved('android'), '"app.quorate.pinnednetwork.PinnedNetworkModule"');
+  const apple = await resolved('apple');
+  assertHas(apple, '"podName":"PinnedNetwork"');
+  assertHas(apple, '"PinnedNetworkModule"');
+});
+
+describe("React Native's versions", () => {
+  const catalogue = plain.read('node_modules/react-native/gradle/libs.versions.toml');
+  const versionOf = (name) => new RegExp(`^${name} = "(.+)"`, 'm').exec(catalogue)[1];
+
+  test('the module asks for the same OkHttp', () => {
+    const gradle = plain.read('modules/pinned-network/android/build.gradle');
+    assertHas(gradle, `okhttp3:okhttp:${versionOf('okhttp')}'`);
+  });
+
+  test('the Android target needs no permission for the local network', () => {
+    assert.ok(versionOf('targetSdk') < 37, 'from 37, declare and request ACCESS_LOCAL_NETWORK');
+  });
+});
+
+test('each build profile has an identity of its own', async () => {
+  const { build } = JSON.parse(readFileSync(path.join(ROOT, 'eas.json'), 'utf8'));
+  const identities = {};
+  for (const [profile, { env }] of Object.entries(build)) {
+    const { stdout } = await expo(['config', '--json'], { variant: env.APP_VARIANT });
+    const { name, android, ios } = JSON.parse(stdout);
+    assert.equal(ios.bundleIdentifier, android.package);
+    identities[profile] = [name, android.package];
+  }
+  assert.deepEqual(identities, {
+    development: ['Quorate Dev', 'app.quorate.dev'],
+    preview: ['Quorate Preview', 'app.quorate.preview'],
+    production: ['Quorate', 'app.quorate'],
+  });
+});
