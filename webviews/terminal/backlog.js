@@ -1,6 +1,10 @@
 import { thin } from './thinning';
 
-const SLICE_BYTES = 4096;
+// Painting costs more than parsing, so a backlog is drawn in few, large slices.
+const SLICE_BYTES = 128 * 1024;
+// While a flood lasts, all that is drawn will be pushed out again, so it gets only a glimpse.
+const GLIMPSE = { bytes: 2048, everyMs: 400 };
+const FLOOD_OVER_AFTER_MS = 60;
 const THIN_AFTER_BYTES = 16 * 1024;
 const LIMITS = { most: 8 * 1024 * 1024, kept: 1024 * 1024 };
 const LIMITS_AFTER_INTERRUPT = { most: 2 * 1024 * 1024, kept: 64 * 1024 };
@@ -29,6 +33,8 @@ export function createBacklog(terminal, gapMark) {
   let unthinned = 0;
   let limits = LIMITS;
   let writing = false;
+  let floodSeenAt = -Infinity;
+  let drawnAt = -Infinity;
 
   function settle(bytes) {
     if (bytes) entries.push(bytes);
@@ -45,14 +51,14 @@ export function createBacklog(terminal, gapMark) {
     open = bytes.slice(-limits.kept);
   }
 
-  function takeSlice() {
+  function takeSlice(most) {
     if (typeof entries[0] === 'function') return entries.shift()() ?? '';
-    const slice = (entries[0] ?? open).slice(0, SLICE_BYTES);
+    const slice = (entries[0] ?? open).slice(0, most);
     if (entries.length === 0) {
-      open = open.slice(SLICE_BYTES);
+      open = open.slice(most);
     } else {
       entryBytes -= slice.length;
-      entries[0] = entries[0].slice(SLICE_BYTES);
+      entries[0] = entries[0].slice(most);
       if (!entries[0]) entries.shift();
     }
     return toBytes(slice);
@@ -60,11 +66,16 @@ export function createBacklog(terminal, gapMark) {
 
   function writeNext() {
     writing = entries.length > 0 || open.length > 0;
-    if (writing) {
-      terminal.write(takeSlice(), writeNext);
-    } else {
+    const now = performance.now();
+    const flooding = now - floodSeenAt < FLOOD_OVER_AFTER_MS;
+    if (!writing) {
       limits = LIMITS;
       unthinned = 0;
+    } else if (flooding && now - drawnAt < GLIMPSE.everyMs) {
+      setTimeout(writeNext, FLOOD_OVER_AFTER_MS / 3);
+    } else {
+      drawnAt = now;
+      terminal.write(takeSlice(flooding ? GLIMPSE.bytes : SLICE_BYTES), writeNext);
     }
   }
 
@@ -78,6 +89,8 @@ export function createBacklog(terminal, gapMark) {
           rows: terminal.rows,
           scrollback: terminal.options.scrollback,
         });
+        if (thinned.settled.length + thinned.open.length < open.length)
+          floodSeenAt = performance.now();
         settle(thinned.settled);
         open = thinned.open;
         unthinned = 0;

@@ -2,6 +2,7 @@
 
 // Anything but text, colours and erase-in-line can change what later text does.
 const STATE_CHANGE = /\x1b(?!\[[\d;:]*(?:[mK]|$)|$)|[\x0e\x0f\x18\x1a]|\xc2[\x80-\x9f]/g;
+const STATE_CHANGE_STARTS = [...'\x1b\x0e\x0f\x18\x1a\xc2'];
 const COLOUR = /\x1b\[[\d;:]*m/g;
 const COLOUR_RESETS = ['\x1b[m', '\x1b[0m', '\x1b[00m', '\x1b[0;'];
 
@@ -33,7 +34,9 @@ function thinRun(run, { rows, scrollback }) {
 export function thin(bytes, size) {
   let settled = '';
   let start = 0;
-  for (const { index } of bytes.matchAll(STATE_CHANGE)) {
+  // Six searches for one byte are many times faster than the pattern.
+  const plain = !STATE_CHANGE_STARTS.some((byte) => bytes.includes(byte));
+  for (const { index } of plain ? [] : bytes.matchAll(STATE_CHANGE)) {
     settled += thinRun(bytes.slice(start, index), size);
     start = index;
   }
