@@ -5,13 +5,13 @@ export const addressedToLoopback = ({ headers }) =>
   /^(127\.0\.0\.1|localhost|\[::1\])(:\d+)?$/i.test(headers.host ?? '');
 
 /** Listens on loopback only. `cut` ends every connection, upgraded ones too. */
-export async function listenOnLoopback(server, port = 0) {
+export async function listenOnLoopback(server, port = 0, address = '127.0.0.1') {
   const sockets = new Set();
   server.on('connection', (socket) => {
     sockets.add(socket);
     socket.on('close', () => sockets.delete(socket));
   });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
+  await once(server.listen(port, address), 'listening');
 
   const cut = () => sockets.forEach((socket) => socket.destroy());
   return {

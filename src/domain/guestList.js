@@ -30,13 +30,16 @@ export const indexGuests = (guests, sort) =>
 // An ID as alerts and logs write it: "VM 104", "ct:101", "qemu/104", "#104".
 const ID_LABEL = /(?:^(?:vm|ct|qemu|lxc)[\s:/]+|#)(?=\d{3})/;
 
-/** The guests that pass the filter and have every word of the search in their name, ID or tags. */
-export function findGuests(index, { filter, search }) {
-  const words = search
+export const searchWords = (search) =>
+  search
     .trim()
     .toLowerCase()
     .replace(ID_LABEL, '')
     .split(/[\s,;()'"]+/);
+
+/** The guests that pass the filter and have every word of the search in their name, ID or tags. */
+export function findGuests(index, { filter, search }) {
+  const words = searchWords(search);
   return index
     .filter(({ guest, text }) => filters[filter](guest) && words.every((w) => text.includes(w)))
     .map(({ guest }) => guest);

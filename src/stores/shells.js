@@ -2,19 +2,18 @@ import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { watchForeground } from '@/src/device/connectivity';
 import { apiBaseUrl } from '@/src/domain/address';
-import { consoleRefusal } from '@/src/proxmox/consoleRefusal';
 import { serverAnswers } from '@/src/proxmox/serverAnswers';
 import { openTermproxy } from '@/src/proxmox/termproxy';
 import { createDisplay } from '@/src/terminal/display';
 import { createShell } from '@/src/terminal/shell';
 import { getConnection, useConnections } from './connections';
+import { openConsoleLink } from './consoleLink';
 import {
   beginResumable,
   forgetResumable,
   forgetResumablesOf,
   useResumableShells,
 } from './resumableShells';
-import { clientFor } from './sessions';
 
 export const display = createDisplay();
 
@@ -29,16 +28,6 @@ let lastId = 0;
 
 export const showShell = (id) => useShells.setState({ activeId: id });
 
-async function openLink(connectionId, target, getSize) {
-  const client = clientFor(connectionId);
-  const connection = getConnection(connectionId);
-  try {
-    return await openTermproxy(client, target, getSize);
-  } catch (error) {
-    throw Object.assign(error, { refusal: consoleRefusal(client, connection, target, error) });
-  }
-}
-
 /** `target` is `{ node }`, or a guest's `{ node, type, vmid, name, serial }`. */
 export function addShell(connectionId, target, resumeId = null) {
   const id = (lastId += 1);
@@ -50,7 +39,8 @@ export function addShell(connectionId, target, resumeId = null) {
     node: target.node,
     resumeId,
     onChange,
-    openLink: (getSize) => openLink(connectionId, target, getSize),
+    openLink: (getSize) =>
+      openConsoleLink(connectionId, target, (client) => openTermproxy(client, target, getSize)),
     probe: async () => onlineManager.isOnline() && serverAnswers(getConnection(connectionId)),
     resumables: {
       wanted: () => !target.vmid && useResumableShells.getState().choices[connectionId] === true,
@@ -100,6 +90,9 @@ export function closeShell(id) {
   });
 }
 
+const closeShellsOf = (wanted) =>
+  openShells().forEach(({ id, connectionId }) => connectionId === wanted && closeShell(id));
+
 onlineManager.subscribe(() => eachShell((shell) => shell.check()));
 watchForeground((inFront) => inFront && eachShell((shell) => shell.check()));
 
@@ -112,7 +105,12 @@ useConnections.subscribe((_, before) => {
   for (const old of before.connections) {
     const now = getConnection(old.id);
     if (now && apiBaseUrl(now) === apiBaseUrl(old)) continue;
-    openShells().forEach(({ id, connectionId }) => connectionId === old.id && closeShell(id));
+    closeShellsOf(old.id);
     if (!now) forgetResumablesOf(old.id);
   }
 });
+
+// A session that merely lapses leaves its shells open. Signing out must not.
+useSessions.subscribe(({ endings }) =>
+  Object.keys(endings).forEach((id) => endings[id]?.signedOut && closeShellsOf(id)),
+);

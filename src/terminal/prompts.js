@@ -18,3 +18,10 @@ export function mayEndInPrompt(output) {
   const line = lastLine(output).trim();
   return line !== '' && !/[:?\]]$|passw|passphrase/i.test(line);
 }
+
+// What qm and lxc-console write of their own accord. dtach only clears the screen.
+const ATTACH_BANNERS = /^(starting serial terminal|Connected to tty|Type <Ctrl\+a q>).*/gm;
+
+/** Whether output leaves a guest's console with nothing of the guest's on it. */
+export const saysNothing = (output) =>
+  output.replace(ESCAPES, '').replace(ATTACH_BANNERS, '').trim() === '';

@@ -1,4 +1,5 @@
 import { t } from '@/src/strings';
+import { saysNothing } from './prompts';
 import { runLink } from './shellLink';
 
 const RETRY_DELAYS_MS = [250, 1000, 2000, 4000, 8000, 15_000];
@@ -138,7 +139,7 @@ export function createShell({
       probe,
       output(chunk) {
         output(chunk);
-        update({ blank: false });
+        if (state.blank !== false) update({ blank: saysNothing(atob(chunk)) });
       },
       on: {
         prompt: update,

@@ -1,9 +1,9 @@
 import { expect, tap, text } from './browser.mjs';
 
 /** Drives the terminal as a person does: by touch, the key bar and the soft keyboard. */
-export async function terminalOf(page) {
+export async function terminalOf(page, title = 'Terminal') {
   const devTools = await page.context().newCDPSession(page);
-  const frame = page.frameLocator('iframe[title="Terminal"]');
+  const frame = page.frameLocator(`iframe[title="${title}"]`);
   const screen = frame.locator('.tab.active .xterm-rows');
   const lines = async () =>
     (await screen.locator('> div').allTextContents()).map((line) =>
@@ -37,6 +37,7 @@ export async function terminalOf(page) {
     screen,
     lines,
     devTools,
+    touch,
     move,
     shows: (wanted) =>
       expect.poll(async () => (await lines()).join('\n').trimEnd()).toMatch(wanted),

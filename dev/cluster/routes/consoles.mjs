@@ -1,7 +1,6 @@
-import { ApiFailure } from '../ApiFailure.mjs';
+import { nodeShellStarter, runningGuest } from '../consoles/access.mjs';
 import { attachToGuest } from '../consoles/guestTerminals.mjs';
-import { loadPty, startMachineTerminal } from '../consoles/machines.mjs';
-import { nodeTools } from '../consoles/nodeTools.mjs';
+import { loadPty } from '../consoles/machines.mjs';
 import { connectToPort, openConsolePort } from '../consoles/ports.mjs';
 import { serveTermproxy } from '../consoles/termproxy.mjs';
 
@@ -16,26 +15,10 @@ function openTermproxy(call, startProgram) {
   );
 }
 
-function nodeShell(call) {
-  const { world, accounts, user, params } = call;
-  if (world.pve < 8 && !/@pam(!|$)/.test(user.id))
-    throw new ApiFailure(403, 'Permission check failed (realm != pam)');
-  if (world.pve < 9 && user.secret)
-    throw new ApiFailure(500, `value '${user.id}' does not look like a valid user name`);
-  const password = user.id === 'root@pam' ? undefined : accounts.logins.root.password;
-  return openTermproxy(call, () =>
-    startMachineTerminal(world, {
-      host: params.node,
-      password,
-      tools: nodeTools(world, params.node),
-    }),
-  );
-}
+const nodeShell = (call) => openTermproxy(call, nodeShellStarter(call));
 
 function guestConsole(call) {
-  const guest = call.world.guestAt(call.params);
-  if (guest.status === 'stopped')
-    throw new ApiFailure(500, `${guest.type === 'lxc' ? 'CT' : 'VM'} ${guest.vmid} not running`);
+  const guest = runningGuest(call);
   return openTermproxy(call, () =>
     attachToGuest(call.world, guest, call.accounts.logins.root.password),
   );
