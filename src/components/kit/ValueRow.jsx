@@ -13,7 +13,7 @@ export default function ValueRow({ label, value, tone = 'text', mono = false, ic
         {label}
       </Text>
       <View style={styles.value}>
-        <Text live variant={mono ? 'mono' : 'body'} tone={tone} style={styles.shrink}>
+        <Text variant={mono ? 'mono' : 'body'} tone={tone} style={styles.shrink}>
           {value}
         </Text>
         {icon && <Icon icon={icon} tone="accent" size={18} />}
