@@ -1,5 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import BackupList from '@/src/components/backups/BackupList';
+import { SearchField } from '@/src/components/kit';
 import ServerScreen from '@/src/components/server/ServerScreen';
+import { joinFacts } from '@/src/domain/format';
+import { useBackups } from '@/src/hooks/useBackups';
+import { useRefresh } from '@/src/hooks/useRefresh';
 
-export default function NodeBackupsScreen() {
-  return <ServerScreen title="NodeBackups" />;
+export default function NodeBackupsScreen({ route }) {
+  const { t } = useTranslation();
+  const { node } = route.params;
+  const [search, setSearch] = useState('');
+  const backups = useBackups(node);
+  const refresh = useRefresh();
+  const { files, storages, awaited } = backups;
+  const subtitle = joinFacts(
+    files.length > 0 && t('backups.list.files', { count: files.length }),
+    awaited.length > 0
+      ? t('backups.list.reading', { names: awaited.join(', ') })
+      : storages.length > 0 && t('backups.list.storages', { count: storages.length }),
+  );
+
+  return (
+    <ServerScreen
+      title={node}
+      subtitle={subtitle}
+      updatedAt={backups.updatedAt}
+      onRefresh={refresh}
+      pinned={
+        <SearchField label={t('backups.list.search')} value={search} onChangeText={setSearch} />
+      }
+    >
+      <BackupList node={node} backups={backups} search={search} onRefresh={refresh} />
+    </ServerScreen>
+  );
 }

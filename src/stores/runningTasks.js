@@ -3,8 +3,8 @@ import { queryClient } from './queryClient';
 
 const seenRunning = new Set();
 
-function renewWhatChanged(connectionId, { type, node, vmid }) {
-  const keys = [['resources'], ['taskList', node], ['guest', vmid]];
+function renewWhatChanged(connectionId, { type, vmid }) {
+  const keys = [['resources'], ['guest', vmid]];
   if (type === 'vzdump') keys.push(['backups']);
   for (const key of keys) queryClient.invalidateQueries({ queryKey: [connectionId, ...key] });
   queryClient.invalidateQueries({ queryKey: [connectionId, 'verdicts'], exact: true });

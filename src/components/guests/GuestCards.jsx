@@ -1,3 +1,4 @@
+import LastBackup from '@/src/components/backups/LastBackup';
 import HistoryCard from '@/src/components/charts/HistoryCard';
 import { useGuestConfig } from '@/src/hooks/useGuestConfig';
 import EndingNotice from './EndingNotice';
@@ -26,6 +27,7 @@ export default function GuestCards({ guest: listed, nodeOnline }) {
       {nodeOnline && <HistoryCard guest={guest} />}
       <GuestUsage guest={guest} />
       {nodeOnline && <GuestTasks guest={guest} />}
+      {nodeOnline && <LastBackup guest={guest} />}
       {nodeOnline && <GuestConfig query={config} tags={guest.tags} />}
       <PowerConfirmation guest={guest} power={power} />
     </>

@@ -50,10 +50,9 @@ export default function LogBar({ log, earlier, onShowProblem }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   bar: {
-    minHeight: size.bar,
     paddingLeft: space.lg,
     paddingRight: space.sm,
-    paddingVertical: space.xs,
+    paddingVertical: 10,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

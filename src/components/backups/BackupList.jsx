@@ -1,0 +1,55 @@
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { ListBody, Skeleton, useSheet } from '@/src/components/kit';
+import QueryFallback from '@/src/components/server/QueryFallback';
+import { findBackups } from '@/src/domain/backups';
+import { useGuestNames } from '@/src/hooks/useGuestNames';
+import BackupListHeader from './BackupListHeader';
+import BackupRow from './BackupRow';
+import BackupSheet from './BackupSheet';
+import { absenceOf, backupTitle } from './backupWords';
+import NoBackups from './NoBackups';
+
+const keyOf = ({ volid }) => volid;
+
+/** `backups` is what useBackups gives. */
+export default function BackupList({ node, backups, search, onRefresh }) {
+  const { files, loading, storagesQuery } = backups;
+  const guestNames = useGuestNames();
+  const rows = useMemo(() => findBackups(files, search, guestNames), [files, search, guestNames]);
+  const { subject: opened, show, props: sheet } = useSheet();
+
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToTop();
+  }, [search]);
+
+  const renderRow = useCallback(
+    (file) => <BackupRow file={file} title={backupTitle(file, guestNames)} onOpen={show} />,
+    [guestNames, show],
+  );
+
+  return (
+    <>
+      <ListBody
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        renderRow={renderRow}
+        onRefresh={onRefresh}
+        header={<BackupListHeader node={node} backups={backups} guestNames={guestNames} />}
+        empty={
+          loading ? (
+            <QueryFallback
+              query={storagesQuery}
+              needs="Datastore.Audit"
+              skeleton={<Skeleton rows={7} />}
+            />
+          ) : (
+            <NoBackups reason={files.length > 0 ? 'noMatch' : absenceOf(backups)} />
+          )
+        }
+      />
+      {opened && <BackupSheet {...sheet} file={opened} guestNames={guestNames} />}
+    </>
+  );
+}

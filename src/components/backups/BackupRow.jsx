@@ -1,0 +1,37 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, Text } from '@/src/components/kit';
+import { formatBytes, formatTime, joinFacts } from '@/src/domain/format';
+import { looksOf } from './backupWords';
+
+export default memo(function BackupRow({ file, title, onOpen }) {
+  const { vmid, ctime, storage, size, format, notes } = file;
+  // Scheduled jobs write the guest's name as the notes.
+  const remark = notes !== title && notes?.split('\n')[0];
+  return (
+    <Row
+      {...looksOf(file)}
+      title={title}
+      lines={3}
+      subtitle={
+        <>
+          {joinFacts(vmid, formatTime(ctime), storage)}
+          {remark ? <Text variant="detail">{`\n${remark}`}</Text> : null}
+        </>
+      }
+      trailing={
+        <View style={styles.figures}>
+          <Text live variant="label">
+            {formatBytes(size)}
+          </Text>
+          <Text variant="detail" tone="muted" numberOfLines={1}>
+            {format}
+          </Text>
+        </View>
+      }
+      onPress={() => onOpen(file)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ figures: { maxWidth: '40%', alignItems: 'flex-end' } });

@@ -1,0 +1,66 @@
+import FolderLibraryIcon from '@hugeicons/core-free-icons/FolderLibraryIcon';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Row, Section, Skeleton, Text } from '@/src/components/kit';
+import QueryView from '@/src/components/server/QueryView';
+import { formatBytes, formatTime, joinFacts } from '@/src/domain/format';
+import { useBackups } from '@/src/hooks/useBackups';
+import { useRunningBackups } from '@/src/hooks/useRunningBackups';
+import { space } from '@/src/theme';
+import BackUpNowButton from './BackUpNowButton';
+import { absenceOf } from './backupWords';
+import UnreadStorages from './UnreadStorages';
+
+export default function LastBackup({ guest: { node, vmid } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const backups = useBackups(node, vmid);
+  const underWay = useRunningBackups(node).some((task) => task.vmid === vmid);
+  const { files, storages, unread, loading } = backups;
+  const [last] = files;
+  const absence = (part) =>
+    t(`backups.absence.${absenceOf(backups)}.${part}`, { context: 'guest' });
+
+  const row = last
+    ? {
+        title: formatTime(last.ctime),
+        subtitle: joinFacts(last.storage, t('backups.guest.kept', { count: files.length })),
+        trailing: <Text variant="label">{formatBytes(last.size)}</Text>,
+      }
+    : { tone: 'warning', title: absence('title'), subtitle: absence('message') };
+
+  return (
+    <Section title={t('backups.guest.title')}>
+      <QueryView
+        query={backups.storagesQuery}
+        needs="Datastore.Audit"
+        skeleton={<Skeleton height={96} />}
+      >
+        {() => (
+          <>
+            <Card style={styles.card}>
+              <Row
+                icon={FolderLibraryIcon}
+                lines={0}
+                {...(loading ? { tone: 'muted', title: t('backups.guest.looking') } : row)}
+              />
+              {storages.length > 0 && (
+                <BackUpNowButton
+                  variant="secondary"
+                  {...(underWay && { busy: true, label: t('backups.guest.underWay') })}
+                  onPress={() =>
+                    navigation.navigate('BackUpNow', { node, vmid, storage: last?.storage })
+                  }
+                />
+              )}
+            </Card>
+            {!backups.storagesQuery.isError && <UnreadStorages unread={unread} />}
+          </>
+        )}
+      </QueryView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingTop: space.xs, gap: space.xs } });

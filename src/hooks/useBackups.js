@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQueries } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { newestFirst } from '@/src/domain/backups';
+import { fetchBackupFiles } from '@/src/proxmox/backupFiles';
+import { useBackupStorages } from './useBackupStorages';
+import { useSeesAllBackups } from './useSeesAllBackups';
+import { useServerOptions } from './useServerQuery';
+
+const FRESH_MS = 5 * 60_000;
+
+const combine = (queries) => ({
+  lists: queries.map(({ data }) => data ?? []),
+  reads: queries.map(({ error, isFetching, refetch }) => ({ error, isFetching, refetch })),
+  awaited: queries.map(({ isPending }) => isPending),
+  readAt: queries.map(({ dataUpdatedAt }) => dataUpdatedAt).filter(Boolean),
+});
+
+/**
+ * The backups that a node can reach, or one guest's, newest first. Never polled: listing wakes disks.
+ * Each storage answers by itself: `awaited` names those still to, and `unread` has those that can't.
+ */
+export function useBackups(node, vmid) {
+  const toOptions = useServerOptions();
+  const { query: storagesQuery, storages } = useBackupStorages(node);
+  const names = storages.filter(({ active }) => active).map(({ name }) => name);
+  const privileges = useSeesAllBackups(names, vmid);
+
+  const { lists, reads, awaited, readAt } = useQueries({
+    queries: names.map((storage) =>
+      toOptions({
+        key: ['backups', node, storage, vmid],
+        read: (client) => fetchBackupFiles(client, { node, storage, vmid }),
+        staleTime: FRESH_MS,
+      }),
+    ),
+    combine,
+    subscribed: useIsFocused(),
+  });
+  const files = useMemo(() => newestFirst(lists.flat()), [lists]);
+
+  return {
+    storagesQuery,
+    storages,
+    files,
+    loading: !storagesQuery.data || awaited.includes(true) || privileges.isLoading,
+    awaited: names.filter((_, index) => awaited[index]),
+    unread: [
+      ...reads.flatMap((read, index) => (read.error ? { ...read, name: names[index] } : [])),
+      ...storages.filter(({ active }) => !active),
+    ],
+    seesAll: privileges.data,
+    updatedAt: readAt.length > 0 ? Math.min(...readAt) : undefined,
+  };
+}

@@ -1,0 +1,44 @@
+import { apiPath } from './apiPath';
+import { ProxmoxError } from './errors';
+import { asFlag, asNumber, asRows, asText } from './fields';
+
+const ARCHIVE = /vzdump-(qemu|lxc|openvz)-(\d+)-(\d{4})_(\d\d)_(\d\d)-(\d\d)_(\d\d)_(\d\d)/;
+const SNAPSHOT = /:backup\/(vm|ct)\/(\d+)\/([\dT:-]+Z)$/;
+const GUEST_TYPES = { qemu: 'qemu', vm: 'qemu', lxc: 'lxc', ct: 'lxc', openvz: 'lxc' };
+
+/** An archive's name has the server's time with no zone, so that time is shown as it is written. */
+function readName(volid) {
+  const [, kind, id, ...time] = ARCHIVE.exec(volid) ?? SNAPSHOT.exec(volid) ?? [];
+  if (!kind) return { type: null, vmid: null, ctime: null };
+  const [year, month, ...rest] = time;
+  const date = month ? new Date(year, month - 1, ...rest) : new Date(time[0]);
+  return { type: GUEST_TYPES[kind], vmid: Number(id), ctime: asNumber(date / 1000) };
+}
+
+function readBackup(row, storage) {
+  const volid = asText(row.volid);
+  const named = readName(volid);
+  const size = asNumber(row.size);
+  return {
+    volid,
+    storage,
+    type: named.type,
+    vmid: asNumber(row.vmid) || named.vmid,
+    ctime: asNumber(row.ctime) || named.ctime,
+    // A Backup Server says 1 when it does not know.
+    size: size === 1 ? null : size,
+    format: asText(row.format),
+    notes: asText(row.notes),
+    protected: asFlag(row.protected),
+  };
+}
+
+/** The backups on a storage, or only one guest's. Slow, and it wakes the storage's disks. */
+export async function fetchBackupFiles(client, { node, storage, vmid }) {
+  const path = apiPath`/nodes/${node}/storage/${storage}/content`;
+  const reply = await client.get(path, { content: 'backup', vmid });
+  if (!Array.isArray(reply)) throw new ProxmoxError('notProxmox');
+  return asRows(reply)
+    .map((row) => readBackup(row, storage))
+    .filter((file) => file.volid && (!vmid || file.vmid === vmid));
+}

@@ -1,0 +1,50 @@
+import { makeLongLog } from '../../dev/cluster/bulk.mjs';
+import { openTask } from '../../dev/cluster/tasks.mjs';
+import { expectText } from '../support/guests.mjs';
+import { recordTask } from '../support/monitoring.mjs';
+import { tap, test } from '../support/screenshots.mjs';
+import { choose, expectResult, openAtlasTab, row } from '../support/tasks.mjs';
+
+test('tasks', async ({ page, context, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  const { world, faults } = cluster;
+  const log = ['WARN: old systemd (< v232) detected, container may not run'];
+  recordTask(world, { type: 'vzstart', id: 101, status: 'WARNINGS: 1', log });
+  await enter(cluster);
+  const lift = faults.add({ on: /atlas\/tasks$/, status: 595 });
+  await openAtlasTab(page, 'Tasks');
+  await expectText(page, 'The node is not answering');
+  await shoot('tasks-error');
+  lift();
+  await choose(page, 'Running');
+  await expectText(page, 'No running tasks');
+  await shoot('tasks-empty');
+
+  openTask(world, { node: 'atlas', type: 'qmigrate', id: 102, log: makeLongLog(1200) });
+  await choose(page, 'All');
+  await expectText(page, 'Migration of');
+  await shoot('tasks-list');
+
+  let answer;
+  const until = new Promise((resolve) => (answer = resolve));
+  faults.add({ on: /tasks\/.*status$/, times: 1, until });
+  await row(page, /Warnings$/).tap();
+  await shoot('task-loading');
+  answer();
+  await expectResult(page, 'Warnings');
+  await shoot('task-warnings');
+  await tap(page, 'Back');
+  await row(page, /^Backup .* Failed$/).tap();
+  await expectResult(page, 'Failed');
+  await shoot('task-failed');
+  await tap(page, 'Back');
+
+  await row(page, /^Migration/).tap();
+  await expectText(page, '1,200 lines');
+  await shoot('task-running');
+  await tap(page, 'Stop task');
+  await shoot('task-stop');
+  await tap(page, 'Let it run');
+  await context.setOffline(true);
+  await shoot('task-offline');
+});
