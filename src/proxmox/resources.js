@@ -1,6 +1,6 @@
-import { apiPath } from './apiPath';
 import { ProxmoxError } from './errors';
 import { asFlag, asNumber, asRows, asText } from './fields';
+import { fetchNodeStorages } from './nodeStorages';
 
 const readUsage = (row, live) => ({
   cpu: live ? asNumber(row.cpu) : null,
@@ -19,6 +19,10 @@ function readNode(row) {
   const status = ['online', 'offline'].includes(reported) ? reported : 'unknown';
   return { name: asText(row.node), status, ...readUsage(row, status === 'online') };
 }
+
+// Puts pve2 before pve10 without localeCompare, which is slow on phones.
+const sortKey = ({ name }) =>
+  name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(9, '0'));
 
 function readGuest(row, nodeOnline) {
   const vmid = asNumber(row.vmid);
@@ -65,7 +69,7 @@ export async function fetchResources(client) {
   const rows = asRows(reply).filter((row) => asText(row.node));
 
   const nodes = rows.filter((row) => row.type === 'node').map(readNode);
-  nodes.sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
+  nodes.sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
   const silent = new Set(nodes.filter(({ status }) => status !== 'online').map(({ name }) => name));
 
   const resources = { nodes, guests: [], templates: [], storages: [] };
@@ -84,6 +88,6 @@ export async function fetchResources(client) {
 /** Old servers do not mark shared storage among the resources, so a node is asked. */
 export async function fetchUnmarkedSharedStorages(client, node) {
   if (client.since('5.4')) return [];
-  const storages = asRows(await client.get(apiPath`/nodes/${node}/storage`));
-  return storages.filter(({ shared }) => asFlag(shared)).map(({ storage }) => asText(storage));
+  const storages = await fetchNodeStorages(client, node);
+  return storages.filter(({ shared }) => shared).map(({ name }) => name);
 }

@@ -5,7 +5,7 @@ import ClusterOverview from '@/src/components/cluster/ClusterOverview';
 import NodeList from '@/src/components/cluster/NodeList';
 import NoPrivileges from '@/src/components/cluster/NoPrivileges';
 import UpdatedAge from '@/src/components/cluster/UpdatedAge';
-import { IconButton, Skeleton } from '@/src/components/kit';
+import { IconButton, ScrollBody, Skeleton } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import { showsNothing } from '@/src/domain/clusterTotals';
@@ -30,6 +30,18 @@ export default function DashboardScreen({ navigation }) {
   const refresh = useRefresh();
   const unprivileged = resources.data && showsNothing(resources.data);
 
+  const overview = (
+    <QueryView query={resources} skeleton={skeleton}>
+      {(data) =>
+        unprivileged ? (
+          <NoPrivileges onCheck={refresh} />
+        ) : (
+          <ClusterOverview resources={data} status={status} />
+        )
+      }
+    </QueryView>
+  );
+
   return (
     <ServerScreen
       title={connection?.name}
@@ -51,22 +63,18 @@ export default function DashboardScreen({ navigation }) {
         </>
       }
     >
-      <NodeList
-        nodes={unprivileged ? undefined : resources.data?.nodes}
-        stale={resources.isError}
-        onRefresh={refresh}
-        header={
-          <QueryView query={resources} skeleton={skeleton}>
-            {(data) =>
-              unprivileged ? (
-                <NoPrivileges onCheck={refresh} />
-              ) : (
-                <ClusterOverview resources={data} status={status} />
-              )
-            }
-          </QueryView>
-        }
-      />
+      {resources.data && !unprivileged ? (
+        <NodeList
+          nodes={resources.data.nodes}
+          stale={resources.isError}
+          header={overview}
+          onRefresh={refresh}
+        />
+      ) : (
+        <ScrollBody tabIndex={0} onRefresh={refresh}>
+          {overview}
+        </ScrollBody>
+      )}
     </ServerScreen>
   );
 }

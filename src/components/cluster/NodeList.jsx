@@ -35,8 +35,6 @@ export default function NodeList({ nodes, stale, header, onRefresh }) {
   return (
     <FlashList
       {...useBodyProps(onRefresh)}
-      // With no card to focus, a keyboard could not otherwise scroll.
-      tabIndex={nodes ? undefined : 0}
       data={nodes}
       extraData={headerHeight}
       drawDistance={DRAW_AHEAD}

@@ -42,6 +42,11 @@ async function read(...rows) {
 const problemsOf = async (...rows) =>
   resourceProblems(await read(...rows)).map(({ kind, id }) => `${kind} ${id}`);
 
+test('nodes are listed as people count them', async () => {
+  const { nodes } = await read(node('pve10'), node('PVE3'), node('pve2'));
+  expect(nodes.map(({ name }) => name)).toEqual(['pve2', 'PVE3', 'pve10']);
+});
+
 describe('cluster totals', () => {
   test('weight CPU by cores, also when numbers arrive as strings', async () => {
     const resources = await read(
