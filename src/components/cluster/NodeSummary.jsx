@@ -2,6 +2,8 @@ import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import { useTranslation } from 'react-i18next';
 import HistoryCard from '@/src/components/charts/HistoryCard';
 import { EmptyState, Notice } from '@/src/components/kit';
+import OutageNotice from '@/src/components/nodeActions/OutageNotice';
+import { useNodeOutage } from '@/src/hooks/useNodeOutage';
 import NodeFacts from './NodeFacts';
 import { nodeTones } from './nodeLooks';
 import NodeUsageCard from './NodeUsageCard';
@@ -9,6 +11,7 @@ import NodeUsageCard from './NodeUsageCard';
 /** `node` is missing when the cluster no longer lists that `name`. */
 export default function NodeSummary({ name, node }) {
   const { t } = useTranslation();
+  const outage = useNodeOutage(name);
   if (!node) {
     return (
       <EmptyState
@@ -23,7 +26,8 @@ export default function NodeSummary({ name, node }) {
   const { status } = node;
   return (
     <>
-      {status !== 'online' && (
+      {outage && <OutageNotice outage={outage} />}
+      {!outage && status !== 'online' && (
         <Notice
           tone={nodeTones[status]}
           title={t(`cluster.node.silent.${status}.title`, { name })}

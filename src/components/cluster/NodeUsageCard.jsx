@@ -1,6 +1,9 @@
 import ComputerTerminal01Icon from '@hugeicons/core-free-icons/ComputerTerminal01Icon';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Card, Gauges } from '@/src/components/kit';
+import NodeActionFailure from '@/src/components/nodeActions/NodeActionFailure';
+import NodeActionsButton from '@/src/components/nodeActions/NodeActionsButton';
+import { useNodeActions } from '@/src/components/nodeActions/useNodeActions';
 import { NO_VALUE } from '@/src/domain/format';
 import { useNodeShell } from '@/src/hooks/useNodeShell';
 import { bytesGauge } from './bytesGauge';
@@ -8,6 +11,7 @@ import { bytesGauge } from './bytesGauge';
 export default function NodeUsageCard({ node }) {
   const { t } = useTranslation();
   const shell = useNodeShell(node);
+  const actions = useNodeActions(node);
   const gauges = [
     {
       label: t('cluster.cpu'),
@@ -22,7 +26,9 @@ export default function NodeUsageCard({ node }) {
       <Gauges items={gauges} />
       <ButtonRow>
         <Button icon={ComputerTerminal01Icon} label={t('common.terminal')} {...shell} />
+        <NodeActionsButton node={node} actions={actions} />
       </ButtonRow>
+      {actions.failure && <NodeActionFailure {...actions.failure} />}
     </Card>
   );
 }

@@ -1,0 +1,93 @@
+import { fill } from '../support/connections.mjs';
+import {
+  chooseNodeAction,
+  goToNode,
+  ownPro,
+  playAtStore,
+  powerNode,
+  question,
+  row,
+} from '../support/pro.mjs';
+import { tap, test, text } from '../support/screenshots.mjs';
+
+test('the paywall and node actions', async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster({ pace: 100 });
+  await enter(cluster);
+  await goToNode(page, 'atlas');
+  await shoot('node-actions-button');
+  await tap(page, 'Node actions');
+  await shoot('node-actions-menu');
+  await tap(page, 'Reboot');
+  await shoot('paywall');
+  await playAtStore(page, 'failed');
+  await tap(page, 'Buy');
+  await shoot('paywall-failed');
+  await playAtStore(page, 'purchased');
+  await tap(page, 'Buy');
+  await shoot('paywall-bought');
+  await tap(page, 'Continue');
+
+  for (const action of ['Start all', 'Stop all']) {
+    await chooseNodeAction(page, action);
+    await shoot(`node-${action.toLowerCase().replace(' ', '-')}`);
+    await tap(page, 'Cancel');
+  }
+  cluster.world.setNodeOnline('cygnus', false);
+  await tap(page, 'Refresh');
+  await chooseNodeAction(page, 'Reboot');
+  await shoot('node-reboot');
+  await fill(page, { 'Node name': 'atlas' });
+  await tap(question(page), 'Reboot');
+  await text(page, 'atlas is going down').waitFor();
+  await shoot('node-going-down');
+  cluster.faults.add({ cut: 'before' });
+  await tap(page, 'Refresh');
+  await text(page, 'It was told to reboot').waitFor();
+  await shoot('node-rebooting');
+});
+
+test('a node action that is refused or unanswered', async ({
+  page,
+  startCluster,
+  enter,
+  shoot,
+}) => {
+  const cluster = await startCluster();
+  await ownPro(page);
+  await enter(cluster, 'auditor');
+  await goToNode(page, 'atlas');
+  await powerNode(page, 'Shut down', 'atlas');
+  await text(page, 'Sys.PowerMgmt').waitFor();
+  await shoot('node-action-refused');
+  cluster.faults.add({ on: /^POST/, cut: 'before' });
+  await powerNode(page, 'Shut down', 'atlas');
+  await text(page, 'atlas may be').waitFor();
+  await shoot('node-action-unanswered');
+});
+
+test('Settings', async ({ page, startCluster, enter, shoot }) => {
+  await enter(await startCluster());
+  await tap(page, 'Settings');
+  await shoot('settings');
+  await row(page, 'Refresh interval').tap();
+  await shoot('settings-interval');
+  await page.getByRole('radio', { name: '30 s' }).tap();
+  await row(page, 'Resumable shells').tap();
+  await shoot('settings-resumable');
+  await tap(page, 'Close');
+  await tap(page, 'Buy');
+  await shoot('settings-pro');
+  await tap(page, 'Delete all data');
+  await shoot('settings-delete');
+  await tap(page, 'Cancel');
+  await shoot('settings-end');
+  await tap(page, 'Open-source licences');
+  await shoot('settings-licences');
+
+  await playAtStore(page, 'failed');
+  await page.clock.install({ time: Date.now() + 8 * 24 * 3_600_000 });
+  await page.reload();
+  await tap(page, 'Settings');
+  await text(page, 'Pro needs confirming').waitFor();
+  await shoot('settings-pro-lapsed');
+});
