@@ -14,6 +14,7 @@ import {
   forgetResumablesOf,
   useResumableShells,
 } from './resumableShells';
+import { useSessions } from './sessions';
 
 export const display = createDisplay();
 
