@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Pill, Text } from '@/src/components/kit';
+import ConsoleButton from '@/src/components/vnc/ConsoleButton';
 import { formatDuration } from '@/src/domain/format';
 import { space } from '@/src/theme';
 import { describeStatus, wordFor } from './guestWords';
@@ -12,8 +13,8 @@ const haTones = new Map([
   ['recovery', 'warning'],
 ]);
 
-/** A guest's status above its power buttons. Children go beneath them. */
-export default function PowerCard({ guest, power, children }) {
+/** A guest's status above its power buttons and its console. */
+export default function PowerCard({ guest, power }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { progress } = power;
@@ -45,7 +46,7 @@ export default function PowerCard({ guest, power, children }) {
           />
         ))}
       </View>
-      {children}
+      <ConsoleButton guest={guest} />
     </Card>
   );
 }

@@ -40,6 +40,7 @@ export default function VncHeader({ name, status, view, upright, onFit, onReconn
     );
   }
 
+  const showsSize = status === 'connected' && view && !view.zoomed;
   const subtitle = (
     <Text
       role="status"
@@ -48,7 +49,7 @@ export default function VncHeader({ name, status, view, upright, onFit, onReconn
       tone="muted"
       maxFontSizeMultiplier={1.4}
     >
-      {joinFacts(label, status === 'connected' && view && `${view.width}×${view.height}`)}
+      {joinFacts(label, showsSize && `${view.width}×${view.height}`)}
     </Text>
   );
   return (
