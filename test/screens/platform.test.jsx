@@ -1,0 +1,103 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { Appearance, BackHandler } from 'react-native';
+import * as ConnectionCard from '@/src/components/connections/ConnectionCard';
+import { services } from '@/src/device/services';
+import WebPage from '@/src/device/WebPage';
+import { queryClient } from '@/src/stores/queryClient';
+import { useSettings } from '@/src/stores/settings';
+import { useConnections } from '@/src/stores/connections';
+import { connection } from '../support/device';
+import { press, renderApp } from '../support/renderApp';
+import { injectJavaScript } from '../support/webView';
+
+test('a render error is reported, and its screen leads back to the connections', async () => {
+  await renderApp();
+  const fault = new Error('broken');
+  services.reportError = jest.fn();
+  queryClient.setQueryData(['lab', 'reply'], 'unreadable');
+  const spies = [
+    jest.spyOn(console, 'error').mockImplementation(() => {}),
+    jest.spyOn(ConnectionCard, 'default').mockImplementation(() => {
+      throw fault;
+    }),
+  ];
+  await act(() => useConnections.save({ connections: [{ ...connection }] }));
+  expect(screen.getByRole('heading', { name: 'Quorate ran into a fault' })).toBeOnTheScreen();
+  expect(services.reportError.mock.calls).toEqual([[fault]]);
+
+  spies.forEach((spy) => spy.mockRestore());
+  await press('Back to connections');
+  expect(await screen.findByText('pve.test:8006')).toBeOnTheScreen();
+  expect(queryClient.getQueryData(['lab', 'reply'])).toBeUndefined();
+});
+
+test("the phone's own keyboard and menus follow the app's theme", async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderApp();
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+  await act(() => useSettings.save({ theme: 'light' }));
+  expect(setColorScheme).toHaveBeenLastCalledWith('light');
+});
+
+test('the back button asks before losing typed text, and then closes only the sheet', async () => {
+  const handlers = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  });
+  // Android asks the newest handler first, and stops at the one that takes the press.
+  const goBack = () => act(async () => [...handlers].reverse().some((handler) => handler()));
+  const discard = () => screen.queryByRole('button', { name: /^Discard/ });
+
+  await renderApp({ connections: [] });
+  await press('Add');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Office');
+  await goBack();
+  await waitFor(() => expect(discard()).toBeOnTheScreen());
+  await goBack();
+  await waitFor(() => expect(discard()).not.toBeOnTheScreen());
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Office');
+});
+
+describe('a web page', () => {
+  const webView = () => screen.getByTestId('web-view');
+  function show() {
+    const props = { ref: createRef(), onMessage: jest.fn() };
+    render(<WebPage html="<p></p>" label="Page" {...props} />);
+    return props;
+  }
+
+  test('raises the keyboard without a tap, toolbar or text zoom', () => {
+    show();
+    expect(webView().props).toMatchObject({
+      keyboardDisplayRequiresUserAction: false,
+      hideKeyboardAccessoryView: true,
+      textZoom: 100,
+    });
+  });
+
+  test('goes nowhere, and hands no address to the browser', () => {
+    show();
+    const { originWhitelist, onShouldStartLoadWithRequest: mayLoad } = webView().props;
+    expect(originWhitelist).toEqual(['*']);
+    const urls = ['about:blank', 'https://example.test', 'tel:1', 'data:text/html,x'];
+    expect(urls.filter((url) => mayLoad({ url }))).toEqual(['about:blank']);
+  });
+
+  test('gets any text as data', () => {
+    const message = { text: '");alert(1)//\u2028</script>\\\0`${x}`' };
+    show().ref.current.send(message);
+    const receiveFromApp = jest.fn();
+    new Function('window', injectJavaScript.mock.lastCall[0])({ receiveFromApp });
+    expect(receiveFromApp.mock.calls).toEqual([[message]]);
+  });
+
+  test.each(['renderProcessGone', 'contentProcessDidTerminate'])('is replaced on %s', (event) => {
+    const { onMessage } = show();
+    const dead = webView();
+    fireEvent(dead, event);
+    expect(onMessage).toHaveBeenCalledWith({ type: 'lost' });
+    expect(webView() === dead).toBe(false);
+  });
+});
