@@ -1,8 +1,8 @@
 const BLOCK_LINES = 12;
 
 // Backups and migrations put a guest's ID, a time or "INFO:" before a tool's own words.
-const ERROR = /(^|[\d:] )(ERROR\b|[Ee]rror:|E: )|^TASK ERROR/;
-const WARNING = /(^|[\d:] )(WARN(ING)?\b|[Ww]arning:|W: )|^TASK WARNINGS/;
+const ERROR = /(^\s*|[\d:] )(ERROR\b|[Ee]rror:|E: )|^TASK ERROR/;
+const WARNING = /(^\s*|[\d:] )(WARN(ING)?\b|[Ww]arning:|W: )|^TASK WARNINGS/;
 
 /** The outcome that a line speaks of: failed, warning, ok, or null for an ordinary one. */
 export function outcomeOfLine(line) {
