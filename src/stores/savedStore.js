@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { storedRecord } from '@/src/device/storedRecord';
-import { createQueue } from '@/src/domain/queue';
+import { createLimiter } from '@/src/domain/limiter';
 
 /**
  * A zustand store whose whole state lives in AsyncStorage.
@@ -12,7 +12,7 @@ export function createSavedStore({ initial, ...definition }) {
   const record = storedRecord(definition);
   const store = create(() => initial);
   let loaded = false;
-  const inTurn = createQueue();
+  const inTurn = createLimiter(1);
 
   async function load() {
     const { data = initial, keptAside = false } = await record.load();

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { watchForeground } from '@/src/device/connectivity';
 import { renewTicket } from '@/src/proxmox/access';
@@ -70,7 +71,8 @@ async function renew(connectionId, session) {
 /** Nothing waits for a renewal, since the old ticket stays valid beside the new one. */
 function checkTicket(connectionId) {
   const session = sessionOf(connectionId);
-  if (!session?.ticket) return;
+  // Offline, Sign-in could do nothing but take the last data off the screen.
+  if (!session?.ticket || !onlineManager.isOnline()) return;
   const age = Date.now() - session.issuedAt;
   if (age >= EXPIRE_AT)
     endSession(connectionId, new ProxmoxError('unauthorized', { expired: true }));
