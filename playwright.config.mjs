@@ -22,6 +22,7 @@ export default defineConfig({
     look('blue', { deviceScaleFactor: 2 }),
     look('dark', { theme: 'dark' }),
     look('light', { theme: 'light' }),
+    look('large-text', { largeText: true }),
     look('small', { viewport: { width: 320, height: 568 } }),
     look('landscape', { viewport: { width: 844, height: 390 } }),
     look('tablet', { viewport: { width: 1024, height: 768 } }),

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from './browser.mjs';
+import { emulateLargeText } from './largeText.mjs';
 
 export { button, demoConnection, expect, tap, text } from './browser.mjs';
 
@@ -7,8 +8,10 @@ const SETTLE_MS = 450;
 
 export const test = base.extend({
   theme: ['blue', { option: true }],
+  largeText: [false, { option: true }],
 
-  page: async ({ page, theme }, provide) => {
+  page: async ({ page, theme, largeText }, provide) => {
+    if (largeText) await emulateLargeText(page);
     await page.addInitScript((name) => {
       const data = { refreshSec: 10, tempUnit: 'C', theme: name };
       if (window === top) localStorage['quorate.settings'] ??= JSON.stringify({ format: 1, data });

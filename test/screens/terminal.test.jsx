@@ -1,0 +1,80 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { useConnections } from '@/src/stores/connections';
+import { signOut } from '@/src/stores/sessions';
+import { press, renderApp } from '../support/renderApp';
+import { injectJavaScript } from '../support/webView';
+
+const webView = () => screen.getByTestId('web-view', { includeHiddenElements: true }).props;
+const fromPage = (message) =>
+  act(async () => webView().onMessage({ nativeEvent: { data: JSON.stringify(message) } }));
+
+/** Runs the injected scripts as the web view would, and gives the messages that they deliver. */
+function toPage() {
+  const messages = [];
+  const window = { receiveFromApp: (message) => messages.push(message) };
+  injectJavaScript.mock.calls.forEach(([script]) => new Function('window', script)(window));
+  return messages;
+}
+
+let socket;
+
+beforeEach(async () => {
+  const incoming = [btoa('OKwelcome')];
+  socket = {
+    send: jest.fn(),
+    close: jest.fn(),
+    read: () => new Promise((resolve) => incoming.length > 0 && resolve(incoming.pop())),
+  };
+  const { network } = await renderApp({
+    replies: { 'POST /nodes/pve1/termproxy': { port: 5900, ticket: 'T', user: 'root@pam' } },
+  });
+  network.openSocket = async () => socket;
+  injectJavaScript.mockClear();
+  await press(/^Lab/);
+  await press('Terminal on pve1');
+  await screen.findByText('Connected');
+  await fromPage({ type: 'ready' });
+});
+
+afterEach(() => act(async () => signOut('lab')));
+
+test('key-bar presses and pasted text enter the page as data, and its input reaches the socket', async () => {
+  const hostile = '"});window.stolen=1;//</script>\\\u2028`${1}`';
+  await press('Esc');
+  await fromPage({ type: 'pasteRequest', text: hostile });
+  expect(toPage().slice(-2)).toEqual([
+    { type: 'key', key: 'Escape' },
+    { type: 'paste', text: hostile },
+  ]);
+
+  await fromPage({ type: 'input', id: toPage().find(({ type }) => type === 'open').id, text: 'é' });
+  expect(socket.send).toHaveBeenLastCalledWith(Buffer.from('0:2:é').toString('base64'));
+});
+
+test('the web view goes nowhere but its own page', () => {
+  const allowed = ['about:blank', 'https://elsewhere.test/'].map((url) =>
+    webView().onShouldStartLoadWithRequest({ url }),
+  );
+  expect(allowed).toEqual([true, false]);
+});
+
+test('a web view that dies is replaced, and the shell lives', async () => {
+  await act(async () =>
+    webView()[Platform.OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone'](),
+  );
+  injectJavaScript.mockClear();
+  await fromPage({ type: 'ready' });
+  expect(toPage()).toContainEqual(
+    expect.objectContaining({ type: 'open', history: [btoa('welcome')] }),
+  );
+  expect(socket.close).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['deleting the connection', () => useConnections.save({ connections: [] })],
+  ['signing out', async () => signOut('lab')],
+])('%s closes the shell', async (_, action) => {
+  await act(action);
+  await waitFor(() => expect(socket.close).toHaveBeenCalled());
+});
