@@ -54,5 +54,6 @@ export function history(world, timeframe, figuresAt) {
   });
 }
 
-/** Whether a node or guest was off at a past time: each was, for hours, before its last boot. */
-export const wasDown = ({ bootedAt }, time) => time < bootedAt && time > bootedAt - 9 * HOUR;
+/** Whether a node or guest was off at a past time: each was for a while before its last boot. */
+export const wasDown = ({ status, bootedAt, lostAt = bootedAt - 9 * HOUR }, time) =>
+  time > lostAt && (status === 'stopped' || time < bootedAt);

@@ -61,12 +61,13 @@ export function createWorld({
     setGuestStatus(guest, status) {
       guest.listedStatus ??= guest.status;
       if (guest.status === 'stopped') guest.bootedAt = nowSeconds();
+      if (status === 'stopped') guest.lostAt = nowSeconds();
       guest.status = status;
       world.after(STATUS_LAG_MS, () => delete guest.listedStatus);
     },
 
     setNodeOnline: (name, online) =>
-      Object.assign(world.node(name), { online, bootedAt: nowSeconds(), lostAt: nowSeconds() }),
+      Object.assign(world.node(name), { online, [online ? 'bootedAt' : 'lostAt']: nowSeconds() }),
 
     after(ms, action) {
       const timer = setTimeout(() => timers.delete(timer) && action(), ms * world.pace);

@@ -64,8 +64,8 @@ test('acceptance 11: offline shows a banner, greys the data and disables actions
   await expectTexts(page, 'You are offline', '20/24 guests running');
   await expect(text(page, 'Quorum OK')).toHaveCSS('color', GREY);
   await expect(button(page, 'Terminal on atlas')).toBeDisabled();
-  await page.clock.fastForward('20:10');
-  await expectTexts(page, 'Showing data from 20 min ago.', 'Updated 20 min ago');
+  await page.clock.fastForward('03:00:10');
+  await expectTexts(page, 'Showing data from 3 h ago.', 'Updated 3 h ago');
 });
 
 test('a healthy standalone server has no quorum, and one calm line', async ({

@@ -1,5 +1,16 @@
 import { expect, tap, text } from './browser.mjs';
 
+const APP_KEYS = ['Fn', 'Paste', 'Snippets', 'Compose', 'Ctrl+Alt+Del'];
+
+const watchForKey = () => ({
+  arrived: new Promise((resolve) =>
+    window.addEventListener(
+      'message',
+      ({ data }) => /^(key|modifiers)/.test(data.type) && resolve(),
+    ),
+  ),
+});
+
 /** Drives the terminal as a person does: by touch, the key bar and the soft keyboard. */
 export async function terminalOf(page, title = 'Terminal') {
   const devTools = await page.context().newCDPSession(page);
@@ -50,8 +61,12 @@ export async function terminalOf(page, title = 'Terminal') {
     },
 
     async keys(...names) {
-      for (const name of names)
+      for (const name of names) {
+        const next = await frame.locator('body').evaluateHandle(watchForKey);
         await page.getByRole('toolbar').getByLabel(name, { exact: true }).tap();
+        // Typing goes straight to the page, and would otherwise overtake the app's message.
+        if (!APP_KEYS.includes(name)) await next.evaluate(({ arrived }) => arrived);
+      }
     },
 
     async focus() {

@@ -68,9 +68,7 @@ function guestHistory({ world, params }) {
   const guest = world.guestAt(params);
   const limits = { maxcpu: guest.cores, maxmem: guest.maxmem, maxdisk: guest.maxdisk };
   return history(world, params.timeframe, (time) =>
-    guest.status === 'stopped' || wasDown(guest, time)
-      ? limits
-      : { ...limits, ...guestFigures(guest, time) },
+    wasDown(guest, time) ? limits : { ...limits, ...guestFigures(guest, time) },
   );
 }
 
