@@ -19,9 +19,10 @@ const firebaseFiles = {
   android: process.env.FIREBASE_ANDROID_FILE || `./google-services.${variant}.json`,
   ios: process.env.FIREBASE_IOS_FILE || `./GoogleService-Info.${variant}.plist`,
 };
-const crashReports = Object.values(firebaseFiles).some((file) =>
-  existsSync(path.resolve(__dirname, file)),
-);
+// dev/index.js does not scrub errors, so the development identity never gets Firebase.
+const crashReports =
+  variant !== 'development' &&
+  Object.values(firebaseFiles).some((file) => existsSync(path.resolve(__dirname, file)));
 
 // The template and the libraries ask for these, and the app uses none.
 const unusedPermissions = [
