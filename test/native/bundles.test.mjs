@@ -15,13 +15,13 @@ const hasHermesCompiler = !(process.platform === 'linux' && process.arch === 'ar
 const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
 
 /** Gives each platform's `{ bytes, sources }`, the sources as paths from the project's root. */
-async function exportBundles(variant, { bytecode }) {
+async function exportBundles(variant) {
   const folder = scratchFolder();
   await expo(
     [
       ...['export', '--source-maps', '--output-dir', folder],
       ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-      ...(bytecode ? [] : ['--no-bytecode']),
+      ...(hasHermesCompiler ? [] : ['--no-bytecode']),
     ],
     { variant },
   );
@@ -39,9 +39,7 @@ async function exportBundles(variant, { bytecode }) {
 
 describe('the production bundle', () => {
   let bundles;
-  before(
-    async () => (bundles = await exportBundles('production', { bytecode: hasHermesCompiler })),
-  );
+  before(async () => (bundles = await exportBundles('production')));
 
   for (const platform of PLATFORMS) {
     test(`for ${platform} has the real services, and nothing of dev/ or test/`, () => {
@@ -85,7 +83,7 @@ async function startDevServer(t) {
 
 describe('the development identity starts from dev/index.js', () => {
   test('when exported', async () => {
-    const bundles = await exportBundles('development', { bytecode: false });
+    const bundles = await exportBundles('development');
     for (const { sources } of Object.values(bundles)) {
       assert.ok(sources.includes('/dev/index.js'));
       assert.ok(sources.includes('/modules/pinned-network/index.js'));
