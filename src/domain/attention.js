@@ -34,7 +34,7 @@ function lostStorages({ nodes, storages }) {
   }));
 }
 
-function nearlyFull(subjects, shareOf, describe) {
+export function nearlyFull(subjects, shareOf, describe) {
   return subjects
     .filter((subject) => shareOf(subject) > NEARLY_FULL)
     .map((subject) => ({ ...describe(subject), fraction: shareOf(subject) }))

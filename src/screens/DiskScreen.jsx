@@ -1,5 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { Greyed, ScrollBody } from '@/src/components/kit';
+import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
+import DiskFacts from '@/src/components/storage/DiskFacts';
+import DiskVerdict from '@/src/components/storage/DiskVerdict';
+import SmartEntries from '@/src/components/storage/SmartEntries';
+import { useDisks, useSmart } from '@/src/hooks/useDisks';
+import { useRefresh } from '@/src/hooks/useRefresh';
 
-export default function DiskScreen() {
-  return <ServerScreen title="Disk" />;
+export default function DiskScreen({ route }) {
+  const { t } = useTranslation();
+  const { node, devpath } = route.params;
+  const refresh = useRefresh();
+  const report = useSmart(node, devpath);
+  // Shown even without a report: the serial matters most when the disk no longer answers.
+  const disk = useDisks(node).data?.find((each) => each.devpath === devpath);
+
+  return (
+    <ServerScreen
+      title={devpath}
+      subtitle={t('storage.smart.subtitle', { node })}
+      updatedAt={report.dataUpdatedAt}
+      onRefresh={refresh}
+    >
+      <ScrollBody onRefresh={refresh}>
+        <QueryView query={report} needs="Sys.Audit">
+          {(smart) => <DiskVerdict devpath={devpath} smart={smart} readAt={report.dataUpdatedAt} />}
+        </QueryView>
+        {disk && <DiskFacts disk={disk} />}
+        {report.data && (
+          <Greyed when={report.isError}>
+            <SmartEntries devpath={devpath} smart={report.data} />
+          </Greyed>
+        )}
+      </ScrollBody>
+    </ServerScreen>
+  );
 }

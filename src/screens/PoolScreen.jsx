@@ -1,5 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollBody } from '@/src/components/kit';
+import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
+import PoolDetail from '@/src/components/storage/PoolDetail';
+import { usePoolStatus } from '@/src/hooks/usePools';
+import { useRefresh } from '@/src/hooks/useRefresh';
 
-export default function PoolScreen() {
-  return <ServerScreen title="Pool" />;
+export default function PoolScreen({ route }) {
+  const { t } = useTranslation();
+  const { node, name } = route.params;
+  const refresh = useRefresh();
+  const query = usePoolStatus(node, name);
+  return (
+    <ServerScreen
+      title={name}
+      subtitle={t('storage.zfs.subtitle', { node })}
+      updatedAt={query.dataUpdatedAt}
+      onRefresh={refresh}
+    >
+      <ScrollBody onRefresh={refresh}>
+        <QueryView query={query} needs="Sys.Audit">
+          {(status) => <PoolDetail node={node} name={name} status={status} />}
+        </QueryView>
+      </ScrollBody>
+    </ServerScreen>
+  );
 }

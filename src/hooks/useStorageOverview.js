@@ -1,0 +1,31 @@
+import { storageProblems } from '@/src/domain/storageProblems';
+import { fetchLvm } from '@/src/proxmox/lvm';
+import { SLOW_POLL } from './pollRates';
+import { useDiskReports, useDisks } from './useDisks';
+import { useNodeStorages } from './useNodeStorages';
+import { usePoolReports, usePools } from './usePools';
+import { useServerQuery } from './useServerQuery';
+
+/** The Storage tab's `queries`, each of which loads or fails alone, and what they add up to. */
+export function useStorageOverview(node, { enabled }) {
+  const queries = {
+    storages: useNodeStorages(node, { enabled }),
+    disks: useDisks(node, { enabled }),
+    zfs: usePools(node, { enabled }),
+    lvm: useServerQuery({
+      key: ['lvm', node],
+      read: (client) => fetchLvm(client, node),
+      enabled,
+      ...SLOW_POLL,
+    }),
+  };
+  const disks = useDiskReports(node, (enabled && queries.disks.data) || []);
+  const pools = usePoolReports(node, (enabled && queries.zfs.data?.pools) || []);
+  const problems = storageProblems({
+    disks,
+    pools,
+    storages: queries.storages.data,
+    thinPools: queries.lvm.data?.thinPools,
+  });
+  return { queries, disks, pools, problems };
+}

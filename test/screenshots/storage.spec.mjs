@@ -1,0 +1,66 @@
+import { hardwareOf } from '../../dev/cluster/storage/hardware.mjs';
+import { expect, tap, test, text } from '../support/screenshots.mjs';
+import { openStorage, rowNamed, startResilver } from '../support/storage.mjs';
+
+test('a node with a failing disk', async ({ page, startCluster, enter, shoot }) => {
+  await enter(await startCluster());
+  await openStorage(page, 'borealis');
+  await expect(text(page, 'PASSED')).toHaveCount(4);
+  await shoot('storage-trouble');
+  await text(page, /^Backup Server/).scrollIntoViewIfNeeded();
+  await shoot('storage-volumes');
+  await rowNamed(page, /^Pool tank/).tap();
+  await shoot('storage-pool-scrub');
+  await rowNamed(page, /^\/dev\/sdb ONLINE/).tap();
+  await shoot('storage-disk-failing');
+  await text(page, 'UDMA CRC Error Count').scrollIntoViewIfNeeded();
+  await shoot('storage-disk-attributes');
+});
+
+test('a healthy node, and a bad night', async ({ page, context, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  await enter(cluster);
+  await openStorage(page, 'atlas');
+  await expect(text(page, 'PASSED')).toHaveCount(4);
+  await shoot('storage');
+  await rowNamed(page, /^\/dev\/nvme0n1/).tap();
+  await shoot('storage-disk-nvme');
+  await tap(page, 'Back');
+
+  startResilver(cluster.world);
+  hardwareOf(cluster.world, 'atlas').metadataShare = 0.96;
+  Object.assign(cluster.world.storages.at(-1), {
+    name: 'offsite-frankfurt-production-backups-001',
+    inactive: true,
+  });
+  await tap(page, 'Refresh');
+  await expect(text(page, /Resilver under way/)).toBeVisible();
+  await shoot('storage-bad-night');
+  await rowNamed(page, /^Pool tank/).tap();
+  await shoot('storage-pool-degraded');
+  await tap(page, 'Back');
+  await context.setOffline(true);
+  await shoot('storage-offline');
+});
+
+test('loading, refused and empty', async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  const { promise: until, resolve: answer } = Promise.withResolvers();
+  cluster.faults.add({
+    on: /lvm/,
+    until,
+    status: 403,
+    reason: 'Permission check failed (/, Sys.Audit)',
+  });
+  cluster.faults.add({ on: /disks\/list/, until, status: 595, times: 1 });
+  cluster.faults.add({ on: /zfs|cygnus\/storage/, until });
+  await enter(cluster);
+  await openStorage(page, 'cygnus');
+  await shoot('storage-loading');
+  answer();
+  await expect(text(page, 'Permission denied for this user')).toBeVisible();
+  await shoot('storage-refused');
+  await tap(page, 'Retry');
+  await rowNamed(page, /^\/dev\/sdc Unknown/).tap();
+  await shoot('storage-disk-empty');
+});
