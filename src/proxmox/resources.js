@@ -1,7 +1,6 @@
 import { ProxmoxError } from './errors';
 import { asFlag, asNumber, asRows, asText } from './fields';
 import { fetchNodeStorages } from './nodeStorages';
-import { fetchNodeStorages } from './nodeStorages';
 
 const readUsage = (row, live) => ({
   cpu: live ? asNumber(row.cpu) : null,

@@ -23,6 +23,6 @@ test('the Storage tab leads to a pool, and its member to the disk', async () => 
   await press(/^Pool tank needs watching/);
   await expectOnScreen('About 5 min left', 'Checksum 2');
 
-  await press(/^\/dev\/sda\s*ONLINE/);
+  await press('/dev/sda3');
   await expectOnScreen('SSD Life Left', 'Watch', 'S1');
 });

@@ -21,7 +21,7 @@ export default function PoolCard({ node, pool }) {
   return (
     <Touchable onPress={() => navigation.navigate('Pool', { node, name })}>
       <Card>
-        <StackedRow icon={Database01Icon} tone={tone} style={styles.head}>
+        <StackedRow accessible={false} icon={Database01Icon} tone={tone} style={styles.head}>
           <SplitLine variant="label" text={name}>
             {health && <Pill label={health} tone={tone} />}
           </SplitLine>

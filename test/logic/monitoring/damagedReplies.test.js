@@ -9,20 +9,8 @@ import { fetchHistory } from '@/src/proxmox/history';
 import { fetchNodeStatus } from '@/src/proxmox/nodeStatus';
 import { fetchResources } from '@/src/proxmox/resources';
 import { fetchNewestVerdicts } from '@/src/proxmox/verdicts';
+import { damaged } from '../../support/damaged';
 import { replying } from './replying';
-
-const junk = fc.constantFrom(undefined, null, '', 'text', '7', 0, -1, true, [], {});
-
-/** The value, with any part of it dropped, nulled or retyped. */
-function damaged(value) {
-  const orJunk = (part) => fc.oneof({ arbitrary: damaged(part), weight: 6 }, junk);
-  if (Array.isArray(value)) return fc.tuple(...value.map(orJunk));
-  if (typeof value !== 'object') return fc.constant(value);
-  return fc.record(
-    Object.fromEntries(Object.entries(value).map(([name, part]) => [name, orJunk(part)])),
-    { noNullPrototype: true },
-  );
-}
 
 const usage = { node: 'a', cpu: 0.5, maxcpu: 4, mem: 99, maxmem: 100, disk: 99, maxdisk: 100 };
 const point = (time) => ({ ...usage, time, netin: 5, netout: 5, diskread: 5, loadavg: 1 });

@@ -1,0 +1,91 @@
+import { diskConcerns, entryConcern } from '@/src/domain/diskHealth';
+import { fetchDisks } from '@/src/proxmox/disks';
+import { fetchSmart } from '@/src/proxmox/smart';
+import { readReference, referenceDir } from '../../support/reference.mjs';
+import { replying } from '../monitoring/replying';
+
+const read = (reply) => fetchSmart(replying({ health: 'PASSED', ...reply }), 'a', '/dev/sda');
+const attribute = (id, name, raw, more) => ({
+  id: ` ${id}`,
+  name,
+  raw,
+  value: 100,
+  fail: '-',
+  ...more,
+});
+const ata = (...facts) => ({ attributes: [attribute(...facts)] });
+
+(referenceDir ? describe : describe.skip)("Proxmox's own samples", () => {
+  test.each([
+    ['hdd_smart-sda', 31, 1250, null],
+    ['ssd_smart-sda', 32, 1309, 0],
+    ['ssd_smart-sdb', 28, 1259, 3],
+    ['ssd_smart-sdd', 27, 799, 0],
+    ['nvme_smart-nvme0n1', 32, 687, 31],
+    ['sas-sda', 20, 7127, 0],
+  ])('%s is sound at %i °C', async (name, tempC, hours, wearPercent) => {
+    const smart = await read(readReference(`samples/smart-${name}.json`));
+    expect(smart).toMatchObject({ verdict: 'passed', tempC, hours, wearPercent });
+    expect(diskConcerns(smart)).toEqual([]);
+  });
+
+  test.each(['cciss', 'hdd_smart', 'nvme_smart', 'sas', 'sas_ssd', 'ssd_smart', 'usages'])(
+    'every disk of the list %s is read',
+    async (name) => {
+      const rows = Object.values(readReference(`samples/disklist-${name}.json`));
+      const disks = await fetchDisks(replying(rows), 'a');
+      expect(disks).toMatchObject(
+        rows.map(({ devpath, size }) => ({ devpath, size: Number(size) })),
+      );
+      expect(JSON.stringify(disks)).not.toContain('unknown');
+    },
+  );
+});
+
+test.each([
+  [
+    {
+      attributes: [
+        attribute(190, 'Temperature_Case', '30'),
+        attribute(194, 'Temperature_Celsius', '35 (0 17 0)'),
+      ],
+    },
+    35,
+  ],
+  [ata(190, 'Airflow_Temperature_Cel', '30 (Min/Max 20/33)'), 30],
+  [ata(194, 'Temperature_Celsius', '0'), null],
+  [{ text: 'Current Drive Temperature:     0 C\nDrive Trip Temperature: 60 C' }, null],
+  [{ text: 'Temperature Sensor 2: 70 Celsius\nTemperature:    41 Celsius' }, 41],
+  [{}, null],
+])('the temperature of %j is %p', async (reply, tempC) => {
+  expect((await read(reply)).tempC).toBe(tempC);
+});
+
+test.each([
+  [ata(5, 'Reallocated_Sector_Ct', '3 (2000 1)'), { kind: 'reallocated', count: 3 }],
+  [ata(197, 'Current_Pending_Sector', '8'), { kind: 'pending', tone: 'danger', count: 8 }],
+  [ata(10, 'Spin_Retry_Count', '0', { fail: 'NOW' }), { kind: 'failingNow', tone: 'danger' }],
+  [ata(190, 'Airflow_Temperature_Cel', '40', { fail: 'Past' }), { kind: 'failedBefore' }],
+  [ata(177, 'Wear_Leveling_Count', '2900', { value: 4 }), { tone: 'danger', count: 96 }],
+  [{ text: 'Percentage Used:   85%' }, { kind: 'wear', tone: 'warning', count: 85 }],
+  [{ text: 'Critical Warning:   0x0c' }, { kind: 'criticalWarning', tone: 'danger' }],
+  [{ text: 'Media and Data Integrity Errors:    1,204' }, { kind: 'mediaErrors', count: 1204 }],
+  [{ text: 'Elements in grown defect list: 17' }, { kind: 'reallocated', count: 17 }],
+])('%j stands out though the disk says PASSED', async (reply, concern) => {
+  const smart = await read(reply);
+  expect(diskConcerns(smart)).toMatchObject([concern]);
+  expect(entryConcern(smart.attributes[0] ?? smart.lines[0], smart)).toMatchObject(concern);
+});
+
+test('an id that a maker uses for something else raises no alarm', async () => {
+  expect(diskConcerns(await read(ata(198, 'Host_Reads_GiB', '5120')))).toEqual([]);
+});
+
+test.each([
+  ['FAILED!', 'failed'],
+  ['DATA CHANNEL IMPENDING FAILURE', 'failed'],
+  ['SMART Disabled', 'disabled'],
+  ['UNKNOWN', 'unknown'],
+])('health %p is %s', async (health, verdict) => {
+  expect((await read({ health })).verdict).toBe(verdict);
+});
