@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Row } from '@/src/components/kit';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
-import { size } from '@/src/theme';
+import { size, space } from '@/src/theme';
 
 export default function NodeActionFailure({ order, error, onDismiss }) {
   const { t } = useTranslation();
@@ -28,4 +28,6 @@ export default function NodeActionFailure({ order, error, onDismiss }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { minHeight: size.target, paddingVertical: 0 } });
+const styles = StyleSheet.create({
+  heading: { minHeight: size.target, paddingTop: 0, paddingBottom: space.xs },
+});

@@ -2,12 +2,12 @@ import CrownIcon from '@hugeicons/core-free-icons/CrownIcon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Pill, Row } from '@/src/components/kit';
+import { Card, Row, Text } from '@/src/components/kit';
 import { useProStanding } from '@/src/hooks/useProStanding';
 import { size } from '@/src/theme';
 import PurchaseControls from './PurchaseControls';
 
-const tones = { free: 'muted', unavailable: 'muted', active: 'good', lapsed: 'warning' };
+const tones = { active: 'good', lapsed: 'warning' };
 
 export default function ProCard() {
   const { t } = useTranslation();
@@ -19,8 +19,14 @@ export default function ProCard() {
         icon={CrownIcon}
         tone="warning"
         title={t('pro.title')}
-        subtitle={t(standing === 'active' ? 'pro.unlocked' : 'pro.unlocks')}
-        trailing={<Pill label={t(`pro.standings.${standing}`)} tone={tones[standing]} />}
+        subtitle={
+          <>
+            <Text variant="detailStrong" tone={tones[standing]}>
+              {t(`pro.standings.${standing}`)}
+            </Text>{' '}
+            · {t(standing === 'active' ? 'pro.unlocked' : 'pro.locked')}
+          </>
+        }
         lines={0}
         style={styles.heading}
         onPress={() => navigation.navigate('Paywall')}

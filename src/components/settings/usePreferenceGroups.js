@@ -10,9 +10,11 @@ import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { reportSave, Row, showToast, SwitchRow } from '@/src/components/kit';
 import { loginOf } from '@/src/domain/connection';
+import { joinFacts } from '@/src/domain/format';
 import { useConnections } from '@/src/stores/connections';
 import { signOut, useSessions } from '@/src/stores/sessions';
 import { SETTING_CHOICES, useSettings } from '@/src/stores/settings';
+import { isLive, useShells } from '@/src/stores/shells';
 import { useTerminalOptions } from '@/src/stores/terminalOptions';
 import { t } from '@/src/strings';
 import ChoiceRow from './ChoiceRow';
@@ -36,12 +38,12 @@ const choiceRows = (settings) =>
     onChange: (value) => reportSave(useSettings.save({ [id]: value })),
   }));
 
-const signOutRow = ({ id, name, ...connection }) => ({
+const signOutRow = ({ id, name, ...connection }, hasShells) => ({
   id,
   Control: Row,
   icon: Logout01Icon,
   title: t('settings.signOut', { name }),
-  subtitle: loginOf(connection),
+  subtitle: joinFacts(loginOf(connection), hasShells && t('settings.closesShells')),
   trailing: false,
   lines: 0,
   onPress() {
@@ -57,6 +59,9 @@ export function usePreferenceGroups() {
   const { keepAwake } = useTerminalOptions();
   const { connections } = useConnections();
   const { sessions } = useSessions();
+  const withShells = useShells()
+    .shells.filter(isLive)
+    .map(({ connectionId }) => connectionId);
 
   const link = (id, icon, route) => ({
     id,
@@ -82,7 +87,9 @@ export function usePreferenceGroups() {
       ...(connections.length > 0 ? [{ id: 'resumable', Control: ResumableRow, connections }] : []),
       link('snippets', FlashIcon, 'Snippets'),
     ],
-    signedIn: connections.filter(({ id }) => sessions[id]).map(signOutRow),
+    signedIn: connections
+      .filter(({ id }) => sessions[id])
+      .map((each) => signOutRow(each, withShells.includes(each.id))),
     about: [
       {
         id: 'version',
