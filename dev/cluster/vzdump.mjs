@@ -1,9 +1,9 @@
 import { can } from './accounts.mjs';
 import { backupFilesIn, backupFilesOf, makeBackupFile } from './backupFiles.mjs';
-import { runTask } from './tasks.mjs';
+import { endTask, openTask } from './tasks.mjs';
 import { GiB, nowSeconds } from './units.mjs';
 
-const BACKUP_MS = 20_000;
+const LINE_MS = 700;
 const PROGRESS_STEPS = 20;
 const KEPT_BY_SETTING = { 'backup-nfs': 10, offsite: 12 };
 
@@ -42,22 +42,27 @@ function workLog({ guest, mode }, file) {
   ].map((line) => `INFO: ${line}`);
 }
 
-/** Backs up one guest, which is locked meanwhile. With `prunes`, older backups make way. */
-export function runBackup(world, job) {
-  const { user, guest, storage, mode, compress, prunes } = job;
-  const { node, vmid } = guest;
-  const facts = { node, type: 'vzdump', id: vmid, user: user.id };
-  const opening = `INFO: starting new backup job: vzdump ${vmid} --mode ${mode} --storage ${storage.name} --compress ${compress} --remove ${Number(prunes)}`;
+function print(world, task, [line, ...rest], then) {
+  if (task.endtime) return;
+  if (line === undefined) return then();
+  task.log.push(line);
+  world.after(LINE_MS, () => print(world, task, rest, then));
+}
+
+function backUp(world, task, job) {
+  const { guest, storage, compress } = job;
   const retention = retentionOf(world, storage);
-  const kept = backupFilesIn(world, storage, node)
-    .filter((file) => file.vmid === vmid && !file.protected)
+  const kept = backupFilesIn(world, storage, guest.node)
+    .filter((file) => file.vmid === guest.vmid && !file.protected)
     .sort((a, b) => b.ctime - a.ctime);
 
   const obstacle = obstacleTo(job, { kept, retention });
   if (obstacle) {
-    const error = `ERROR: Backup of VM ${vmid} failed - ${obstacle}`;
-    const lines = [opening, error, 'INFO: Backup job finished with errors'];
-    return runTask(world, { ...facts, ms: 1000, lines, finish: () => 'job errors' });
+    const lines = [
+      `ERROR: Backup of VM ${guest.vmid} failed - ${obstacle}`,
+      'INFO: Backup job finished with errors',
+    ];
+    return print(world, task, lines, () => endTask(task, 'job errors'));
   }
 
   const file = makeBackupFile(world, guest, {
@@ -65,17 +70,34 @@ export function runBackup(world, job) {
     ctime: nowSeconds(),
     compress,
   });
-  const unlock = () => delete guest.lock;
   guest.lock = 'backup';
-  return runTask(world, {
-    ...facts,
-    ms: BACKUP_MS,
-    lines: [opening, ...workLog(job, file)],
-    onStop: unlock,
-    finish() {
-      unlock();
-      const pruned = kept.slice(retention - 1);
-      world.backups = [...backupFilesOf(world).filter((each) => !pruned.includes(each)), file];
-    },
+  task.onStop = () => delete guest.lock;
+  print(world, task, workLog(job, file), () => {
+    const pruned = kept.slice(retention - 1);
+    world.backups = [...backupFilesOf(world).filter((each) => !pruned.includes(each)), file];
+    delete guest.lock;
+    endTask(task);
   });
+}
+
+/** Backs up one guest, after any other on its node. With `prunes`, older backups make way. */
+export function runBackup(world, job) {
+  const { user, guest, storage, mode, compress, prunes } = job;
+  const { node, vmid } = guest;
+  const log = [
+    `INFO: starting new backup job: vzdump ${vmid} --mode ${mode} --storage ${storage.name} --compress ${compress} --remove ${Number(prunes)}`,
+  ];
+  const ahead = world.tasks.filter(
+    (task) => task.node === node && task.type === 'vzdump' && !task.endtime,
+  );
+  const task = openTask(world, { node, type: 'vzdump', id: vmid, user: user.id, log });
+  if (ahead.length > 0) log.push('INFO: trying to get global lock - waiting...');
+
+  function awaitTurn() {
+    if (task.endtime) return;
+    if (ahead.every(({ endtime }) => endtime)) backUp(world, task, job);
+    else world.after(LINE_MS, awaitTurn);
+  }
+  awaitTurn();
+  return task.upid;
 }

@@ -48,7 +48,7 @@ export default function TaskScreen({ route }) {
             skeleton={
               <>
                 <Skeleton rows={1} />
-                <Skeleton height={280} />
+                <Skeleton height={160} />
               </>
             }
           />

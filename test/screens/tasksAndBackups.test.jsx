@@ -40,7 +40,7 @@ test('backups are listed, and one is made without compression', async () => {
   await press(/^web, Container 100/);
   await press('None', 'radio');
   await press('Back up now');
-  await screen.findByText('1 line');
+  await screen.findByText('1 min 15 s');
   expect(
     requests.filter(({ line }) => line.endsWith('vzdump')).map(({ params }) => params),
   ).toEqual([{ vmid: '100', storage: 'local', mode: 'snapshot', compress: '0', remove: '0' }]);

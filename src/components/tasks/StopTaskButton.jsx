@@ -1,6 +1,6 @@
 import StopIcon from '@hugeicons/core-free-icons/StopIcon';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet, useSheet } from '@/src/components/kit';
+import { Button, ConfirmSheet, showToast, useSheet } from '@/src/components/kit';
 import { useOnline } from '@/src/hooks/useOnline';
 
 export default function StopTaskButton({ title, stopping }) {
@@ -24,7 +24,9 @@ export default function StopTaskButton({ title, stopping }) {
         confirmLabel={t('tasks.stop.label')}
         cancelLabel={t('tasks.stop.keep')}
         confirmDisabled={!online}
-        onConfirm={stopping.mutate}
+        onConfirm={() =>
+          stopping.mutate(null, { onSuccess: () => showToast(t('tasks.stop.asked')) })
+        }
       />
     </>
   );
