@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import NodeSummary from '@/src/components/cluster/NodeSummary';
 import { ScrollBody } from '@/src/components/kit';
+import OutageNotice from '@/src/components/nodeActions/OutageNotice';
 import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import { formatDuration } from '@/src/domain/format';
+import { useNodeOutage } from '@/src/hooks/useNodeOutage';
 import { useRefresh } from '@/src/hooks/useRefresh';
 import { useResources } from '@/src/hooks/useResources';
 
@@ -11,6 +13,7 @@ export default function NodeSummaryScreen({ route }) {
   const { t } = useTranslation();
   const name = route.params.node;
   const resources = useResources();
+  const outage = useNodeOutage(name);
   const refresh = useRefresh();
   const node = resources.data?.nodes.find((each) => each.name === name);
   const subtitle = node?.uptime
@@ -25,6 +28,7 @@ export default function NodeSummaryScreen({ route }) {
       onRefresh={refresh}
     >
       <ScrollBody onRefresh={refresh}>
+        {outage && <OutageNotice outage={outage} />}
         <QueryView query={resources}>{() => <NodeSummary name={name} node={node} />}</QueryView>
       </ScrollBody>
     </ServerScreen>

@@ -2,7 +2,6 @@ import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import { useTranslation } from 'react-i18next';
 import HistoryCard from '@/src/components/charts/HistoryCard';
 import { EmptyState, Notice } from '@/src/components/kit';
-import OutageNotice from '@/src/components/nodeActions/OutageNotice';
 import { useNodeOutage } from '@/src/hooks/useNodeOutage';
 import NodeFacts from './NodeFacts';
 import { nodeTones } from './nodeLooks';
@@ -26,7 +25,6 @@ export default function NodeSummary({ name, node }) {
   const { status } = node;
   return (
     <>
-      {outage && <OutageNotice outage={outage} />}
       {!outage && status !== 'online' && (
         <Notice
           tone={nodeTones[status]}
