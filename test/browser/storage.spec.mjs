@@ -64,10 +64,7 @@ for (const pve of [4, 5, 6, 7, 8, 9]) {
   }) => {
     await enter(await startCluster({ pve }), 'auditor');
     await openStorage(page, 'borealis');
-    const trouble = rowNamed(
-      page,
-      /^\/dev\/sdb may be failing 8 pending sectors · 152 reallocated/,
-    );
+    const trouble = rowNamed(page, /^\/dev\/sdb may be failing 8 pending sectors 152 reallocated/);
     await expect(trouble).toBeInViewport();
     await expect(rowNamed(page, /^\/dev\/sdc needs watching 87%/)).toBeVisible();
     await expect(rowNamed(page, /^\/dev\/nvme0n1 PASSED .* NVMe · 1 TB 48 °C/)).toBeVisible();

@@ -45,7 +45,8 @@ test('a healthy node, and a bad night', async ({ page, context, startCluster, en
 
 test('loading, refused and empty', async ({ page, startCluster, enter, shoot }) => {
   const cluster = await startCluster();
-  const { promise: until, resolve: answer } = Promise.withResolvers();
+  let answer;
+  const until = new Promise((resolve) => (answer = resolve));
   cluster.faults.add({
     on: /lvm/,
     until,

@@ -12,14 +12,14 @@ export const troubleRows = {
   disk: ({ tone, subject: { devpath, concerns } }) => ({
     icon: HardDriveIcon,
     title: t(`storage.problems.disk.${tone}`, { name: devpath }),
-    subtitle: joinFacts(...concerns.map(describeDiskConcern)),
+    subtitle: concerns.map(describeDiskConcern).join('\n'),
     screen: 'Disk',
     params: { devpath },
   }),
   pool: ({ tone, subject: { name, concerns } }) => ({
     icon: Database01Icon,
     title: t(`storage.problems.pool.${tone}`, { name }),
-    subtitle: joinFacts(...concerns.map(describePoolConcern)),
+    subtitle: concerns.map(describePoolConcern).join('\n'),
     screen: 'Pool',
     params: { name },
   }),
