@@ -14,7 +14,7 @@
  *
  * `pin` is null or the SHA-256 of the server's certificate as Proxmox writes it ("AB:CD:…").
  * With a pin only that certificate passes; without one, system trust and the name must both pass.
- * Nothing is redirected or cached, no write or upgrade is sent twice, and no cookie is kept.
+ * Nothing is redirected or cached, no write is sent twice, and no cookie is kept.
  *
  * Both reject with a NetworkError of one of these kinds:
  *   certificateUntrusted, certificateChanged   with the `fingerprint` seen; nothing was sent
