@@ -12,7 +12,7 @@ export default memo(function BackupRow({ file, title, onOpen }) {
     <Row
       {...looksOf(file)}
       title={title}
-      lines={3}
+      lines={4}
       subtitle={
         <>
           {joinFacts(vmid, formatTime(ctime), storage)}

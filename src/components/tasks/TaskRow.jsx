@@ -16,6 +16,7 @@ export default function TaskRow({ task, subject }) {
     <Row
       icon={icon}
       tone={tone}
+      lines={3}
       title={taskTitle(task, subject)}
       subtitle={joinFacts(subject && task.vmid, formatTime(task.starttime), task.user)}
       trailing={
