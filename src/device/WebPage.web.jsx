@@ -1,9 +1,12 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef } from 'react';
 
 // Gives the page the bridge that a phone's web view would.
+// Chromium slows down a large message on purpose unless its origin is read before its data.
 const BRIDGE = `<script>
 window.ReactNativeWebView = { postMessage: (text) => parent.postMessage(text, '*') };
-addEventListener('message', ({ source, data }) => source === parent && window.receiveFromApp?.(data));
+addEventListener('message', (event) => {
+  if (event.origin === ${JSON.stringify(location.origin)}) window.receiveFromApp?.(event.data);
+});
 </script>`;
 
 const FILL = { position: 'absolute', width: '100%', height: '100%', border: 0 };

@@ -14,6 +14,7 @@ export function useOpenShell() {
   return (target) => {
     if (!hasTermproxy(clientFor(connectionId))) return navigation.navigate('Console', target);
     openShell(connectionId, target);
-    return navigation.navigate('Terminal');
+    // The request leaves first, and travels while the screen is drawn.
+    return setTimeout(() => navigation.navigate('Terminal'));
   };
 }

@@ -80,12 +80,14 @@ export function createSoftKeyboard({ onKey, onPaste }) {
     onPaste(event.clipboardData.getData('text/plain'));
   });
 
-  // A keyboard's own clipboard types its text, and the field would drop the line breaks.
+  // Finished text need not pass through the field, which costs a frame and drops line breaks.
   input.addEventListener('beforeinput', (event) => {
-    if (!/[\r\n]/.test(event.data ?? '')) return;
+    const { inputType, data } = event;
+    if (inputType !== 'insertText' || !data || !event.cancelable || reported !== FILLER) return;
     event.preventDefault();
-    if (event.data.length === 1) onKey({ key: 'Enter' });
-    else onPaste(event.data);
+    if (!/[\r\n]/.test(data)) [...data].forEach((key) => onKey({ key }));
+    else if (data.length === 1) onKey({ key: 'Enter' });
+    else onPaste(data);
   });
 
   return {
