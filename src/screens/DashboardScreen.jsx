@@ -71,9 +71,7 @@ export default function DashboardScreen({ navigation }) {
           onRefresh={refresh}
         />
       ) : (
-        <ScrollBody tabIndex={0} onRefresh={refresh}>
-          {overview}
-        </ScrollBody>
+        <ScrollBody onRefresh={refresh}>{overview}</ScrollBody>
       )}
     </ServerScreen>
   );

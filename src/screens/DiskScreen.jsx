@@ -23,7 +23,7 @@ export default function DiskScreen({ route }) {
       updatedAt={report.dataUpdatedAt}
       onRefresh={refresh}
     >
-      <ScrollBody tabIndex={0} onRefresh={refresh}>
+      <ScrollBody onRefresh={refresh}>
         <QueryView query={report} needs="Sys.Audit">
           {(smart) => <DiskVerdict devpath={devpath} smart={smart} readAt={report.dataUpdatedAt} />}
         </QueryView>

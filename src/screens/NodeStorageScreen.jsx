@@ -29,7 +29,7 @@ export default function NodeStorageScreen({ route }) {
       updatedAt={overview.queries.storages.dataUpdatedAt}
       onRefresh={refresh}
     >
-      <ScrollBody tabIndex={0} onRefresh={refresh}>
+      <ScrollBody onRefresh={refresh}>
         <QueryView query={isDown}>
           {(down) =>
             down ? (

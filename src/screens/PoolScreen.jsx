@@ -18,7 +18,7 @@ export default function PoolScreen({ route }) {
       updatedAt={query.dataUpdatedAt}
       onRefresh={refresh}
     >
-      <ScrollBody tabIndex={0} onRefresh={refresh}>
+      <ScrollBody onRefresh={refresh}>
         <QueryView query={query} needs="Sys.Audit">
           {(status) => <PoolDetail node={node} name={name} status={status} />}
         </QueryView>

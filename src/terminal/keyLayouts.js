@@ -7,7 +7,7 @@ const MODIFIERS = [{ modifier: 'ctrl' }, { modifier: 'alt' }];
 const PAGE_END = actions('moreKeys', 'keyboard');
 
 /** Three caps are each screen's own: two on the first page and one on the second. */
-export const keyLayout = ([first, second, third]) => [
+const keyLayout = ([first, second, third]) => [
   [
     [...keys('Escape', '/', '|', '-', 'ArrowUp', '~'), first, second],
     [...keys('Tab'), ...MODIFIERS, ...keys('ArrowLeft', 'ArrowDown', 'ArrowRight'), ...PAGE_END],

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { size, space, themedStyles } from '@/src/theme';
 import KeyCap from './KeyCap';
 
@@ -35,28 +35,18 @@ export default function KeyBar({ layout, keyboard, actions }) {
       style={[styles.bar, roomy && styles.inset]}
       onMouseDown={keepFocus}
     >
-      <ScrollView
-        horizontal
-        bounces={false}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.fill}
-      >
-        <View style={styles.fill}>
-          {rows.map((caps, row) => (
-            <View key={row} style={styles.row}>
-              {caps.map((cap) => (
-                <KeyCap
-                  key={cap.key ?? cap.modifier ?? cap.action}
-                  cap={cap}
-                  state={keyboard.held[cap.modifier]}
-                  onPress={() => press(cap)}
-                />
-              ))}
-            </View>
+      {rows.map((caps, row) => (
+        <View key={row} style={styles.row}>
+          {caps.map((cap) => (
+            <KeyCap
+              key={cap.key ?? cap.modifier ?? cap.action}
+              cap={cap}
+              state={keyboard.held[cap.modifier]}
+              onPress={() => press(cap)}
+            />
           ))}
         </View>
-      </ScrollView>
+      ))}
     </View>
   );
 }
@@ -70,6 +60,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.bar,
   },
   inset: { marginHorizontal: space.sm },
-  fill: { flexGrow: 1 },
   row: { flexDirection: 'row' },
 }));

@@ -77,7 +77,7 @@ export default function KeyCap({ cap, state, onPress }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { flexGrow: 1, width: size.target, height: size.target + 2, padding: 2 },
+  target: { flex: 1, height: size.target + 2, padding: 2 },
   cap: {
     flex: 1,
     alignItems: 'center',

@@ -8,6 +8,8 @@ export default function ScrollBody({ form = false, onRefresh, children, ...props
   const Scroller = form ? KeyboardAwareScrollView : ScrollView;
   return (
     <Scroller
+      // A hardware keyboard can then scroll a screen that has nothing to tap.
+      tabIndex={0}
       {...useBodyProps(onRefresh)}
       {...(form && { bottomOffset: 2 * size.control })}
       {...props}

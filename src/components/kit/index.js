@@ -16,6 +16,7 @@ export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as IconTile } from './IconTile';
 export { default as Input } from './Input';
+export { default as JumpToBottom } from './JumpToBottom';
 export { default as ListBody } from './ListBody';
 export { default as Mark } from './Mark';
 export { default as MenuSheet } from './MenuSheet';

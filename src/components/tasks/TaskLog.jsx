@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import JumpToBottom from '@/src/components/console/JumpToBottom';
-import { Card, Text } from '@/src/components/kit';
+import { Card, JumpToBottom, Text } from '@/src/components/kit';
 import { isRunning } from '@/src/domain/taskList';
 import { cutIntoBlocks } from '@/src/domain/taskLog';
 import { useWholeLog } from '@/src/hooks/useWholeLog';
