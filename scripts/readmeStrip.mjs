@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { launchOptions } from '../dev/browser.mjs';
 
-const SCREENS = ['dashboard', 'guest', 'terminal', 'storage'];
+const SCREENS = ['dashboard', 'guest-detail', 'terminal', 'storage'];
 
 const picture = (name) =>
   `<img width="390" style="border-radius: 36px" src="data:image/png;base64,${readFileSync(`screenshots/blue/${name}.png`, 'base64')}">`;
