@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/kit';
-import { undoSmartPunctuation } from '@/src/terminal/paste';
 import { size } from '@/src/theme';
 import InputBar from './InputBar';
 
@@ -22,7 +21,7 @@ export default function ComposeBar({ connected, onInsert, onEnter, onClose }) {
       label={t('terminal.keys.compose')}
       enterKeyHint="send"
       value={text}
-      onChangeText={(typed) => setText(Platform.OS === 'ios' ? undoSmartPunctuation(typed) : typed)}
+      onChangeText={setText}
       onSubmitEditing={() => insert() && onEnter()}
       onClose={onClose}
     >

@@ -1,11 +1,12 @@
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { FloatingBar, IconButton, Input } from '@/src/components/kit';
+import { undoSmartPunctuation } from '@/src/terminal/paste';
 import { space } from '@/src/theme';
 
 /** A field that takes the key bar's place. Children are its buttons. */
-export default function InputBar({ label, onClose, children, ...input }) {
+export default function InputBar({ label, onChangeText, onClose, children, ...input }) {
   const { t } = useTranslation();
   return (
     <FloatingBar style={styles.bar}>
@@ -17,6 +18,9 @@ export default function InputBar({ label, onClose, children, ...input }) {
         placeholder={label}
         submitBehavior="submit"
         blurOnSubmit={false}
+        onChangeText={(typed) =>
+          onChangeText(Platform.OS === 'ios' ? undoSmartPunctuation(typed) : typed)
+        }
         {...input}
       />
       {children}

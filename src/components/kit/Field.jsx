@@ -33,6 +33,8 @@ export default function Field({
           aria-label={label}
           aria-invalid={Boolean(error)}
           secureTextEntry={secret && !revealed}
+          // iOS would curl the quotes of a revealed password, and join its dashes.
+          keyboardType={secret ? 'ascii-capable' : undefined}
           style={styles.input}
           onFocus={(event) => {
             setFocused(true);

@@ -10,6 +10,7 @@ export default function Input({ mono = false, style, ...props }) {
       autoCapitalize="none"
       autoCorrect={false}
       spellCheck={false}
+      smartInsertDelete={false}
       maxFontSizeMultiplier={2}
       keyboardAppearance={dark ? 'dark' : 'light'}
       placeholderTextColor={colors.muted}
