@@ -1,7 +1,9 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Appearance, BackHandler } from 'react-native';
+import { Appearance, BackHandler, Platform, TextInput } from 'react-native';
 import * as ConnectionCard from '@/src/components/connections/ConnectionCard';
+import InputBar from '@/src/components/console/InputBar';
+import { Field } from '@/src/components/kit';
 import { services } from '@/src/device/services';
 import WebPage from '@/src/device/WebPage';
 import { queryClient } from '@/src/stores/queryClient';
@@ -60,6 +62,22 @@ test('the back button asks before losing typed text, and then closes only the sh
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Office');
 });
 
+test("iOS's smart punctuation changes no command, search or revealed password", () => {
+  const onChangeText = jest.fn();
+  render(
+    <>
+      <InputBar label="Find" onChangeText={onChangeText} />
+      <Field secret label="Password" />
+    </>,
+  );
+  fireEvent.changeText(screen.getByLabelText('Find'), '—name “db”');
+  expect(onChangeText).toHaveBeenCalledWith(Platform.OS === 'ios' ? '--name "db"' : '—name “db”');
+  expect(screen.getByLabelText('Password').props).toMatchObject({
+    keyboardType: 'ascii-capable',
+    smartInsertDelete: false,
+  });
+});
+
 describe('a web page', () => {
   const webView = () => screen.getByTestId('web-view');
   function show() {
@@ -75,6 +93,15 @@ describe('a web page', () => {
       hideKeyboardAccessoryView: true,
       textZoom: 100,
     });
+  });
+
+  test('borrows a native field to raise the keyboard on Android, until it is touched', () => {
+    const focusField = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+    const { ref } = show();
+    ref.current.focus();
+    fireEvent(webView(), 'touchStart');
+    ref.current.focus();
+    expect(focusField).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   });
 
   test('goes nowhere, and hands no address to the browser', () => {

@@ -52,6 +52,11 @@ test('key-bar presses and pasted text enter the page as data, and its input reac
   expect(socket.send).toHaveBeenLastCalledWith(Buffer.from('0:2:é').toString('base64'));
 });
 
+test('the page puts its keyboard away when a sheet opens', async () => {
+  await fromPage({ type: 'link', url: 'https://elsewhere.test/' });
+  expect(toPage().at(-1)).toMatchObject({ type: 'keyboard', show: false });
+});
+
 test('the web view goes nowhere but its own page', () => {
   const allowed = ['about:blank', 'https://elsewhere.test/'].map((url) =>
     webView().onShouldStartLoadWithRequest({ url }),

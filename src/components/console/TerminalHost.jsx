@@ -1,8 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { copyText, JumpToBottom, reportSave, SheetHost, useSheet } from '@/src/components/kit';
+import {
+  copyText,
+  JumpToBottom,
+  reportSave,
+  SheetHost,
+  useOnSheetShown,
+  useSheet,
+} from '@/src/components/kit';
 import WebPage from '@/src/device/WebPage';
 import { usePageKeyboard } from '@/src/hooks/usePageKeyboard';
 import { useTerminalPage } from '@/src/hooks/useTerminalPage';
@@ -33,6 +40,7 @@ export default function TerminalHost() {
   const [selection, setSelection] = useState(null);
   const [atBottom, setAtBottom] = useState(true);
   const keyboard = usePageKeyboard(page);
+  useOnSheetShown(() => keyboard.setShown(false));
   const paste = usePaste((text) => send('paste', { text }));
   const link = useSheet();
 
@@ -125,6 +133,11 @@ export default function TerminalHost() {
 
 const styles = StyleSheet.create({
   // With display: none a phone would destroy the web view.
-  hidden: { opacity: 0, zIndex: -1, pointerEvents: 'none' },
+  hidden: {
+    opacity: 0,
+    pointerEvents: 'none',
+    // A phone restacks views by detaching them, which would hit the navigator or the page.
+    ...Platform.select({ web: { zIndex: -1 } }),
+  },
   page: { flex: 1 },
 });

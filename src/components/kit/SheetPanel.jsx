@@ -42,6 +42,7 @@ export default function SheetPanel({ open, onClose, title, icon, tone, children 
       aria-modal={open}
       aria-hidden={!open}
       aria-label={title}
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !open && styles.leaving]}
     >

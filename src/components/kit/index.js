@@ -42,6 +42,6 @@ export { default as UsageBar } from './UsageBar';
 export { default as ValueRow } from './ValueRow';
 export { default as Toast, showToast } from './Toast';
 export { useBodyProps } from './useBodyProps';
-export { useSheet } from './useSheet';
+export { useOnSheetShown, useSheet } from './useSheet';
 export { copyText } from './copyText';
 export { reportSave } from './reportSave';

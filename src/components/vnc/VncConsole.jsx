@@ -6,7 +6,7 @@ import ConsoleFrame from '@/src/components/console/ConsoleFrame';
 import ConsoleNotice from '@/src/components/console/ConsoleNotice';
 import PasteSheet from '@/src/components/console/PasteSheet';
 import { usePaste } from '@/src/components/console/usePaste';
-import { showToast } from '@/src/components/kit';
+import { showToast, useOnSheetShown } from '@/src/components/kit';
 import WebPage from '@/src/device/WebPage';
 import { useCramped } from '@/src/hooks/useCramped';
 import { useGuestStatusWatch } from '@/src/hooks/useGuestStatusWatch';
@@ -29,6 +29,7 @@ export default function VncConsole({ target, graphical = false, children }) {
   const [view, setView] = useState(null);
   const [typing, setTyping] = useState(null);
   const keyboard = usePageKeyboard(page);
+  useOnSheetShown(() => keyboard.setShown(false));
   const paste = usePaste((text) => send('type', { text }), prepareTyping);
 
   const { status, error, reconnect, onMessage } = useVncSession(page, target, {
