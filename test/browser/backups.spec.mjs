@@ -159,11 +159,16 @@ for (const pve of [4, 9]) {
     startCluster,
     enter,
   }) => {
-    await enter(await startCluster({ pve }), 'auditor');
+    const cluster = await startCluster({ pve });
+    await enter(cluster, 'auditor');
     await openAtlasTab(page, 'Tasks');
     await expect(row(page, /^Backup of nextcloud .* Failed$/)).toBeVisible();
     await page.getByRole('tab', { name: 'Backups' }).tap();
     await expectText(page, 'Backups may be hidden from this user');
+    if (pve >= 6) await expect(button(page, 'Backing up needs VM.Backup')).toBeDisabled();
+
+    cluster.logins.auditor.privileges.push('VM.Backup');
+    await tap(page, 'Refresh');
     await planBackup(page, 'pihole');
     await tap(page, 'Back up now');
     await expectText(page, 'It needs Datastore.AllocateSpace');

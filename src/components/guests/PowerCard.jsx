@@ -46,6 +46,11 @@ export default function PowerCard({ guest, power }) {
           />
         ))}
       </View>
+      {power.denied && (
+        <Text variant="detail" tone="muted" centered>
+          {t('guests.detail.denied')}
+        </Text>
+      )}
       <ConsoleButton guest={guest} />
     </Card>
   );

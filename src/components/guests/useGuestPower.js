@@ -4,6 +4,7 @@ import { joinFacts } from '@/src/domain/format';
 import { interruptsGuest, offeredActions, suitsStatus } from '@/src/domain/guestPower';
 import { useConnection } from '@/src/hooks/useConnection';
 import { useGuestProgress } from '@/src/hooks/useGuestProgress';
+import { useLacks } from '@/src/hooks/useLacks';
 import { useOnline } from '@/src/hooks/useOnline';
 import { canRebootGuests } from '@/src/proxmox/guestPower';
 import { forgetGuestAction } from '@/src/stores/guestActions';
@@ -36,6 +37,7 @@ export function useGuestPower(guest) {
   const connection = useConnection();
   const progress = useGuestProgress(guest.vmid);
   const online = useOnline();
+  const denied = useLacks()('VM.PowerMgmt');
   const confirmation = useSheet();
   const { id } = connection;
 
@@ -49,11 +51,15 @@ export function useGuestPower(guest) {
 
   return {
     progress,
+    denied,
     confirmation,
     run,
     actions: offeredActions(guest, { canReboot: canRebootGuests(connection) }),
     allows: (action) =>
-      online && suitsStatus(action, guest.status) && (action === 'forceStop' || !progress?.phase),
+      online &&
+      !denied &&
+      suitsStatus(action, guest.status) &&
+      (action === 'forceStop' || !progress?.phase),
     request: (action) => (interruptsGuest(action) ? confirmation.show(action) : run(action)),
     cancel: () => cancelGuestAction(id, guest.vmid).catch(sayNotCancelled),
     dismiss: () => forgetGuestAction(id, guest.vmid),

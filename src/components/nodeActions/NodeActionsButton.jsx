@@ -3,17 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, MenuSheet, useSheet } from '@/src/components/kit';
 import ProPill from '@/src/components/pro/ProPill';
+import { useLacks } from '@/src/hooks/useLacks';
 import { useProStanding } from '@/src/hooks/useProStanding';
 import { useRefresh } from '@/src/hooks/useRefresh';
 import { space } from '@/src/theme';
 import NodeActionQuestion from './NodeActionQuestion';
 import { nodeActionLooks } from './nodeActionLooks';
 
+const PRIVILEGES = {
+  startAll: 'VM.PowerMgmt',
+  stopAll: 'VM.PowerMgmt',
+  reboot: 'Sys.PowerMgmt',
+  shutdown: 'Sys.PowerMgmt',
+};
+
 /** `actions` comes from useNodeActions. */
 export default function NodeActionsButton({ node, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const locked = useProStanding() !== 'active';
+  const lacks = useLacks();
   const refresh = useRefresh();
   const menu = useSheet();
   const question = useSheet();
@@ -26,6 +35,10 @@ export default function NodeActionsButton({ node, actions }) {
     trailing: pill,
     disabled: !actions.possible,
     onPress: () => (locked ? navigation.navigate('Paywall') : question.show(action)),
+    ...(lacks(PRIVILEGES[action]) && {
+      subtitle: t('errors.forbidden.lacks', { privilege: PRIVILEGES[action] }),
+      disabled: true,
+    }),
   }));
 
   function openMenu() {

@@ -23,7 +23,7 @@ export default function ConsoleLobby({ guest }) {
           <EmptyState
             icon={ComputerIcon}
             title={t('console.stopped.title', { name: guest.name })}
-            message={t('console.stopped.message')}
+            message={t(power.denied ? 'guests.detail.denied' : 'console.stopped.message')}
           >
             <Button
               icon={PlayIcon}
