@@ -50,7 +50,7 @@ const NAMED_GUESTS = [
   vm('postgres-01', 4, 16, 200, 0.34, { haState: 'started', tags: 'database;production' }),
   vm('win11-lab', 4, 8, 120, 0.1, { status: 'paused', os: 'win10' }),
   ct('nextcloud', 2, 2, 400, 0.04, { tags: 'production' }),
-  vm('build-runner', 8, 8, 80, 0.4, { status: 'stopped', tags: 'ci' }),
+  vm('build-runner', 8, 8, 80, 0.4, { status: 'stopped', tags: 'ci', downHours: 0.6 }),
   vm('k3s-control', 2, 4, 40, 0.18, { tags: 'k3s' }),
   vm('k3s-worker-1', 6, 16, 100, 0.57, { tags: 'k3s' }),
   vm('k3s-worker-2', 6, 16, 100, 0.49, { tags: 'k3s', serialDisplay: true }),
@@ -60,6 +60,7 @@ const NAMED_GUESTS = [
   vm('legacy-erp', 2, 8, 160, 0.08, { ignoresShutdown: true, os: 'win7' }),
   vm('gpu-render', 8, 32, 250, 0.7, {
     status: 'stopped',
+    downHours: 50,
     startError: "no PCI device found for '0000:01:00.0'",
   }),
   vm('postgres-02', 4, 16, 200, 0.12, { haState: 'started', tags: 'database;production' }),
@@ -71,6 +72,7 @@ const NAMED_GUESTS = [
   ct('immich', 4, 6, 300, 0.16, { tags: 'media' }),
   ct('staging-web', 2, 1, 10, 0.05, {
     status: 'stopped',
+    downHours: 120,
     startWarning:
       'old systemd (< v232) detected, container may not run in a pure cgroupv2 environment',
   }),
@@ -125,7 +127,7 @@ export function makeGuests(count, nodes, seed) {
     (_, index) => NAMED_GUESTS[index] ?? generatedGuest(index, seed),
   );
   const template = vm('debian-template', 2, 2, 16, 0, { status: 'stopped', template: true });
-  return [...described, template].map(({ memoryGiB, diskGiB, ...guest }, index) => ({
+  return [...described, template].map(({ memoryGiB, diskGiB, downHours, ...guest }, index) => ({
     status: 'running',
     ...guest,
     vmid: 100 + index,
@@ -135,6 +137,7 @@ export function makeGuests(count, nodes, seed) {
     maxmem: memoryGiB * GiB,
     maxdisk: diskGiB * GiB,
     bootedAt: nowSeconds() - Math.round((2 + noise(seed, index) * 4) * DAY),
+    ...(downHours && { lostAt: nowSeconds() - Math.round(downHours * HOUR) }),
   }));
 }
 

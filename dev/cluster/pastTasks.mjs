@@ -3,6 +3,7 @@ import { DAY, HOUR, nowSeconds } from './units.mjs';
 
 const NIGHTS = 7;
 const BACKED_UP_GUESTS = 24;
+const TASK_PREFIXES = { qemu: 'qm', lxc: 'vz' };
 const NO_SPACE = 'write error: no space left on device';
 
 function backupLog({ vmid, type, name }, failed) {
@@ -62,10 +63,19 @@ export function recordPastTasks(world) {
   }
 
   for (const { node, type, vmid, bootedAt } of guests) {
-    record(
-      { node, type: type === 'qemu' ? 'qmstart' : 'vzstart', id: vmid, starttime: bootedAt },
-      3,
-    );
+    record({ node, type: `${TASK_PREFIXES[type]}start`, id: vmid, starttime: bootedAt }, 3);
+  }
+
+  for (const { node, type, vmid, lostAt, startError } of world.guests) {
+    if (!lostAt) continue;
+    const facts = { node, id: vmid, user: 'oncall@pve' };
+    record({ ...facts, type: `${TASK_PREFIXES[type]}shutdown`, starttime: lostAt - 12 }, 12);
+    if (startError)
+      record(
+        { ...facts, type: `${TASK_PREFIXES[type]}start`, starttime: lostAt + HOUR },
+        1,
+        startError,
+      );
   }
 
   // A console that was merely closed ends with an error too.

@@ -218,8 +218,17 @@ test('the core job with a dead node', async ({ page, startCluster, enter }) => {
 });
 
 test('the core job as the read-only user', async ({ page, startCluster, enter }) => {
-  await enter(await startCluster(), 'auditor');
+  const cluster = await startCluster();
+  await enter(cluster, 'auditor');
   await openGuest(page, 'build-runner');
+  await expectText(page, 'Power actions need VM.PowerMgmt');
+  await expect(button(page, 'Start')).toBeDisabled();
+  await expect(page.getByRole('button', { name: /^Shutdown .*oncall@pve/ })).toBeInViewport();
+
+  // With the privilege on some other path, the server has the last word.
+  const edit = (grants) => ({ ...grants, '/pool/lab': { 'VM.PowerMgmt': 1 } });
+  cluster.faults.add({ on: /access\/permissions/, edit });
+  await tap(page, 'Refresh');
   await tap(page, 'Start');
   await expectText(page, 'Permission denied for this user');
   await expectText(page, 'It needs VM.PowerMgmt on /vms/107.');

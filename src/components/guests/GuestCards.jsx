@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import LastBackup from '@/src/components/backups/LastBackup';
 import HistoryCard from '@/src/components/charts/HistoryCard';
 import { useGuestConfig } from '@/src/hooks/useGuestConfig';
@@ -17,6 +18,9 @@ export default function GuestCards({ guest: listed, nodeOnline }) {
   // The cluster's list learns of a lock late, and on old servers never.
   const guest = config.isSuccess ? { ...listed, lock: config.data.lock } : listed;
   const power = useGuestPower(guest);
+  // Its tasks say why a guest is down. They keep their place once it has been started.
+  const [tasksFirst] = useState(guest.status !== 'running');
+  const tasks = nodeOnline && <GuestTasks guest={guest} />;
 
   return (
     <>
@@ -24,9 +28,10 @@ export default function GuestCards({ guest: listed, nodeOnline }) {
       {power.progress?.phase && <PendingNotice power={power} />}
       {power.progress?.ending && <EndingNotice power={power} />}
       <GuestNotices guest={guest} nodeOnline={nodeOnline} />
+      {tasksFirst && tasks}
       {nodeOnline && <HistoryCard guest={guest} />}
       <GuestUsage guest={guest} />
-      {nodeOnline && <GuestTasks guest={guest} />}
+      {!tasksFirst && tasks}
       {nodeOnline && <LastBackup guest={guest} />}
       {nodeOnline && <GuestConfig query={config} tags={guest.tags} />}
       <PowerConfirmation guest={guest} power={power} />
