@@ -35,6 +35,13 @@ export function formValuesOf(saved = NEW_CONNECTION) {
   };
 }
 
+/** The start of a second connection to the same server, which signs in with a password. */
+export function passwordTwinOf(connection) {
+  const suffix = t('connections.twinSuffix');
+  const name = [...connection.name].slice(0, NAME_LIMIT - suffix.length).join('') + suffix;
+  return { ...connection, name, authMethod: 'password', tokenId: null };
+}
+
 export const pinOf = (values) =>
   values.acceptSelfSigned && values.pinOrigin === originOf(values) ? values.certFingerprint : null;
 

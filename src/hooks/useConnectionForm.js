@@ -4,7 +4,13 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { apiBaseUrl, originOf } from '@/src/domain/address';
 import { sameAccess, usesToken } from '@/src/domain/connection';
-import { draftOf, formSchema, formValuesOf, pinOf } from '@/src/domain/connectionForm';
+import {
+  draftOf,
+  formSchema,
+  formValuesOf,
+  passwordTwinOf,
+  pinOf,
+} from '@/src/domain/connectionForm';
 import { spreadPasted } from '@/src/domain/pastedFields';
 import { probeServer } from '@/src/proxmox/probe';
 import { getConnection, useConnections } from '@/src/stores/connections';
@@ -33,10 +39,11 @@ async function probe({ connection, tokenSecret }) {
 }
 
 /**
- * The form that adds a connection, or edits `connectionId`. `authMethod` preselects a method.
+ * The form that adds a connection, or edits `connectionId`.
+ * With `twinOf`, it starts as a password connection to that connection's server.
  * `onInvalid(errors)` is called when Save is refused, before the first such field takes the focus.
  */
-export function useConnectionForm({ connectionId, authMethod }, onInvalid) {
+export function useConnectionForm({ connectionId, twinOf }, onInvalid) {
   const [subject] = useState(() => ({
     id: connectionId ?? randomUUID(),
     saved: getConnection(connectionId),
@@ -44,7 +51,7 @@ export function useConnectionForm({ connectionId, authMethod }, onInvalid) {
   const { id, saved } = subject;
   const others = useConnections().connections.filter((each) => each.id !== id);
   const form = useForm({
-    defaultValues: { ...formValuesOf(saved), ...(authMethod && { authMethod }) },
+    defaultValues: formValuesOf(twinOf ? passwordTwinOf(getConnection(twinOf)) : saved),
     resolver: zodResolver(formSchema({ saved, others })),
   });
   const { isDirty, isSubmitting, errors } = form.formState;
@@ -77,11 +84,15 @@ export function useConnectionForm({ connectionId, authMethod }, onInvalid) {
 
   const store = (valid) =>
     saveConnection(draftOf(valid, subject)).then(
-      () => setOutcome('saved'),
+      () => {
+        if (test.result) noteResult(id, 'ok');
+        setOutcome('saved');
+      },
       () => setOutcome('failed'),
     );
 
   return {
+    id,
     control: form.control,
     values,
     saved,

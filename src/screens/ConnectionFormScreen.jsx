@@ -6,6 +6,7 @@ import SecurityFields from '@/src/components/connections/SecurityFields';
 import ServerFields from '@/src/components/connections/ServerFields';
 import { DiscardGuard, Screen, ScrollBody } from '@/src/components/kit';
 import { useConnectionForm } from '@/src/hooks/useConnectionForm';
+import { useSwitchConnection } from '@/src/hooks/useSwitchConnection';
 
 export default function ConnectionFormScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -14,17 +15,21 @@ export default function ConnectionFormScreen({ navigation, route }) {
     // Focus alone can leave these under the header.
     if (name || host || port || pathPrefix) body.current.scrollTo({ y: 0, animated: false });
   });
-  const report = form.test.result ?? form.test.error;
+  const isTwin = Boolean(route.params?.twinOf);
+  const switchConnection = useSwitchConnection();
+  const report = form.test.busy ?? form.test.result ?? form.test.error;
   const failed = form.outcome === 'failed';
 
-  // A notice appears above Test and Save, and would push them off the screen.
+  // A notice or a certificate appears above Test and Save, and would push them off the screen.
   useEffect(() => {
     if (report || failed) body.current.scrollToEnd();
   }, [report, failed]);
 
   useEffect(() => {
-    if (form.outcome === 'saved') navigation.goBack();
-  }, [form.outcome, navigation]);
+    if (form.outcome !== 'saved') return;
+    if (isTwin) switchConnection(form.id);
+    else navigation.goBack();
+  }, [form.outcome, form.id, isTwin, navigation, switchConnection]);
 
   return (
     <Screen

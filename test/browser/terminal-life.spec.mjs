@@ -242,3 +242,30 @@ for (const { cause, pve, login, words, breakIt } of failures) {
     expect(cluster.sent(TERMPROXY)).toHaveLength(1);
   });
 }
+
+test('a refused token leads to a shell by password, and is kept', async ({
+  page,
+  startCluster,
+  enter,
+}) => {
+  const cluster = await startCluster({ pve: 8 });
+  await enter(cluster, 'token', { name: 'Lab' });
+  await tap(page, 'Terminal on atlas');
+  await tap(page, 'Use a password');
+  await tap(page, 'Save');
+  await page
+    .getByLabel('Password', { exact: true })
+    .and(page.locator('input'))
+    .fill(cluster.logins.root.password);
+  await tap(page, 'Sign in');
+  await tap(page, 'Terminal on atlas');
+  await status(page, 'Connected');
+
+  await tap(page, 'Back');
+  await button(page, 'Search guests').waitFor();
+  await tap(page, 'Back');
+  await enterCluster(page, 'Lab localhost');
+  await tap(page, 'Terminal on atlas');
+  await tap(page, 'Use a password');
+  await expect(page.getByRole('heading', { name: 'Lab (password)' })).toBeVisible();
+});

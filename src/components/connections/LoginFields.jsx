@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Section, Segments } from '@/src/components/kit';
+import { Card, Section, Segments, Text } from '@/src/components/kit';
 import { usesToken } from '@/src/domain/connection';
 import FormField from './FormField';
 import TokenFields from './TokenFields';
@@ -21,6 +21,11 @@ export default function LoginFields({ form }) {
         <TokenFields form={form} />
       ) : (
         <Card>
+          {form.saved && usesToken(form.saved) && (
+            <Text variant="detail" tone="warning">
+              {t('connections.hints.secretDropped')}
+            </Text>
+          )}
           <FormField form={form} name="username" hint={t('connections.hints.username')} />
           <FormField form={form} name="realm" hint={t('connections.hints.realm')} />
         </Card>

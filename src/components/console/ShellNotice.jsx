@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reportSave } from '@/src/components/kit';
+import { useOnline } from '@/src/hooks/useOnline';
+import { usePasswordInstead } from '@/src/hooks/usePasswordInstead';
 import { chooseResumable, useResumableShells } from '@/src/stores/resumableShells';
 import { closeShell, display } from '@/src/stores/shells';
 import ConsoleNotice from './ConsoleNotice';
@@ -11,10 +13,13 @@ export default function ShellNotice({ shell }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, connectionId } = shell;
+  const online = useOnline();
+  const toPassword = usePasswordInstead(connectionId);
   const [dismissed, setDismissed] = useState(null);
   const advice = shellAdvice(
     shell,
     useResumableShells(({ choices }) => choices[connectionId]),
+    online,
   );
   if (!advice || advice.name === dismissed) return null;
 
@@ -30,8 +35,7 @@ export default function ShellNotice({ shell }) {
     turnOn: () => reportSave(chooseResumable(connectionId, true)),
     notNow: () => reportSave(chooseResumable(connectionId, false)),
     signIn: () => navigation.navigate('Cluster', { connectionId }, { pop: true }),
-    usePassword: () =>
-      navigation.navigate('ConnectionForm', { connectionId, authMethod: 'password' }),
+    usePassword: toPassword,
   };
 
   const { name, actions, ...notice } = advice;

@@ -10,7 +10,7 @@ const advice = (name, tone, actions, values) => ({
 });
 
 function failureAdvice({ error, target }) {
-  if (error.refusal === 'token') return advice('token', 'warning', ['usePassword', 'retry']);
+  if (error.refusal === 'token') return advice('token', 'warning', ['usePassword', 'close']);
   if (error.refusal)
     return advice(error.refusal, 'warning', ['close'], {
       privilege: target.vmid ? 'VM.Console' : 'Sys.Console',
@@ -36,7 +36,9 @@ function connectedAdvice(shell, resumableChoice) {
 }
 
 /** What the user should be told about a shell, as `{ tone, title, message, actions }`, if anything. */
-export function shellAdvice(shell, resumableChoice) {
+export function shellAdvice(shell, resumableChoice, online = true) {
+  if (!online && ['stalled', 'resuming'].includes(shell.status))
+    return advice('offline', 'warning', []);
   switch (shell.status) {
     case 'connected':
       return connectedAdvice(shell, resumableChoice);
