@@ -1,6 +1,6 @@
 import { fractionOf } from './usage';
 
-const NEARLY_FULL = 0.9;
+export const NEARLY_FULL = 0.9;
 
 const silentNodes = ({ nodes, guests }) =>
   ['offline', 'unknown']

@@ -1,8 +1,13 @@
 import HardDriveIcon from '@hugeicons/core-free-icons/HardDriveIcon';
 import { MenuSheet, Row, useSheet } from '@/src/components/kit';
+import { NEARLY_FULL } from '@/src/domain/attention';
 import { freeSpace } from '@/src/domain/backups';
-import { formatBytes, joinFacts } from '@/src/domain/format';
+import { formatBytes, formatPercent, joinFacts } from '@/src/domain/format';
+import { fractionOf } from '@/src/domain/usage';
 import { t } from '@/src/strings';
+
+const fullness = ({ used, size }) => fractionOf(used, size);
+const toneOf = (storage) => (fullness(storage) > NEARLY_FULL ? 'danger' : undefined);
 
 function describe(storage) {
   if (!storage.active) return t('backups.form.inactive');
@@ -10,6 +15,7 @@ function describe(storage) {
   return joinFacts(
     storage.type === 'pbs' && t('backups.form.backupServer'),
     free !== null && t('backups.form.free', { free: formatBytes(free) }),
+    toneOf(storage) && t('backups.form.full', { percent: formatPercent(fullness(storage)) }),
   );
 }
 
@@ -20,6 +26,7 @@ export default function StorageChoice({ storages, chosen, onChoose }) {
     <>
       <Row
         icon={HardDriveIcon}
+        tone={toneOf(chosen)}
         title={chosen.name}
         subtitle={describe(chosen)}
         aria-label={[title, chosen.name, describe(chosen)].join(', ')}
@@ -30,6 +37,7 @@ export default function StorageChoice({ storages, chosen, onChoose }) {
         title={title}
         items={storages.map((storage) => ({
           icon: HardDriveIcon,
+          tone: toneOf(storage),
           label: storage.name,
           subtitle: describe(storage),
           chosen: storage === chosen,
