@@ -17,12 +17,11 @@ const smartOf = (node, devpath) => ({
   ...ON_REQUEST,
 });
 
-export const useDisks = (node, options) =>
+export const useDisks = (node) =>
   useServerQuery({
     key: ['disks', node],
     read: (client) => fetchDisks(client, node),
     ...ON_REQUEST,
-    ...options,
   });
 
 export const useSmart = (node, devpath) => useServerQuery(smartOf(node, devpath));

@@ -5,6 +5,14 @@ import { useConnectionId } from './useConnection';
 
 export const useNodeOutage = (name) => useNodeOutages(selectOutage(useConnectionId(), name));
 
+/** The outage of the node that the app is, or may be, connected through. */
+export function useLinkOutage() {
+  const connectionId = useConnectionId();
+  return useNodeOutages(({ outages }) =>
+    outages.find((each) => each.connectionId === connectionId && each.carriesLink !== false),
+  );
+}
+
 /** outageImpact, counting as gone the nodes that were told to go down and still look online. */
 export function useOutageImpact(name, resources, cluster) {
   const connectionId = useConnectionId();

@@ -3,10 +3,9 @@ import { SLOW_POLL } from './pollRates';
 import { useServerQuery } from './useServerQuery';
 
 /** `[{ name, type, content, shared, active, size, used }]`. An inactive storage has no figures. */
-export const useNodeStorages = (node, options) =>
+export const useNodeStorages = (node) =>
   useServerQuery({
     key: ['nodeStorages', node],
     read: (client) => fetchNodeStorages(client, node),
     ...SLOW_POLL,
-    ...options,
   });

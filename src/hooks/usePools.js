@@ -9,12 +9,11 @@ const statusOf = (node, name) => ({
   read: (client) => fetchPoolStatus(client, node, name),
 });
 
-export const usePools = (node, options) =>
+export const usePools = (node) =>
   useServerQuery({
     key: ['pools', node],
     read: (client) => fetchPools(client, node),
     ...SLOW_POLL,
-    ...options,
   });
 
 export const usePoolStatus = (node, name) =>

@@ -7,20 +7,19 @@ import { usePoolReports, usePools } from './usePools';
 import { useServerQuery } from './useServerQuery';
 
 /** The Storage tab's `queries`, each of which loads or fails alone, and what they add up to. */
-export function useStorageOverview(node, { enabled }) {
+export function useStorageOverview(node) {
   const queries = {
-    storages: useNodeStorages(node, { enabled }),
-    disks: useDisks(node, { enabled }),
-    zfs: usePools(node, { enabled }),
+    storages: useNodeStorages(node),
+    disks: useDisks(node),
+    zfs: usePools(node),
     lvm: useServerQuery({
       key: ['lvm', node],
       read: (client) => fetchLvm(client, node),
-      enabled,
       ...SLOW_POLL,
     }),
   };
-  const disks = useDiskReports(node, (enabled && queries.disks.data) || []);
-  const pools = usePoolReports(node, (enabled && queries.zfs.data?.pools) || []);
+  const disks = useDiskReports(node, queries.disks.data ?? []);
+  const pools = usePoolReports(node, queries.zfs.data?.pools ?? []);
   const problems = storageProblems({
     disks,
     pools,

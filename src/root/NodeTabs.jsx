@@ -5,6 +5,7 @@ import HardDriveIcon from '@hugeicons/core-free-icons/HardDriveIcon';
 import Task01Icon from '@hugeicons/core-free-icons/Task01Icon';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import WhileNodeAnswers from '@/src/components/cluster/WhileNodeAnswers';
 import { TabBar } from '@/src/components/kit';
 import NodeBackupsScreen from '@/src/screens/NodeBackupsScreen';
 import NodeGuestsScreen from '@/src/screens/NodeGuestsScreen';
@@ -14,6 +15,12 @@ import NodeTasksScreen from '@/src/screens/NodeTasksScreen';
 import TabScene from './TabScene';
 
 const inTabScene = ({ children }) => <TabScene>{children}</TabScene>;
+
+const whileNodeAnswers = ({ route, children }) => (
+  <TabScene>
+    <WhileNodeAnswers name={route.params.node}>{children}</WhileNodeAnswers>
+  </TabScene>
+);
 
 const Tabs = createBottomTabNavigator();
 
@@ -25,9 +32,27 @@ const tabs = [
     component: NodeSummaryScreen,
   },
   { name: 'NodeGuests', label: 'guests', icon: ComputerIcon, component: NodeGuestsScreen },
-  { name: 'NodeStorage', label: 'storage', icon: HardDriveIcon, component: NodeStorageScreen },
-  { name: 'NodeTasks', label: 'tasks', icon: Task01Icon, component: NodeTasksScreen },
-  { name: 'NodeBackups', label: 'backups', icon: FolderLibraryIcon, component: NodeBackupsScreen },
+  {
+    name: 'NodeStorage',
+    label: 'storage',
+    icon: HardDriveIcon,
+    component: NodeStorageScreen,
+    layout: whileNodeAnswers,
+  },
+  {
+    name: 'NodeTasks',
+    label: 'tasks',
+    icon: Task01Icon,
+    component: NodeTasksScreen,
+    layout: whileNodeAnswers,
+  },
+  {
+    name: 'NodeBackups',
+    label: 'backups',
+    icon: FolderLibraryIcon,
+    component: NodeBackupsScreen,
+    layout: whileNodeAnswers,
+  },
 ];
 
 export default function NodeTabs({ route }) {

@@ -106,6 +106,10 @@ test('a dead node is named, is never asked, and runs no guests', async ({
   await text(page, 'borealis is offline').tap();
   await expectTexts(page, 'The cluster has lost contact');
   await expect(button(page, 'Terminal')).toBeDisabled();
+  for (const name of ['Storage', 'Tasks', 'Backups', 'Summary']) {
+    await page.getByRole('tab', { name }).tap();
+    await expectTexts(page, 'The cluster has lost contact');
+  }
   expect(cluster.sent(/borealis/)).toEqual([]);
 
   cluster.world.setNodeOnline('borealis', true);

@@ -159,6 +159,9 @@ test.describe('with Pro', () => {
     const answerAgain = cluster.faults.add({ cut: 'before' });
     await refreshUntil(page, 'atlas has stopped answering');
     await expectText(page, /^Offline$/);
+    await tap(page, 'Back');
+    await expectText(page, 'Waiting for atlas');
+    await goToNode(page, 'atlas');
 
     cluster.world.setNodeOnline('atlas', true);
     answerAgain();
@@ -169,6 +172,16 @@ test.describe('with Pro', () => {
 
   test('a user who may not reboot is told the privilege', async ({ page, startCluster, enter }) => {
     await enter(await startCluster(), 'auditor');
+    await goToNode(page, 'atlas');
+    await tap(page, 'Node actions');
+    await expect(button(page, 'Reboot')).toContainText('This user lacks Sys.PowerMgmt');
+    await expect(button(page, 'Reboot')).toBeDisabled();
+  });
+
+  test('a refused reboot names the privilege', async ({ page, startCluster, enter }) => {
+    const cluster = await startCluster();
+    cluster.faults.add({ on: /access\/permissions/, status: 501 });
+    await enter(cluster, 'auditor');
     await goToNode(page, 'atlas');
     await powerNode(page, 'Reboot', 'atlas');
     await expectText(page, 'Permission denied for this user');

@@ -20,6 +20,7 @@ export default function CalmRow() {
       icon={CheckmarkCircle02Icon}
       tone={current ? 'good' : 'muted'}
       title={t(current ? 'cluster.attention.calm' : 'cluster.attention.calmEarlier')}
+      subtitle={t('cluster.attention.calmScope')}
     />
   );
 }

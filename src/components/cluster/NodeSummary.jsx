@@ -2,15 +2,17 @@ import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import { useTranslation } from 'react-i18next';
 import HistoryCard from '@/src/components/charts/HistoryCard';
 import { EmptyState, Notice } from '@/src/components/kit';
+import { useClusterStatus } from '@/src/hooks/useClusterStatus';
 import { useNodeOutage } from '@/src/hooks/useNodeOutage';
 import NodeFacts from './NodeFacts';
-import { nodeTones } from './nodeLooks';
 import NodeUsageCard from './NodeUsageCard';
+import SilentNodeNotice from './SilentNodeNotice';
 
 /** `node` is missing when the cluster no longer lists that `name`. */
 export default function NodeSummary({ name, node }) {
   const { t } = useTranslation();
   const outage = useNodeOutage(name);
+  const quorate = useClusterStatus().data?.quorate;
   if (!node) {
     return (
       <EmptyState
@@ -25,11 +27,12 @@ export default function NodeSummary({ name, node }) {
   const { status } = node;
   return (
     <>
-      {!outage && status !== 'online' && (
+      {!outage && status !== 'online' && <SilentNodeNotice name={name} status={status} />}
+      {quorate === false && status !== 'offline' && (
         <Notice
-          tone={nodeTones[status]}
-          title={t(`cluster.node.silent.${status}.title`, { name })}
-          message={t(`cluster.node.silent.${status}.message`)}
+          tone="danger"
+          title={t('cluster.attention.noQuorum')}
+          message={t('cluster.node.noQuorum')}
         />
       )}
       <NodeUsageCard node={node} />

@@ -67,7 +67,7 @@ export const problemRows = {
   failedTask: ({ task, guest }) => ({
     icon: Alert02Icon,
     title: t('cluster.attention.taskFailed', { task: nameTask(task, guest) }),
-    subtitle: joinFacts(formatTime(task.endtime ?? task.starttime), task.status),
+    subtitle: joinFacts(formatTime(task.starttime), task.status),
     route: ['Task', { upid: task.upid }],
   }),
 };

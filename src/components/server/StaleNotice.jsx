@@ -1,14 +1,29 @@
-import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/src/components/kit';
 import { formatAge } from '@/src/domain/format';
+import { useLinkOutage } from '@/src/hooks/useNodeOutage';
 import { useNow } from '@/src/hooks/useNow';
+import { t } from '@/src/strings';
 import { describeError } from './describeError';
+
+const SILENCES = ['unreachable', 'timeout', 'gateway'];
+
+/** This server has answered before, so its address is not what to check. */
+function describeLoss(error, outage) {
+  if (outage && SILENCES.includes(error.kind)) {
+    const facts = { name: outage.node, context: outage.action };
+    return {
+      title: t('nodeActions.outage.link.title', facts),
+      message: t('nodeActions.outage.link.message', facts),
+    };
+  }
+  const words = describeError(error);
+  return error.kind === 'unreachable' ? { ...words, message: t('errors.unreachable.lost') } : words;
+}
 
 /** Stands above data that could not be refreshed, and gives its age. */
 export default function StaleNotice({ query }) {
-  const { t } = useTranslation();
   const age = formatAge(query.dataUpdatedAt, useNow());
-  const { title, message } = describeError(query.error);
+  const { title, message } = describeLoss(query.error, useLinkOutage());
   return (
     <Notice tone="warning" title={title} message={`${message}\n${t('common.stale', { age })}`}>
       <Button
