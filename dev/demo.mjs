@@ -7,7 +7,7 @@ import { buildPreview } from './preview/buildPreview.mjs';
 import { startPreview } from './preview/startPreview.mjs';
 
 const USAGE =
-  'npm run demo -- [--empty] [--no-open] [--port N] [--pve 4…9] [--nodes N] [--guests N]';
+  'Usage: npm run demo -- [--empty] [--no-open] [--port N] [--pve 4…9] [--nodes N] [--guests N]';
 const USUAL_PORT = 8090;
 const RANGES = { port: [0, 65535], pve: [4, 9], nodes: [1, 200], guests: [0, 20_000] };
 
@@ -15,6 +15,7 @@ function readFlags() {
   const numeric = Object.keys(RANGES).map((name) => [name, { type: 'string' }]);
   const { values } = parseArgs({
     options: {
+      help: { type: 'boolean' },
       empty: { type: 'boolean' },
       'no-open': { type: 'boolean' },
       ...Object.fromEntries(numeric),
@@ -30,30 +31,39 @@ function readFlags() {
   return values;
 }
 
-function printLogins({
-  port,
-  proxyPort,
-  fingerprint,
-  world,
-  logins: { root, totp, auditor, token },
-}) {
+const loginsOn = ({ pve }) => ['root', 'totp', 'auditor', ...(pve >= 6 ? ['token'] : [])];
+
+function printLogins({ port, proxyPort, fingerprint, world, logins }) {
+  const { totp, recoveryKeys } = logins.totp;
+  const recovery = world.pve >= 7 ? `, recovery key ${recoveryKeys[0]}` : '';
+  const notes = {
+    root: 'administrator',
+    totp: `TOTP secret ${totp.secret.base32}${recovery}`,
+    auditor: 'read-only',
+    token: 'API token',
+  };
+  const lines = loginsOn(world).map((name) => {
+    const { id, password, secret } = logins[name];
+    return `  ${id.padEnd(16)}${password ?? secret}  (${notes[name]})`;
+  });
   console.log(`
 Demo cluster  Proxmox VE ${world.release.version} at https://localhost:${port}
 By proxy      https://localhost:${proxyPort}${PROXY_PREFIX}
 Certificate   ${fingerprint}
 
 Logins, new for this run
-  ${root.id}        ${root.password}
-  ${auditor.id}     ${auditor.password}  (read-only)
-  ${totp.id}      ${totp.password}  (TOTP secret ${totp.totp.secret.base32}, recovery key ${totp.recoveryKeys[0]})
-  ${token.id}  ${token.secret}  (API token)
+${lines.join('\n')}
 
 A node's terminal is a real shell on this computer.
 Press Enter for the current TOTP code, Ctrl+C to stop.`);
 }
 
 async function main() {
-  const { empty, 'no-open': stayClosed, port, ...size } = readFlags();
+  const { help, empty, 'no-open': stayClosed, port, ...size } = readFlags();
+  if (help) {
+    console.log(USAGE);
+    return;
+  }
   await buildPreview();
   const cluster = await startCluster(size);
   process.on('exit', cluster.close);
@@ -61,13 +71,14 @@ async function main() {
 
   const connections = empty
     ? []
-    : ['root', 'totp', 'auditor', 'token'].map((login) => demoConnection(cluster, login));
+    : loginsOn(cluster.world).map((login) => demoConnection(cluster, login));
   const { url } = await startPreview({ port: port ?? USUAL_PORT, connections }).catch((error) => {
-    if (port !== undefined) throw error;
+    if (error.code !== 'EADDRINUSE') throw error;
+    if (port !== undefined) throw new Error(`Port ${port} is in use. Choose another with --port.`);
     return startPreview({ connections });
   });
 
-  console.log(`Open ${url}`);
+  console.log(`Open ${url} and ${empty ? 'add the demo cluster' : 'tap "Home lab"'}.`);
   printLogins(cluster);
   if (process.stdin.isTTY)
     createInterface(process.stdin).on('line', () =>
@@ -78,6 +89,6 @@ async function main() {
 }
 
 main().catch((error) => {
-  console.error(`${error.message}\nUsage: ${USAGE}`);
+  console.error(`${error.message}\n${USAGE}`);
   process.exit(1);
 });
