@@ -1,7 +1,7 @@
 import { userIdOf } from '@/src/domain/connection';
 import { createClient } from './client';
 import { ProxmoxError } from './errors';
-import { asFlag, asRecord, asRows, asText } from './fields';
+import { asFlag, asText, expectRecord, expectRows } from './fields';
 
 const CHALLENGE_MARK = 'PVE:!tfa!';
 
@@ -20,14 +20,16 @@ const blame = (refused) => (error) => {
 
 /** Proxmox lists its realms to anyone, so a 401 here comes from something in front of it. */
 export async function fetchRealms(connection) {
-  const rows = asRows(await clientWith(connection).get('/access/domains').catch(blame('gateway')));
+  const rows = expectRows(
+    await clientWith(connection).get('/access/domains').catch(blame('gateway')),
+  );
   return rows
     .map((row) => ({ name: asText(row.realm), needsCode: row.tfa === 'oath' }))
     .filter(({ name }) => name);
 }
 
 const requestTicket = async (connection, params) =>
-  asRecord(
+  expectRecord(
     await clientWith(connection).post('/access/ticket', {
       username: userIdOf(connection),
       ...params,
@@ -98,7 +100,7 @@ const flows = {
   // 5.4 to 7.0. The reply has no CSRF token: the first one stays good.
   async tfa(connection, { credentials }, { value }) {
     const client = clientWith(connection, credentials);
-    const { ticket } = asRecord(await client.post('/access/tfa', { response: value }));
+    const { ticket } = expectRecord(await client.post('/access/tfa', { response: value }));
     return { ticket, CSRFPreventionToken: credentials.csrfToken };
   },
 

@@ -1,6 +1,5 @@
 import { apiPath } from './apiPath';
-import { ProxmoxError } from './errors';
-import { asFlag, asNumber, asRows, asText } from './fields';
+import { asFlag, asNumber, asText, expectRows } from './fields';
 
 const ARCHIVE = /vzdump-(qemu|lxc|openvz)-(\d+)-(\d{4})_(\d\d)_(\d\d)-(\d\d)_(\d\d)_(\d\d)/;
 const SNAPSHOT = /:backup\/(vm|ct)\/(\d+)\/([\dT:-]+Z)$/;
@@ -36,9 +35,7 @@ function readBackup(row, storage) {
 /** The backups on a storage, or only one guest's. Slow, and it wakes the storage's disks. */
 export async function fetchBackupFiles(client, { node, storage, vmid }) {
   const path = apiPath`/nodes/${node}/storage/${storage}/content`;
-  const reply = await client.get(path, { content: 'backup', vmid });
-  if (!Array.isArray(reply)) throw new ProxmoxError('notProxmox');
-  return asRows(reply)
+  return expectRows(await client.get(path, { content: 'backup', vmid }))
     .map((row) => readBackup(row, storage))
     .filter((file) => file.volid && (!vmid || file.vmid === vmid));
 }

@@ -1,4 +1,4 @@
-import { asRecord } from './fields';
+import { asRecord, expectRecord } from './fields';
 
 /**
  * Whether the server lists every backup on these storages to this user, or every one of a guest.
@@ -7,7 +7,7 @@ import { asRecord } from './fields';
 export async function fetchSeesAllBackups(client, { user, storages, vmid }) {
   if (user === 'root@pam') return true;
   if (!client.since('6.2')) return null;
-  const grants = asRecord(await client.get('/access/permissions'));
+  const grants = expectRecord(await client.get('/access/permissions'));
   // A privilege's value says whether it passes on to the paths below.
   const holds = (privilege, parent, name) =>
     `${parent}/${name}` in grants

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { apiBaseUrl } from '@/src/domain/address';
-import { errorFromReply, ProxmoxError } from './errors';
+import { errorFromReply } from './errorFromReply';
+import { ProxmoxError } from './errors';
 import { openPinnedSocket, pinnedAdapter, TIMEOUT_MS } from './transport';
 import { versionAtLeast } from './version';
 

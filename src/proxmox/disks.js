@@ -1,6 +1,6 @@
 import { apiPath } from './apiPath';
 import { ProxmoxError } from './errors';
-import { asNumber, asRows, asText } from './fields';
+import { asNumber, asText, expectRows } from './fields';
 
 const TYPES = ['hdd', 'ssd', 'nvme', 'usb'];
 
@@ -24,7 +24,7 @@ function readDisk(row) {
 /** The node's disks. Where the server allows it, this leaves sleeping ones asleep. */
 export async function fetchDisks(client, node) {
   const params = client.since('5.4') ? { skipsmart: true } : {};
-  const rows = asRows(await client.get(apiPath`/nodes/${node}/disks/list`, params));
+  const rows = expectRows(await client.get(apiPath`/nodes/${node}/disks/list`, params));
   return rows.filter(({ devpath }) => asText(devpath)).map(readDisk);
 }
 

@@ -1,3 +1,5 @@
+import { ProxmoxError } from './errors';
+
 // Any field of a reply can be absent or of another type, so each is read through one of these.
 
 export function asNumber(value) {
@@ -15,3 +17,15 @@ const isRecord = (value) => typeof value === 'object' && value !== null && !Arra
 export const asRecord = (value) => (isRecord(value) ? value : {});
 
 export const asRows = (value) => (Array.isArray(value) ? value.filter(isRecord) : []);
+
+// A whole reply of the wrong type is a failure. Read as empty, it would claim "no disks".
+
+export function expectRows(reply) {
+  if (!Array.isArray(reply)) throw new ProxmoxError('notProxmox');
+  return asRows(reply);
+}
+
+export function expectRecord(reply) {
+  if (!isRecord(reply)) throw new ProxmoxError('notProxmox');
+  return reply;
+}

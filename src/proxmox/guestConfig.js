@@ -1,4 +1,4 @@
-import { asFlag, asNumber, asRecord, asText } from './fields';
+import { asFlag, asNumber, asText, expectRecord } from './fields';
 import { guestPath } from './guests';
 
 const MiB = 1024 ** 2;
@@ -62,7 +62,7 @@ const readContainer = (config) => ({
 export async function fetchGuestConfig(client, guest) {
   const isVm = guest.type === 'qemu';
   const current = isVm || client.since('6.1') || undefined;
-  const config = asRecord(await client.get(`${guestPath(guest)}/config`, { current }));
+  const config = expectRecord(await client.get(`${guestPath(guest)}/config`, { current }));
   const memory = asNumber(readOptions(config.memory, 'current').current);
   return {
     ...(isVm ? readVm(config) : readContainer(config)),

@@ -1,12 +1,12 @@
 import { apiPath } from './apiPath';
 import { ProxmoxError } from './errors';
-import { asNumber, asRecord, asText } from './fields';
+import { asNumber, asRecord, asText, expectRecord } from './fields';
 import { fetchResources } from './resources';
 
 export const guestPath = ({ node, type, vmid }) => apiPath`/nodes/${node}/${type}/${vmid}`;
 
 async function askNode(client, guest) {
-  const reply = asRecord(await client.get(`${guestPath(guest)}/status/current`));
+  const reply = expectRecord(await client.get(`${guestPath(guest)}/status/current`));
   // A paused VM is "running" here; only qmpstatus tells.
   const status = asText(reply.qmpstatus) ?? asText(reply.status);
   if (!status) throw new ProxmoxError('notProxmox');

@@ -1,6 +1,6 @@
 import { TIMEFRAME_SECONDS } from '@/src/domain/history';
 import { apiPath } from './apiPath';
-import { asNumber, asRows } from './fields';
+import { asNumber, expectRows } from './fields';
 
 const readPoint = (row) => ({
   time: asNumber(row.time),
@@ -17,7 +17,7 @@ const readPoint = (row) => ({
 /** A node's past, or with `type` and `vmid` a guest's, oldest first. A gap's figures are null. */
 export async function fetchHistory(client, { node, type, vmid }, timeframe) {
   const owner = vmid ? apiPath`/nodes/${node}/${type}/${vmid}` : apiPath`/nodes/${node}`;
-  const points = asRows(await client.get(`${owner}/rrddata`, { timeframe, cf: 'AVERAGE' }))
+  const points = expectRows(await client.get(`${owner}/rrddata`, { timeframe, cf: 'AVERAGE' }))
     .map(readPoint)
     .filter(({ time }) => time > 0)
     .sort((a, b) => a.time - b.time);

@@ -1,6 +1,6 @@
 import { apiPath } from './apiPath';
 import { requireDiskManagement } from './disks';
-import { asNumber, asRecord, asRows, asText } from './fields';
+import { asNumber, asRows, asText, expectRecord, expectRows } from './fields';
 
 function readGroup(row) {
   const [size, free] = [row.size, row.free].map(asNumber);
@@ -29,7 +29,7 @@ export async function fetchLvm(client, node) {
     client.get(apiPath`/nodes/${node}/disks/lvmthin`),
   ]);
   return {
-    groups: inOrder(asRows(asRecord(tree).children).map(readGroup)),
-    thinPools: inOrder(asRows(thinPools).map(readThinPool)),
+    groups: inOrder(asRows(expectRecord(tree).children).map(readGroup)),
+    thinPools: inOrder(expectRows(thinPools).map(readThinPool)),
   };
 }

@@ -1,10 +1,10 @@
 import { apiPath } from './apiPath';
-import { asNumber, asRecord, asText } from './fields';
+import { asNumber, asRecord, asText, expectRecord } from './fields';
 import { readCpuTemperature } from './sensors';
 
 /** What /cluster/resources does not tell about a node. Its `cpu` is left out: it is often a false 0. */
 export async function fetchNodeStatus(client, node) {
-  const reply = asRecord(await client.get(apiPath`/nodes/${node}/status`));
+  const reply = expectRecord(await client.get(apiPath`/nodes/${node}/status`));
   const processor = asRecord(reply.cpuinfo);
   const swap = asRecord(reply.swap);
   return {

@@ -1,5 +1,5 @@
 import { apiPath } from './apiPath';
-import { asFlag, asNumber, asRows, asText } from './fields';
+import { asFlag, asNumber, asText, expectRows } from './fields';
 
 // A storage that is switched off, or meant for other nodes, is listed with `enabled: 0`.
 const isInUse = ({ storage, enabled }) => asText(storage) && asNumber(enabled) !== 0;
@@ -19,7 +19,7 @@ function readStorage(row) {
 
 /** The node's storages that this user may see, by name. */
 export async function fetchNodeStorages(client, node) {
-  const rows = asRows(await client.get(apiPath`/nodes/${node}/storage`));
+  const rows = expectRows(await client.get(apiPath`/nodes/${node}/storage`));
   return rows
     .filter(isInUse)
     .map(readStorage)

@@ -1,5 +1,4 @@
-import { ProxmoxError } from './errors';
-import { asFlag, asNumber, asRows, asText } from './fields';
+import { asFlag, asNumber, asText, expectRows } from './fields';
 import { fetchNodeStorages } from './nodeStorages';
 
 const readUsage = (row, live) => ({
@@ -64,9 +63,7 @@ function readStorage(row, nodeOnline) {
  * The server keeps calling a dead node's guests "running" for five minutes; here they are unknown.
  */
 export async function fetchResources(client) {
-  const reply = await client.get('/cluster/resources');
-  if (!Array.isArray(reply)) throw new ProxmoxError('notProxmox');
-  const rows = asRows(reply).filter((row) => asText(row.node));
+  const rows = expectRows(await client.get('/cluster/resources')).filter((row) => asText(row.node));
 
   const nodes = rows.filter((row) => row.type === 'node').map(readNode);
   nodes.sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));

@@ -1,5 +1,5 @@
 import { apiPath } from './apiPath';
-import { asNumber, asRecord, asRows, asText } from './fields';
+import { asNumber, asRows, asText, expectRecord } from './fields';
 
 // What an attribute or a line measures, best source first. Makers reuse ids, so names decide.
 const ATTRIBUTE_MEASURES = [
@@ -82,7 +82,9 @@ function verdictOf(health) {
  * An entry of either that is understood has a `measure` and its `amount`.
  */
 export async function fetchSmart(client, node, devpath) {
-  const reply = asRecord(await client.get(apiPath`/nodes/${node}/disks/smart`, { disk: devpath }));
+  const reply = expectRecord(
+    await client.get(apiPath`/nodes/${node}/disks/smart`, { disk: devpath }),
+  );
   const attributes = asRows(reply.attributes)
     .filter(({ name }) => asText(name))
     .map(readAttribute);

@@ -1,4 +1,4 @@
-import { asNumber, asRows, asText } from './fields';
+import { asNumber, asText, expectRows } from './fields';
 import { taskPath } from './tasks';
 
 const OPENING_LINES = 200;
@@ -13,7 +13,7 @@ function readLine({ t }) {
 
 async function fetchLines(client, upid, start, limit) {
   const reply = await client.getPage(`${taskPath(upid)}/log`, { start, limit });
-  const lines = asRows(reply.data).map(readLine);
+  const lines = expectRows(reply.data).map(readLine);
   if (lines.length === 1 && lines[0] === 'no content') return { lines: [], total: 0 };
   return { lines, total: asNumber(reply.total) };
 }
@@ -35,7 +35,9 @@ export async function fetchLogTail(client, upid, earlier) {
   const { lines, total } = await fetchLines(client, upid, 0, OPENING_LINES);
   if (lines.length < OPENING_LINES) return { skipped: 0, lines };
   const skipped = Math.max(0, total - OPENING_LINES);
-  return readOn(client, upid, { skipped, lines: [] });
+  const tail = await readOn(client, upid, { skipped, lines: [] });
+  // A total beyond the log's end would have the screen make room for lines that do not exist.
+  return tail.lines.length > 0 ? tail : readOn(client, upid, { skipped: 0, lines });
 }
 
 /** One page of the lines that come before line index `end`, in the same shape. */

@@ -1,5 +1,6 @@
 import { apiPath } from './apiPath';
-import { asNumber, asRecord, asRows, asText } from './fields';
+import { ProxmoxError } from './errors';
+import { asNumber, asText, expectRecord, expectRows } from './fields';
 
 const UPID = /^UPID:([^:]+):[\dA-F]+:[\dA-F]+:([\dA-F]+):([^:]+):([^:]*):([^:]+):$/i;
 
@@ -28,7 +29,7 @@ function resultOf(running, status) {
 }
 
 const readTasks = (reply) =>
-  asRows(reply)
+  expectRows(reply)
     .flatMap((row) => {
       const task = parseUpid(row.upid);
       const endtime = asNumber(row.endtime);
@@ -52,8 +53,9 @@ export async function fetchNodeTasks(client, node, { vmid, type, failedOnly, sta
 export const taskPath = (upid) => apiPath`/nodes/${parseUpid(upid)?.node}/tasks/${upid}`;
 
 export async function fetchTask(client, upid) {
-  const reply = asRecord(await client.get(`${taskPath(upid)}/status`));
-  const result = resultOf(reply.status !== 'stopped', asText(reply.exitstatus));
+  const reply = expectRecord(await client.get(`${taskPath(upid)}/status`));
+  if (!['running', 'stopped'].includes(reply.status)) throw new ProxmoxError('notProxmox');
+  const result = resultOf(reply.status === 'running', asText(reply.exitstatus));
   return { ...parseUpid(upid), endtime: null, ...result };
 }
 

@@ -1,5 +1,5 @@
 import { endedOverADayAgo, isVerdict } from '@/src/domain/failedTasks';
-import { asRows, asText } from './fields';
+import { asText, expectRows } from './fields';
 import { fetchClusterTasks, fetchNodeTasks, taskPath } from './tasks';
 
 const PAGE = 100;
@@ -30,7 +30,7 @@ const WHAT_AND_WHERE = /^(vzdump|all 1|pool |exclude |storage |dumpdir )/;
 
 /** Which guests a backup job saved and where to, as text that is equal for all its runs. Or null. */
 export async function fetchBackupJobIdentity(client, upid) {
-  const log = asRows(await client.get(`${taskPath(upid)}/log`, { limit: OPENING_LINES }));
+  const log = expectRows(await client.get(`${taskPath(upid)}/log`, { limit: OPENING_LINES }));
   const opening = log.map(({ t }) => asText(t)).join('\n');
   const words = /starting new backup job: (.+)/.exec(opening)?.[1].split(' --');
   return (

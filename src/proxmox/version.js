@@ -1,5 +1,5 @@
 import { ProxmoxError } from './errors';
-import { asRecord, asText } from './fields';
+import { asText, expectRecord } from './fields';
 
 const numbersOf = (version) => (version.match(/\d+/g) ?? []).map(Number);
 
@@ -13,7 +13,7 @@ export function versionAtLeast(version, wanted) {
 
 /** "5.4-15", "6.4-14" or "8.4.21". Servers 4 and 5 send the last part as `release`. */
 export async function fetchVersion(client) {
-  const reply = asRecord(await client.get('/version'));
+  const reply = expectRecord(await client.get('/version'));
   const version = asText(reply.version);
   if (!/^\d+\.\d+/.test(version)) throw new ProxmoxError('notProxmox');
   return /^\d+\.\d+$/.test(version) && /^\d+$/.test(reply.release)

@@ -1,6 +1,6 @@
 import { apiPath } from './apiPath';
 import { requireDiskManagement } from './disks';
-import { asNumber, asRecord, asRows, asText } from './fields';
+import { asNumber, asRows, asText, expectRecord, expectRows } from './fields';
 import { readScan } from './zfsScan';
 
 const ROLES = ['special', 'dedup', 'logs', 'cache', 'spares'];
@@ -17,7 +17,7 @@ const readPool = (row) => ({
 export async function fetchPools(client, node) {
   requireDiskManagement(client);
   try {
-    const rows = asRows(await client.get(apiPath`/nodes/${node}/disks/zfs`));
+    const rows = expectRows(await client.get(apiPath`/nodes/${node}/disks/zfs`));
     return { pools: rows.map(readPool).filter(({ name }) => name), whyNone: 'noPools' };
   } catch (error) {
     if (error.status !== 500) throw error;
@@ -66,7 +66,7 @@ function readGroups(tree, poolName) {
 /** What `zpool status` says. Each of `groups` lists the members of one role, outermost first. */
 export async function fetchPoolStatus(client, node, name) {
   requireDiskManagement(client);
-  const reply = asRecord(await client.get(apiPath`/nodes/${node}/disks/zfs/${name}`));
+  const reply = expectRecord(await client.get(apiPath`/nodes/${node}/disks/zfs/${name}`));
   const errors = asText(reply.errors);
   return {
     state: asText(reply.state),

@@ -29,9 +29,13 @@ async function everythingShown(client) {
   return JSON.stringify(shown, (_, value) => (typeof value === 'object' ? value : String(value)));
 }
 
+const damagedReplies = fc.record(
+  Object.fromEntries(Object.entries(storageReplies).map(([line, reply]) => [line, damaged(reply)])),
+);
+
 test('damage to the storage replies shows no nonsense', () =>
   fc.assert(
-    fc.asyncProperty(damaged(storageReplies), async (replies) => {
+    fc.asyncProperty(damagedReplies, async (replies) => {
       const client = { since: () => true, get: async (path) => replies[`GET ${path}`] };
       expect(await everythingShown(client)).not.toMatch(/NaN|undefined|Infinity|\{\{|storage\./);
     }),

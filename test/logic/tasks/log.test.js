@@ -37,6 +37,13 @@ test('however a log grows, every line is read once and in order', () =>
     { seed: 7, numRuns: 60 },
   ));
 
+test('a total far beyond the end of the log is not believed', async () => {
+  const lines = Array(300).fill('line');
+  const { getPage } = serving(lines);
+  const client = { getPage: async (...asked) => ({ ...(await getPage(...asked)), total: 1e12 }) };
+  expect(await fetchLogTail(client, UPID)).toEqual({ skipped: 0, lines });
+});
+
 test('a line that was half written is completed', async () => {
   const tail = await fetchLogTail(serving(['one', 'waiting..']), UPID);
   const { lines } = await fetchLogTail(serving(['one', 'waiting... done', 'three']), UPID, tail);

@@ -1,0 +1,37 @@
+import { ProxmoxError } from './errors';
+import { asRecord, asText } from './fields';
+
+const MOST_CHARACTERS = 1000;
+const GENERIC_REASON = /^(Bad Request|Forbidden|Internal Server Error|Not Implemented|Not Found)$/i;
+
+function kindOf(status, method) {
+  if (status < 400) return 'redirected';
+  if (status === 400) return 'badRequest';
+  if (status === 401) return 'unauthorized';
+  if (status === 403) return 'forbidden';
+  // On a write these can come from a proxy, and must not pass for a feature that is merely absent.
+  if ((status === 404 || status === 501) && method === 'get') return 'unsupported';
+  if (status >= 502 && status <= 504) return 'gateway';
+  if (status >= 595) return 'nodeUnreachable';
+  return 'server';
+}
+
+function missingPrivilege(text) {
+  const [, path, privileges] = /Permission check failed \((\/[^,]*), ([^)]+)\)/.exec(text) ?? [];
+  return path && { path, privilege: privileges.replaceAll('|', ' or ') };
+}
+
+/** Before 8.4 the server's words are only in the reason phrase; later also in `message`. */
+export function errorFromReply({ status, statusText, data, config }) {
+  const refused = Object.entries(asRecord(data?.errors));
+  const reason = GENERIC_REASON.test(statusText) ? '' : (statusText ?? '');
+  const words = asText(data?.message) ?? reason.trim();
+  const complaints = refused.map((entry) => entry.map(asText).filter(Boolean).join(': '));
+  const detail = (complaints.join('; ') || words).slice(0, MOST_CHARACTERS);
+  return new ProxmoxError(kindOf(status, config.method), {
+    status,
+    detail,
+    parameters: refused.map(([name]) => name),
+    missing: missingPrivilege(detail),
+  });
+}
