@@ -3,6 +3,8 @@ import { z } from 'zod';
 const LABEL = /^[a-z0-9]([a-z0-9-]{0,61}[a-z0-9])?$/i;
 const NUMBER = /^(\d+|0x[\da-f]*)$/i;
 const ADDRESS = /^(?:(https?):\/\/)?(\[[^\]]+\]|[^:/?#]+)(?::(\d+))?(\/[^?#]*)?(?:[?#].*)?$/i;
+// As a network's settings write it: "192.0.2.10/24". The mask is not a path.
+const WITH_MASK = /^([\d.]+|[\da-f]*:[\da-f]*:[\da-f:]*)\/\d{1,3}$/i;
 
 /** "pve.lan:8006", with brackets around an IPv6 address. */
 export const hostAndPort = ({ host, port }) => `${host.includes(':') ? `[${host}]` : host}:${port}`;
@@ -31,7 +33,8 @@ export const tidyPathPrefix = (text) => text.replace(/\/api2(\/.*)?$/, '').repla
 
 /** Those of `host`, `port`, `https` and `pathPrefix` that a pasted address spells out. */
 export function splitAddress(text) {
-  const [, scheme, host = text, port, path] = ADDRESS.exec(text) ?? [];
+  const address = text.replace(WITH_MASK, '$1');
+  const [, scheme, host = address, port, path] = ADDRESS.exec(address) ?? [];
   const https = scheme?.toLowerCase() === 'https';
   return {
     host: host.replace(/^\[(.*:.*)\]$/, '$1').toLowerCase(),

@@ -1,4 +1,5 @@
 import { searchWords } from './guestList';
+import { plainText } from './plainText';
 
 export const BACKUP_MODES = ['snapshot', 'suspend', 'stop'];
 
@@ -26,7 +27,7 @@ export function findBackups(files, search, guestNames) {
   const words = searchWords(search).filter(Boolean);
   if (words.length === 0) return files;
   return files.filter(({ vmid, notes }) => {
-    const text = [vmid, guestNames[vmid], notes].join(' ').toLowerCase();
+    const text = [vmid, guestNames[vmid], notes && plainText(notes)].join(' ').toLowerCase();
     return words.every((word) => text.includes(word));
   });
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { t } from '@/src/strings';
 import { isHost, isPathPrefix, originOf } from './address';
 import { userIdOf, usesToken } from './connection';
+import { plainText } from './plainText';
 
 const NAME_LIMIT = 40;
 const REALM = /^[a-z][\w.-]+$/i;
@@ -61,7 +62,7 @@ export function formSchema({ saved, others }) {
     name: z
       .string()
       .trim()
-      .min(1, problem('nameMissing'))
+      .refine(plainText, problem('nameMissing'))
       .refine((name) => [...name].length <= NAME_LIMIT, problem('nameLong'))
       .refine(isFree, problem('nameTaken')),
     host: z.string().min(1, problem('hostMissing')).refine(isHost, problem('host')),

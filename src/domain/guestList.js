@@ -1,3 +1,5 @@
+import { plainText } from './plainText';
+
 const filters = {
   all: () => true,
   vms: ({ type }) => type === 'qemu',
@@ -27,15 +29,14 @@ export const indexGuests = (guests, sort) =>
     }))
     .sort((a, b) => (a.key > b.key) - (a.key < b.key) || a.guest.vmid - b.guest.vmid);
 
-// An ID as alerts and logs write it: "VM 104", "ct:101", "qemu/104", "#104".
-const ID_LABEL = /(?:^(?:vm|ct|qemu|lxc)[\s:/]+|#)(?=\d{3})/;
+// An ID as alerts and logs write it: "VM 104", "ct101", "qemu/104", "#104".
+const ID_LABEL = /(?:^(?:vm|ct|qemu|lxc)[\s:/#]*|#)(?=\d{3})/;
 
 export const searchWords = (search) =>
-  search
-    .trim()
+  plainText(search)
     .toLowerCase()
     .replace(ID_LABEL, '')
-    .split(/[\s,;()'"]+/);
+    .split(/[.:]?(?:[\s,;()'"`]+|$)/);
 
 /** The guests that pass the filter and have every word of the search in their name, ID or tags. */
 export function findGuests(index, { filter, search }) {

@@ -1,11 +1,12 @@
 import { managedByHa } from './bulkPower';
+import { plainText } from './plainText';
 
 // A node first shuts its guests down, and each that ignores it holds things up for minutes.
 const GOES_DOWN_WITHIN_MS = 15 * 60_000;
 
 const NO_FIGURES = { cpu: null, mem: null, disk: null, uptime: null };
 
-export const namesNode = (typed, name) => typed.trim().toLowerCase() === name.toLowerCase();
+export const namesNode = (typed, name) => plainText(typed).toLowerCase() === name.toLowerCase();
 
 /**
  * What taking a node down would cost. `cluster` is the cluster's status, where the user may read

@@ -1,7 +1,5 @@
 import { splitAddress, tidyPathPrefix } from './address';
-
-// Chat apps and web pages slip these into copied text.
-const INVISIBLE = /[\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/g;
+import { bareValue } from './plainText';
 
 function splitToken(text) {
   const bare = text.replace(/^(Authorization:\s*)?PVEAPIToken[= ]/i, '');
@@ -17,7 +15,7 @@ function splitUser(text, chosenRealm) {
 }
 
 const splitters = {
-  port: (port) => ({ port }),
+  port: (text) => ({ port: text.replace(/^:/, '') }),
   pathPrefix: (text) => ({ pathPrefix: tidyPathPrefix(text) }),
   host: splitAddress,
   realm: (text) => ({ realm: text.replace(/^@/, '') }),
@@ -32,6 +30,6 @@ const splitters = {
 /** The form's values, with what was pasted into the named fields moved to where it belongs. */
 export const spreadPasted = (values, names = Object.keys(splitters)) =>
   names.reduce(
-    (all, name) => ({ ...all, ...splitters[name]?.(all[name].replace(INVISIBLE, '').trim(), all) }),
+    (all, name) => ({ ...all, ...splitters[name]?.(bareValue(all[name]), all) }),
     values,
   );

@@ -23,6 +23,16 @@ test.each([
     { host: 'http://pve.lan/pve/api2/json/version?x' },
     { https: false, port: '80', pathPrefix: '/pve' },
   ],
+  [{ host: '<https://pve.lan:8006/>,' }, {}],
+  [{ host: '“ｐｖｅ。lan：8006”' }, {}],
+  [{ host: '`pve\u20111.lan`' }, { host: 'pve-1.lan' }],
+  [{ host: '192.0.2.10/24' }, { host: '192.0.2.10' }],
+  [{ host: 'fd00::5/64' }, { host: 'fd00::5' }],
+  [{ host: '192.0.2.10:8006/1' }, { host: '192.0.2.10', pathPrefix: '/1' }],
+  [{ port: ':٨٠٠٦' }, {}],
+  [{ ...token, tokenId: '│ a@pve!phone │', tokenSecret: '"ab–12"' }, token],
+  [{ ...token, tokenId: "'Authorization: PVEAPIToken=a@pve!phone=ab-12'" }, token],
+  [{ username: 'o’brien' }, { username: "o'brien" }],
   [{ pathPrefix: '/pve/' }, { pathPrefix: '/pve' }],
   [{ pathPrefix: '/' }, {}],
   [{ username: 'root@pam', realm: 'pve' }, {}],
@@ -36,7 +46,7 @@ test.each([
 });
 
 test.each([
-  ['name', [' ', 'x'.repeat(41), ' taken ']],
+  ['name', [' ', '\u200B', 'x'.repeat(41), ' taken ']],
   [
     'host',
     ['', 'a b', '192.168.1.300', '10.1', 'fd00:::5', '-a.lan', 'a..b', 'root@pve.lan', 'ssh://pve'],
@@ -106,6 +116,7 @@ test.each([
   ['1', '12', 0, '12'],
   ['12', 'x', 2, '12'],
   ['12', '987 654', 2, '987654'],
+  ['', '٩٨٧ ۶۵４', 0, '987654'],
   ['123456', '6987654', 5, '987654'],
   ['123456', '67', 5, '123456'],
   ['123456', '', 5, '12345'],
@@ -115,5 +126,6 @@ test.each([
 
 test('recovery keys are read as people copy them', () => {
   expect(tidyRecoveryKey('3: 0A1B 2c3d–4e5f6a7b\n')).toBe('0a1b-2c3d-4e5f-6a7b');
+  expect(tidyRecoveryKey('“3. 0a1b-2c3d-\u200B4e5f-6a7b”')).toBe('0a1b-2c3d-4e5f-6a7b');
   expect(tidyRecoveryKey('123456')).toBeNull();
 });

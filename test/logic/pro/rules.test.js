@@ -98,6 +98,7 @@ test('a reboot that passed unseen is told by the uptime, even on a node just boo
 test.each([
   ['pve1', true],
   [' Pve1 ', true],
+  ['pve１\u200B', true],
   ['pve', false],
   ['pve11', false],
   ['', false],
