@@ -10,12 +10,18 @@ function startAfresh(connectionId) {
   noteResult(connectionId, undefined);
 }
 
+const unlist = (id) =>
+  useConnections.save(({ connections }) => ({
+    connections: connections.filter((each) => each.id !== id),
+  }));
+
+/** The secret comes last, so that a kill leaves none that the user cannot see and delete. */
 async function add({ connection, tokenSecret }) {
-  if (tokenSecret) await saveSecret(connection.id, 'tokenSecret', tokenSecret);
+  await useConnections.save(({ connections }) => ({ connections: [...connections, connection] }));
   try {
-    await useConnections.save(({ connections }) => ({ connections: [...connections, connection] }));
+    if (tokenSecret) await saveSecret(connection.id, 'tokenSecret', tokenSecret);
   } catch (error) {
-    await deleteSecrets(connection.id);
+    await unlist(connection.id);
     throw error;
   }
 }
@@ -38,11 +44,11 @@ export function saveConnection(draft) {
   return before ? replace(before, draft) : add(draft);
 }
 
-/** The secret goes first: if that fails, the connection is still there to try again. */
+/** The secret goes first: if that fails, a connection that has one is still there to try again. */
 export async function deleteConnection(id) {
-  await deleteSecrets(id);
+  await deleteSecrets(id).catch((error) => {
+    if (getConnection(id)?.hasSecret) throw error;
+  });
   startAfresh(id);
-  await useConnections.save(({ connections }) => ({
-    connections: connections.filter((each) => each.id !== id),
-  }));
+  await unlist(id);
 }

@@ -1,3 +1,4 @@
+import { onServerLeft } from './connections';
 import { queryClient } from './queryClient';
 
 // Nodes report to the cluster's list every 10 seconds, and a round can itself take seconds.
@@ -32,3 +33,7 @@ export function publishGuestState(connectionId, vmid, state) {
   const { data, dataUpdatedAt: updatedAt } = queryClient.getQueryState(key) ?? {};
   if (data) queryClient.setQueryData(key, withFreshGuestStates(connectionId, data), { updatedAt });
 }
+
+onServerLeft((connectionId) => {
+  readings = readings.filter((reading) => reading.connectionId !== connectionId);
+});

@@ -1,6 +1,5 @@
 import { create } from 'zustand';
-import { apiBaseUrl } from '@/src/domain/address';
-import { selectConnection, useConnections } from './connections';
+import { onServerLeft } from './connections';
 
 /**
  * The latest power action of each guest, by connection id and then vmid, in memory only.
@@ -28,13 +27,8 @@ export function forgetGuestAction(connectionId, vmid) {
   putGuestAction(connectionId, vmid, undefined);
 }
 
-// A connection that is deleted, or pointed at another server, takes its actions with it.
-useConnections.subscribe((state, earlier) => {
-  for (const before of earlier.connections) {
-    const after = selectConnection(before.id)(state);
-    if (after && apiBaseUrl(after) === apiBaseUrl(before)) continue;
-    const { [before.id]: dropped = {}, ...kept } = useGuestActions.getState();
-    Object.values(dropped).forEach((progress) => progress?.controller?.abort());
-    useGuestActions.setState(kept, true);
-  }
+onServerLeft((connectionId) => {
+  const { [connectionId]: dropped = {}, ...kept } = useGuestActions.getState();
+  Object.values(dropped).forEach((progress) => progress?.controller?.abort());
+  useGuestActions.setState(kept, true);
 });

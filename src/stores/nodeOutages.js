@@ -1,7 +1,6 @@
 import { create } from 'zustand';
-import { sameAccess } from '@/src/domain/connection';
 import { advanceOutage, withNodeOffline } from '@/src/domain/nodeOutage';
-import { getConnection, useConnections } from './connections';
+import { onServerLeft } from './connections';
 import { queryClient } from './queryClient';
 
 /**
@@ -55,8 +54,4 @@ queryClient.getQueryCache().subscribe(({ action, query }) => {
   if (note) reviseOutages(connectionId, (outage) => note(query, outage));
 });
 
-useConnections.subscribe((_, before) =>
-  before.connections
-    .filter((old) => !sameAccess(old, getConnection(old.id)))
-    .forEach(({ id }) => reviseOutages(id, () => undefined)),
-);
+onServerLeft((connectionId) => reviseOutages(connectionId, () => undefined));

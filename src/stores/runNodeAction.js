@@ -1,4 +1,5 @@
 import { sendBulkPower, sendNodePower } from '@/src/proxmox/nodePower';
+import { getConnection, hasLeftServer } from './connections';
 import { beginOutage } from './nodeOutages';
 import { hasPro } from './pro';
 import { clientFor } from './sessions';
@@ -13,6 +14,8 @@ export async function runNodeAction(connectionId, order) {
   if (!hasPro()) return { locked: true };
   const client = clientFor(connectionId);
   if (order.vmids) return { task: await sendBulkPower(client, order) };
-  beginOutage({ ...order, connectionId, answered: await sendNodePower(client, order) });
+  const connection = getConnection(connectionId);
+  const answered = await sendNodePower(client, order);
+  if (!hasLeftServer(connection)) beginOutage({ ...order, connectionId, answered });
   return {};
 }

@@ -15,6 +15,7 @@ export function createSavedStore({ initial, ...definition }) {
   const inTurn = createLimiter(1);
 
   async function load() {
+    loaded = false;
     const { data = initial, keptAside = false } = await record.load();
     store.setState(data, true);
     loaded = true;

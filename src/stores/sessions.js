@@ -4,7 +4,7 @@ import { watchForeground } from '@/src/device/connectivity';
 import { renewTicket } from '@/src/proxmox/access';
 import { createClient } from '@/src/proxmox/client';
 import { ProxmoxError } from '@/src/proxmox/errors';
-import { getConnection } from './connections';
+import { getConnection, onServerLeft } from './connections';
 import { queryClient } from './queryClient';
 
 const ENDS_SESSION = ['unauthorized', 'certificateChanged', 'certificateUntrusted'];
@@ -43,6 +43,9 @@ export function endSession(connectionId, error) {
   putSession(connectionId, undefined, error);
   queryClient.removeQueries({ queryKey: [connectionId] });
 }
+
+// Also catches a sign-in that finishes while the new address is being saved.
+onServerLeft(endSession);
 
 /** Keeps a saved password or token, but Sign-in then waits for a tap. */
 export const signOut = (connectionId) =>

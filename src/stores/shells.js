@@ -1,12 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { watchForeground } from '@/src/device/connectivity';
-import { apiBaseUrl } from '@/src/domain/address';
 import { serverAnswers } from '@/src/proxmox/serverAnswers';
 import { openTermproxy } from '@/src/proxmox/termproxy';
 import { createDisplay } from '@/src/terminal/display';
 import { createShell } from '@/src/terminal/shell';
-import { getConnection, useConnections } from './connections';
+import { getConnection, onServerLeft } from './connections';
 import { openConsoleLink } from './consoleLink';
 import {
   beginResumable,
@@ -102,13 +101,10 @@ useResumableShells.subscribe(
     choices !== before.choices && eachShell((shell) => shell.reviewResumable()),
 );
 
-useConnections.subscribe((_, before) => {
-  for (const old of before.connections) {
-    const now = getConnection(old.id);
-    if (now && apiBaseUrl(now) === apiBaseUrl(old)) continue;
-    closeShellsOf(old.id);
-    if (!now) forgetResumablesOf(old.id);
-  }
+onServerLeft((connectionId) => {
+  closeShellsOf(connectionId);
+  // A new address may lead to the same cluster, where they still run.
+  if (!getConnection(connectionId)) forgetResumablesOf(connectionId);
 });
 
 // A session that merely lapses leaves its shells open. Signing out must not.

@@ -13,14 +13,19 @@ export async function readSavedSecret(connection) {
   return secret;
 }
 
-export const forgetPassword = (connectionId) =>
-  Promise.all([deleteSecrets(connectionId), patchConnection(connectionId, { hasSecret: false })]);
+// The mark is set first and cleared last, so that "Forget password" is offered for any that is kept.
+const markSecret = (connectionId, hasSecret) => patchConnection(connectionId, { hasSecret });
+
+export async function forgetPassword(connectionId) {
+  await deleteSecrets(connectionId);
+  await markSecret(connectionId, false);
+}
 
 /** A typed password that worked replaces the saved one, or leaves none. */
 export async function settlePassword({ id, hasSecret }, { password, remember }) {
   if (remember) {
+    await markSecret(id, true);
     await saveSecret(id, 'password', password);
-    await patchConnection(id, { hasSecret: true });
   } else if (hasSecret) await forgetPassword(id);
 }
 
@@ -32,7 +37,8 @@ export async function offerSavedSecret(connection) {
     return await offerPassword(connection, secret);
   } catch (error) {
     if (error.refused !== 'password') throw error;
-    await forgetPassword(connection.id).catch(() => {});
+    // Either is enough to keep it from being sent again.
+    await Promise.allSettled([deleteSecrets(connection.id), markSecret(connection.id, false)]);
     throw refusal('savedPassword');
   }
 }

@@ -3,7 +3,7 @@ import { deleteAllSecrets, readSecret, saveSecret } from '@/src/device/secrets';
 import { getConnection, patchConnection, useConnections } from '@/src/stores/connections';
 import { deleteConnection, saveConnection } from '@/src/stores/editConnections';
 import { clientFor, useSessions } from '@/src/stores/sessions';
-import { openSession } from '@/src/stores/signIn';
+import { forgetPassword, offerSavedSecret, openSession } from '@/src/stores/signIn';
 import { connection, setUpDevice } from '../../support/device';
 import { deleteItemAsync, keychain, setItemAsync } from '../../support/secureStore';
 
@@ -81,6 +81,25 @@ test('a connection stays until its secret is really gone', async () => {
   expect(getConnection('lab')).toBeDefined();
   await deleteConnection('lab');
   expect([getConnection('lab'), keychain.size]).toEqual([undefined, 0]);
+});
+
+test('a connection without a secret is deleted even if the secure store fails', async () => {
+  await setUpDevice();
+  failOnce(deleteItemAsync);
+  await deleteConnection('lab');
+  expect(getConnection('lab')).toBeUndefined();
+});
+
+test('a password that could not be removed is not called forgotten, nor sent twice', async () => {
+  await setUpDevice({ connections: [{ ...connection, hasSecret: true }] });
+  await saveSecret('lab', 'password', 'outdated');
+  failOnce(deleteItemAsync);
+  await expect(forgetPassword('lab')).rejects.toThrow();
+  expect(getConnection('lab').hasSecret).toBe(true);
+
+  failOnce(deleteItemAsync);
+  await expect(offerSavedSecret(connection)).rejects.toMatchObject({ refused: 'savedPassword' });
+  expect(getConnection('lab').hasSecret).toBe(false);
 });
 
 test('a session knows its server version even when storage fails', async () => {

@@ -281,3 +281,12 @@ test("a lagging list is corrected for 20 seconds, and only this connection's", a
   await pass(20);
   expect(shown({ status: 'stopped' }).status).toBe('stopped');
 });
+
+test('a correction does not follow the connection to another server', async () => {
+  serve('reset', 'qmreset');
+  run('reset');
+  await pass(2);
+  await patchConnection('lab', { host: 'other.test' });
+  const listed = { guests: [{ ...guest, status: 'stopped' }] };
+  expect(withFreshGuestStates('lab', listed)).toEqual(listed);
+});

@@ -1,6 +1,6 @@
 import { billing } from '@/dev/app/billing';
 import { fetchResources } from '@/src/proxmox/resources';
-import { useConnections } from '@/src/stores/connections';
+import { patchConnection, useConnections } from '@/src/stores/connections';
 import { selectOutage, useNodeOutages } from '@/src/stores/nodeOutages';
 import { askStore } from '@/src/stores/pro';
 import { queryClient } from '@/src/stores/queryClient';
@@ -136,6 +136,12 @@ describe('with Pro', () => {
     await poll();
     expect(outage().phase).toBe('overdue');
     expect(queryClient.getQueryData(queryKey).nodes[0].status).toBe('online');
+  });
+
+  test('an answer that comes after the connection has moved begins no outage', async () => {
+    standIn.replies[POWER] = () => patchConnection('lab', { host: 'other.test' });
+    await run('reboot');
+    expect(outage()).toBeUndefined();
   });
 
   test('a deleted connection takes its outages with it', async () => {

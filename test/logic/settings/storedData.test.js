@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useConnections } from '@/src/stores/connections';
+import { useCachedEntitlement } from '@/src/stores/pro';
+import { useResumableShells } from '@/src/stores/resumableShells';
+import { deleteAllData, loadSavedData, useSavedData } from '@/src/stores/savedData';
+import { useSettings } from '@/src/stores/settings';
+import { readSavedSecret } from '@/src/stores/signIn';
+import { useSnippets } from '@/src/stores/snippets';
+import { useTerminalOptions } from '@/src/stores/terminalOptions';
+import release from '../../fixtures/stored-1.0.0.json';
+import { setUpDevice } from '../../support/device';
+import { keychain } from '../../support/secureStore';
+
+// Phones in use hold what the fixture holds. Never edit it: add a migration to the store.
+const records = Object.entries(release.storage).map(([key, value]) => [key, JSON.stringify(value)]);
+
+const stores = {
+  'quorate.connections': useConnections,
+  'quorate.entitlement': useCachedEntitlement,
+  'quorate.resumableShells': useResumableShells,
+  'quorate.settings': useSettings,
+  'quorate.snippets': useSnippets,
+  'quorate.terminal': useTerminalOptions,
+};
+
+beforeEach(async () => {
+  await setUpDevice({ connections: [] });
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(records);
+  Object.entries(release.secureStore).forEach((entry) => keychain.set(...entry));
+});
+
+test('what version 1.0.0 stored opens whole', async () => {
+  await loadSavedData();
+  expect(useSavedData.getState().unreadable).toBe(false);
+  for (const [key, store] of Object.entries(stores))
+    expect(store.getState()).toMatchObject(release.storage[key].data);
+  expect(await Promise.all(useConnections.getState().connections.map(readSavedSecret))).toEqual([
+    'not a real password',
+    'not-a-real-secret',
+  ]);
+});
+
+test('what version 1.0.0 stored can all be deleted', async () => {
+  await loadSavedData();
+  await deleteAllData();
+  expect([await AsyncStorage.getAllKeys(), keychain.size]).toEqual([['quorate.installed'], 0]);
+});
+
+test('a record that a full phone cannot move aside is not overwritten', async () => {
+  await AsyncStorage.setItem('quorate.snippets', 'damaged');
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('full'));
+  await loadSavedData();
+  expect(useSavedData.getState().unreadable).toBe(true);
+
+  await useSnippets.save({ snippets: [] });
+  expect((await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).flat()).toContain(
+    'damaged',
+  );
+});
