@@ -1,6 +1,13 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const esmPackages = ['@hugeicons', '@gorhom', '@shopify/flash-list', 'd3-shape', 'd3-path'];
+const esmPackages = [
+  '@hugeicons',
+  '@gorhom',
+  '@shopify/flash-list',
+  'd3-shape',
+  'd3-path',
+  'otpauth',
+];
 
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -23,6 +30,7 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     project('logic', 'ios', 'logic'),
+    project('faults', 'ios', 'faults'),
     project('ios', 'ios', 'screens'),
     project('android', 'android', 'screens'),
   ],

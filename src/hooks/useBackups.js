@@ -13,12 +13,14 @@ const combine = (queries) => ({
   lists: queries.map(({ data }) => data ?? []),
   reads: queries.map(({ error, isFetching, refetch }) => ({ error, isFetching, refetch })),
   awaited: queries.map(({ isPending }) => isPending),
+  paused: queries.some(({ isPending, isPaused }) => isPending && isPaused),
   readAt: queries.map(({ dataUpdatedAt }) => dataUpdatedAt).filter(Boolean),
 });
 
 /**
  * The backups that a node can reach, or one guest's, newest first. Never polled: listing wakes disks.
  * Each storage answers by itself: `awaited` names those still to, and `unread` has those that can't.
+ * While some wait for a network, it is `paused`.
  */
 export function useBackups(node, vmid) {
   const toOptions = useServerOptions();
@@ -26,7 +28,7 @@ export function useBackups(node, vmid) {
   const names = storages.filter(({ active }) => active).map(({ name }) => name);
   const privileges = useSeesAllBackups(names, vmid);
 
-  const { lists, reads, awaited, readAt } = useQueries({
+  const { lists, reads, awaited, paused, readAt } = useQueries({
     queries: names.map((storage) =>
       toOptions({
         key: ['backups', node, storage, vmid],
@@ -44,7 +46,8 @@ export function useBackups(node, vmid) {
     storages,
     files,
     loading: !storagesQuery.data || awaited.includes(true) || privileges.isLoading,
-    awaited: names.filter((_, index) => awaited[index]),
+    paused,
+    awaited: names.filter((_, index) => awaited[index] && !paused),
     unread: [
       ...reads.flatMap((read, index) => (read.error ? { ...read, name: names[index] } : [])),
       ...storages.filter(({ active }) => !active),

@@ -4,6 +4,7 @@ import BackupForm from '@/src/components/backups/BackupForm';
 import GuestPicker from '@/src/components/backups/GuestPicker';
 import { ScrollBody } from '@/src/components/kit';
 import ServerScreen from '@/src/components/server/ServerScreen';
+import StaleNotice from '@/src/components/server/StaleNotice';
 import { useGuest } from '@/src/hooks/useGuest';
 
 /** Takes the `node` whose guests are on offer, and optionally a `vmid` and `storage` to begin with. */
@@ -24,6 +25,7 @@ export default function BackUpNowScreen({ route }) {
       updatedAt={query.dataUpdatedAt}
     >
       <ScrollBody>
+        {query.isError && <StaleNotice query={query} />}
         <BackupForm guest={guest} wanted={wanted} onChange={change} />
       </ScrollBody>
     </ServerScreen>

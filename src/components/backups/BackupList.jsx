@@ -13,7 +13,7 @@ const keyOf = ({ volid }) => volid;
 
 /** `backups` is what useBackups gives. */
 export default function BackupList({ node, backups, search, onRefresh }) {
-  const { files, loading, storagesQuery } = backups;
+  const { files, loading, paused, storagesQuery } = backups;
   const guestNames = useGuestNames();
   const rows = useMemo(() => findBackups(files, search, guestNames), [files, search, guestNames]);
   const { subject: opened, show, props: sheet } = useSheet();
@@ -40,7 +40,7 @@ export default function BackupList({ node, backups, search, onRefresh }) {
         empty={
           loading ? (
             <QueryFallback
-              query={storagesQuery}
+              query={paused ? { isPaused: true } : storagesQuery}
               needs="Datastore.Audit"
               skeleton={<Skeleton rows={7} />}
             />

@@ -17,8 +17,9 @@ export default function LastBackup({ guest: { node, vmid } }) {
   const navigation = useNavigation();
   const backups = useBackups(node, vmid);
   const underWay = useRunningBackups(node).some((task) => task.vmid === vmid);
-  const { files, storages, unread, loading } = backups;
+  const { files, storages, unread, loading, paused } = backups;
   const [last] = files;
+  const waiting = t(paused ? 'common.offline.title' : 'backups.guest.looking');
   const absence = (part) =>
     t(`backups.absence.${absenceOf(backups)}.${part}`, { context: 'guest' });
 
@@ -43,7 +44,7 @@ export default function LastBackup({ guest: { node, vmid } }) {
               <Row
                 icon={FolderLibraryIcon}
                 lines={0}
-                {...(loading ? { tone: 'muted', title: t('backups.guest.looking') } : row)}
+                {...(loading ? { tone: 'muted', title: waiting } : row)}
               />
               {storages.length > 0 && (
                 <BackUpNowButton

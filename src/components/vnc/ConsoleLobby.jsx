@@ -6,19 +6,23 @@ import PendingNotice from '@/src/components/guests/PendingNotice';
 import { useGuestPower } from '@/src/components/guests/useGuestPower';
 import { Button, EmptyState, ScrollBody, Skeleton } from '@/src/components/kit';
 import ServerScreen from '@/src/components/server/ServerScreen';
+import StaleNotice from '@/src/components/server/StaleNotice';
+import { useGuest } from '@/src/hooks/useGuest';
 import { useGuestStatusWatch } from '@/src/hooks/useGuestStatusWatch';
 
 /** What shows until there is a console: an offer to start the guest, or a moment's wait. */
 export default function ConsoleLobby({ guest }) {
   const { t } = useTranslation();
+  const query = useGuest(guest.vmid);
   const power = useGuestPower(guest);
   const stopped = guest.status === 'stopped';
   const pending = Boolean(power.progress?.phase);
   useGuestStatusWatch(guest, stopped);
 
   return (
-    <ServerScreen title={guest.name} subtitle={t('console.title')}>
+    <ServerScreen title={guest.name} subtitle={t('console.title')} updatedAt={query.dataUpdatedAt}>
       <ScrollBody>
+        {query.isError && <StaleNotice query={query} />}
         {stopped ? (
           <EmptyState
             icon={ComputerIcon}
