@@ -71,7 +71,7 @@ test('a guest of which nothing is known shows no broken figure', async () => {
     'GET /cluster/resources': [
       { type: 'lxc', node: 'pve1', vmid: '300', status: 'running', cpu: 'x' },
     ],
-    'GET /nodes/pve1/lxc/300/config': null,
+    'GET /nodes/pve1/lxc/300/config': {},
   });
   await press(/^CT 300/);
   await screen.findByText('Start at boot');
