@@ -54,7 +54,8 @@ Certificate   ${fingerprint}
 Logins, new for this run
 ${lines.join('\n')}
 
-A node's terminal is a real shell on this computer.
+A node's terminal is a real shell on this computer; a resumable one needs dtach.
+At a "login:" prompt, answer root and the password of ${logins.root.id}.
 Press Enter for the current TOTP code, Ctrl+C to stop.`);
 }
 
