@@ -16,6 +16,12 @@ export function watchModes(terminal, onChange) {
     record((mode) => on.add(mode)),
   );
   terminal.parser.registerCsiHandler({ prefix: '?', final: 'l' }, turnOff);
+  // A program that began during a gap has drawn on the normal screen. Leaving the alternate one
+  // would send the cursor back up, and what follows would overprint the picture.
+  terminal.parser.registerCsiHandler(
+    { prefix: '?', final: 'l' },
+    (params) => params.join() === '1049' && terminal.buffer.active.type === 'normal',
+  );
   terminal.parser.registerEscHandler({ final: 'c' }, () => turnOff(TRACKED));
 }
 
