@@ -32,6 +32,21 @@ export default function WebPage({ ref, html, label, hidden = false, onMessage })
     return () => window.removeEventListener('message', listener);
   }, []);
 
+  // At a computer people start typing without a click. The first character brings the focus over.
+  useEffect(() => {
+    function listener(event) {
+      const { key, target } = event;
+      const elsewhere =
+        target.matches('input, textarea') || frame.current.closest('[aria-hidden=true]');
+      if (elsewhere || !/^\S$/u.test(key) || event.ctrlKey || event.metaKey || event.altKey) return;
+      event.preventDefault();
+      frame.current.contentWindow.postMessage({ type: 'key', key }, '*');
+      receive({ type: 'keyboardRequest' });
+    }
+    window.addEventListener('keydown', listener);
+    return () => window.removeEventListener('keydown', listener);
+  }, []);
+
   return (
     <iframe
       ref={frame}

@@ -18,6 +18,21 @@ test.describe('in a node shell', () => {
     terminal = await openShell(page);
   });
 
+  test('a hardware keyboard types without a tap first', async ({ page }) => {
+    await tap(page, 'Back');
+    await tap(page, 'Terminal on atlas');
+    await terminal.atPrompt();
+    await page.keyboard.press('l');
+    await expect(terminal.frame.locator('.keyboard-input')).toBeFocused();
+    await page.keyboard.press('s');
+    await terminal.shows(/# ls$/);
+  });
+
+  test('a full-screen program whose start was missed is not overprinted', async () => {
+    await terminal.run(String.raw`printf 'dialog\n\033[?1049lafter\n'`);
+    await terminal.shows(/\ndialog\nafter\n/);
+  });
+
   test('a command runs, and Ctrl from the key bar interrupts the next', async () => {
     await terminal.run('echo $((6 * 7)) é日本😀');
     await terminal.shows('\n42 é日本😀');

@@ -54,6 +54,7 @@ test('a node action that is refused or unanswered', async ({
 }) => {
   const cluster = await startCluster();
   await ownPro(page);
+  cluster.faults.add({ on: /access\/permissions/, status: 501 });
   await enter(cluster, 'auditor');
   await goToNode(page, 'atlas');
   await powerNode(page, 'Shut down', 'atlas');
