@@ -1,11 +1,11 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
 
 export const fontFiles = {
   Inter_400Regular,
   Inter_600SemiBold,
   Inter_700Bold,
-  JetBrainsMono_400Regular,
+  IBMPlexMono_400Regular,
 };

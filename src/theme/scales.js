@@ -17,7 +17,8 @@ export const fonts = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
-  mono: 'JetBrainsMono_400Regular',
+  // Outside a web view, phones cannot turn off JetBrains Mono's ligatures, which merge "!=".
+  mono: 'IBMPlexMono_400Regular',
 };
 
 export const textVariants = {
@@ -37,8 +38,7 @@ export const textVariants = {
     textTransform: 'uppercase',
   },
   tiny: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14 },
-  // Its ligatures would draw "--" and "!=" as single signs.
-  mono: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 18, fontVariant: ['no-contextual'] },
+  mono: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 18 },
 };
 
 export const motion = { quick: 160, sheet: 220 };

@@ -1,5 +1,5 @@
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { space } from '@/src/theme';
 import Icon from './Icon';
 import IconTile from './IconTile';
@@ -18,16 +18,17 @@ export default function Row({
   style,
   ...props
 }) {
+  const scaledLines = Math.round(lines * PixelRatio.getFontScale());
   const Frame = onPress ? Touchable : View;
   return (
     <Frame style={[styles.row, style]} {...(onPress && { onPress })} {...props}>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.words}>
-        <Text variant="label" numberOfLines={lines}>
+        <Text variant="label" numberOfLines={scaledLines}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" tone="muted" numberOfLines={lines}>
+          <Text variant="detail" tone="muted" numberOfLines={scaledLines}>
             {subtitle}
           </Text>
         ) : null}

@@ -18,6 +18,7 @@ export default function SearchField({ label, value, onChangeText, style, ...prop
         aria-label={label}
         placeholder={label}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.4}
         value={value}
         onChangeText={onChangeText}
         {...props}

@@ -1,37 +1,42 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { radius, size, themedStyles, useTheme } from '@/src/theme';
 import FloatingBar from './FloatingBar';
 import SlidingThumb from './SlidingThumb';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** One choice among a few `{ value, label }`. Scrolls sideways when the labels do not fit. */
+/** One choice among a few `{ value, label }`. It scrolls when narrow, and wraps under large text. */
 export default function Segments({ label, options, value, onChange }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [widths, setWidths] = useState({});
   const chosenIndex = options.findIndex((option) => option.value === value);
-  const measured = chosenIndex >= 0 && options.every((option) => widths[option.value] > 0);
+  const wraps = useWindowDimensions().fontScale > 1.15;
+  const slides = !wraps && chosenIndex >= 0 && options.every((option) => widths[option.value] > 0);
   const x = options.slice(0, chosenIndex).reduce((sum, option) => sum + widths[option.value], 0);
 
   return (
     <FloatingBar style={styles.bar}>
       <ScrollView
-        horizontal
+        horizontal={!wraps}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
         contentContainerStyle={styles.fill}
       >
-        <View role="radiogroup" aria-label={label} style={[styles.fill, styles.options]}>
-          {measured && <SlidingThumb x={x} width={widths[value]} color={colors.accent} />}
+        <View
+          role="radiogroup"
+          aria-label={label}
+          style={[styles.fill, styles.options, wraps && styles.wrapped]}
+        >
+          {slides && <SlidingThumb x={x} width={widths[value]} color={colors.accent} />}
           {options.map((option, index) => (
             <Touchable
               key={option.value}
               role="radio"
               aria-checked={index === chosenIndex}
-              style={[styles.option, index === chosenIndex && !measured && styles.chosen]}
+              style={[styles.option, index === chosenIndex && !slides && styles.chosen]}
               onPress={() => onChange(option.value)}
               onLayout={({ nativeEvent: { layout } }) =>
                 setWidths((known) => ({ ...known, [option.value]: layout.width }))
@@ -57,11 +62,12 @@ const useStyles = themedStyles(({ colors }) => ({
   scroller: { borderRadius: radius.card },
   fill: { flexGrow: 1 },
   options: { flexDirection: 'row' },
+  wrapped: { flexWrap: 'wrap' },
   option: {
     flexGrow: 1,
     minWidth: size.target,
     minHeight: size.target,
-    paddingHorizontal: 10,
+    paddingHorizontal: 7,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
