@@ -24,7 +24,7 @@ export const usesToken = ({ authMethod }) => authMethod === 'token';
 
 export const userIdOf = ({ username, realm }) => `${username}@${realm}`;
 
-/** Who signs in: "root@pam" or "root@pam!phone". */
+/** Who signs in: "user@realm" or "user@realm!tokenid". */
 export const loginOf = (connection) =>
   usesToken(connection) ? connection.tokenId : userIdOf(connection);
 

@@ -15,7 +15,7 @@ import { spreadPasted } from '@/src/domain/pastedFields';
 import { probeServer } from '@/src/proxmox/probe';
 import { getConnection, useConnections } from '@/src/stores/connections';
 import { saveConnection } from '@/src/stores/editConnections';
-import { noteResult } from '@/src/stores/lastResults';
+import { noteResult, noteSeen } from '@/src/stores/lastResults';
 import { readSavedSecret } from '@/src/stores/signIn';
 
 const TESTED_FIELDS = ['host', 'port', 'pathPrefix', 'tokenId', 'tokenSecret'];
@@ -85,7 +85,7 @@ export function useConnectionForm({ connectionId, twinOf }, onInvalid) {
   const store = (valid) =>
     saveConnection(draftOf(valid, subject)).then(
       () => {
-        if (test.result) noteResult(id, 'ok');
+        if (test.result) noteSeen(id);
         setOutcome('saved');
       },
       () => setOutcome('failed'),

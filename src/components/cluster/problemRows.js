@@ -4,6 +4,7 @@ import HardDriveIcon from '@hugeicons/core-free-icons/HardDriveIcon';
 import RamMemoryIcon from '@hugeicons/core-free-icons/RamMemoryIcon';
 import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import Unlink02Icon from '@hugeicons/core-free-icons/Unlink02Icon';
+import { guestLabel } from '@/src/components/guests/guestWords';
 import { taskTitle } from '@/src/components/tasks/taskTitle';
 import { isBackupJob } from '@/src/domain/failedTasks';
 import { formatBytes, formatPercent, formatTime, joinFacts } from '@/src/domain/format';
@@ -17,7 +18,7 @@ const storageTab = (node) => ['Node', { node, screen: 'NodeStorage' }];
 
 function nameTask(task, guest) {
   if (task.vmid)
-    return taskTitle(task, guest?.name ?? t('cluster.attention.goneGuest', { vmid: task.vmid }));
+    return taskTitle(task, guest?.name ?? t('tasks.unnamedGuest', { vmid: task.vmid }));
   const name = isBackupJob(task) ? t('cluster.attention.backupJob') : taskTitle(task, task.subject);
   return t('cluster.attention.nameOnNode', { name, node: task.node });
 }
@@ -40,7 +41,7 @@ export const problemRows = {
   faultyGuest: ({ guest: { name, type, vmid, node }, fault }) => ({
     icon: ComputerRemoveIcon,
     title: t(`cluster.attention.guestFaults.${fault}`, { name }),
-    subtitle: t(`cluster.attention.guestOn.${type}`, { vmid, node }),
+    subtitle: t('guests.detail.place', { guest: guestLabel({ type, vmid }), node }),
     route: ['Guest', { vmid }],
   }),
   lostStorage: ({ name, nodes }) => ({
