@@ -101,14 +101,14 @@ export function createShell({
       leaveLink({ status: 'ended', ending: 'exited' });
     },
     failed({ resuming, user }) {
-      // Behind a Linux login the session may only belong to another account, so it stays listed.
-      if (resuming && user !== 'root@pam') outcomes.dropped();
-      else forgetSession();
-      if (resuming) leaveLink({ status: 'ended', ending: 'gone' });
-      else update({ dtachFailed: true });
+      // Behind a Linux login the session may only belong to another account.
+      if (resuming && user !== 'root@pam') return leaveLink({ status: 'detached', ending: 'gone' });
+      forgetSession();
+      return resuming
+        ? leaveLink({ status: 'ended', ending: 'gone' })
+        : update({ dtachFailed: true });
     },
-    unanswered: ({ resuming }) =>
-      resuming ? leaveLink({ status: 'detached' }) : outcomes.dropped(),
+    unanswered: ({ resuming }) => (resuming ? resumeSoon() : outcomes.dropped()),
     dropped() {
       everAttached = false;
       update({ resumeId: null, attached: false });

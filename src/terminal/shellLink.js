@@ -63,6 +63,8 @@ export function runLink({ link, node, resumable, probe, output, on }) {
     if (!stopped) on.end();
   }
   drain();
+  // While resuming no key is sent, so nothing else would notice a link that died at birth.
+  if (attachment.hidden) later(ATTACH_WITHIN_MS, on.end);
 
   return {
     review,

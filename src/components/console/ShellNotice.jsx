@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { reportSave } from '@/src/components/kit';
 import { useOnline } from '@/src/hooks/useOnline';
 import { usePasswordInstead } from '@/src/hooks/usePasswordInstead';
-import { chooseResumable, useResumableShells } from '@/src/stores/resumableShells';
+import { chooseResumable, forgetResumable, useResumableShells } from '@/src/stores/resumableShells';
 import { closeShell, display } from '@/src/stores/shells';
 import ConsoleNotice from './ConsoleNotice';
 import { shellAdvice } from './shellAdvice';
@@ -31,6 +31,10 @@ export default function ShellNotice({ shell }) {
     resumeHere: attach,
     makeResumable: attach,
     close: () => closeShell(id),
+    forget() {
+      forgetResumable(shell.resumeId);
+      closeShell(id);
+    },
     dismiss: () => setDismissed(advice.name),
     turnOn: () => reportSave(chooseResumable(connectionId, true)),
     notNow: () => reportSave(chooseResumable(connectionId, false)),

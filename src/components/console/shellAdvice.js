@@ -9,7 +9,7 @@ const advice = (name, tone, actions, values) => ({
   message: t(`terminal.advice.${name}.message`, values),
 });
 
-function failureAdvice({ error, target }) {
+function failureAdvice({ error, target, resumeId }) {
   if (error.refusal === 'token') return advice('token', 'warning', ['usePassword', 'close']);
   if (error.refusal)
     return advice(error.refusal, 'warning', ['close'], {
@@ -19,7 +19,7 @@ function failureAdvice({ error, target }) {
   return {
     ...describeError(error),
     tone: 'danger',
-    actions: needsSignIn ? ['signIn', 'retry'] : ['retry', 'close'],
+    actions: needsSignIn ? ['signIn', 'retry'] : ['retry', resumeId ? 'forget' : 'close'],
   };
 }
 
@@ -52,7 +52,9 @@ export function shellAdvice(shell, resumableChoice, online = true) {
         }
       );
     case 'detached':
-      return advice('detached', 'muted', ['resume', 'close']);
+      return shell.ending
+        ? advice('otherAccount', 'muted', ['resume', 'forget'])
+        : advice('detached', 'muted', ['resume', 'close']);
     case 'ended':
       return advice(shell.target.vmid ? 'guestClosed' : shell.ending, 'muted', [
         'reconnect',

@@ -141,6 +141,25 @@ test('a session that has gone is forgotten, and not started again', async () => 
   expect(world.openLink).toHaveBeenCalledTimes(1);
 });
 
+test('a session that another Linux account may own is not forgotten', async () => {
+  const world = await start({ user: 'oncall@pve', resumeId: ID });
+  await world.link.emit('me@pve1:~$ ');
+  world.shell.attach();
+  await world.link.emit(signal(ID, 'failed'));
+  expect(world.state).toMatchObject({ status: 'detached', ending: 'gone' });
+  expect(world.forget).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['before the prompt', []],
+  ['after the attach command', [PROMPT]],
+])('a link that falls silent %s is replaced', async (_, output) => {
+  const world = await start({ resumeId: ID });
+  for (const bytes of output) await world.link.emit(bytes);
+  await pass(25_000);
+  expect(world.openLink).toHaveBeenCalledTimes(2);
+});
+
 test('a Linux login that times out is not reopened for ever', async () => {
   const world = await start({ user: 'oncall@pve', resumeId: ID });
   await world.link.emit('pve1 login: ');

@@ -1,0 +1,46 @@
+import { button, expect, tap, test } from '../support/browser.mjs';
+import { expectStatus, openGuest, tapAndConfirm } from '../support/guests.mjs';
+
+/** In the page: how many different opacities a skeleton passes through in thirty frames. */
+async function countOpacities(skeleton) {
+  const seen = new Set();
+  for (let frame = 0; frame < 30; frame += 1) {
+    await new Promise(requestAnimationFrame);
+    seen.add(getComputedStyle(skeleton.firstChild).opacity);
+  }
+  return seen.size;
+}
+
+for (const [reducedMotion, moves] of [
+  ['no-preference', true],
+  ['reduce', false],
+]) {
+  test(`with reduced motion at "${reducedMotion}", skeletons ${moves ? 'pulse' : 'stand still'} and sheets work`, async ({
+    page,
+    startCluster,
+    enter,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    const cluster = await startCluster();
+    let answer;
+    cluster.faults.add({ on: /resources/, until: new Promise((resolve) => (answer = resolve)) });
+    await enter(cluster);
+    expect((await page.getByRole('progressbar').first().evaluate(countOpacities)) > 2).toBe(moves);
+
+    answer();
+    await openGuest(page, 'pihole');
+    await tapAndConfirm(page, 'Stop');
+    await expectStatus(page, 'Stopped');
+  });
+}
+
+test('Escape closes a sheet and confirms nothing', async ({ page, startCluster, enter }) => {
+  const cluster = await startCluster();
+  await enter(cluster);
+  await openGuest(page, 'pihole');
+  await tap(page, 'Stop');
+  await expect(button(page, 'Cancel')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.locator('[role=dialog]')).toHaveCount(0);
+  expect(cluster.sent(/POST .*stop/)).toEqual([]);
+});
