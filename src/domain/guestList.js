@@ -1,3 +1,4 @@
+import { naturalKey } from './naturalKey';
 import { plainText } from './plainText';
 
 const filters = {
@@ -10,8 +11,7 @@ const filters = {
 
 const sortKeys = {
   id: ({ vmid }) => vmid,
-  // Puts web-2 before web-10 without localeCompare, which is slow on phones.
-  name: ({ name }) => name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0')),
+  name: ({ name }) => naturalKey(name),
   cpu: ({ cpu }) => -(cpu ?? -1),
   ram: ({ mem }) => -(mem ?? -1),
 };

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { isVerdict, jobsToCompare, openFailures } from '@/src/domain/failedTasks';
 import {
   fetchBackupJobIdentity,
@@ -46,7 +47,11 @@ export function useFailedTasks(nodes, guestsById) {
   const now = useNow(MINUTE_MS) / 1000;
   const verdictsIn = (reads) =>
     reads.flatMap(({ data = [] }) => data).filter((task) => isVerdict(task, now));
-  const reachable = nodes.filter(({ status }) => status !== 'offline').map(({ name }) => name);
+  // Setting up a read for every node must not hold back the screen's first frame.
+  const begun = useDeferredValue(true, false);
+  const reachable = nodes
+    .filter(({ status }) => begun && status !== 'offline')
+    .map(({ name }) => name);
   // A guest that has moved is tried again on its new node.
   const retryPlaces = ({ node, type, vmid }) =>
     [node, guestsById.get(vmid)?.node]
@@ -71,7 +76,7 @@ export function useFailedTasks(nodes, guestsById) {
   const isConfirmed = (task) => !retryPlaces(task).some((place) => awaited.has(placeId(place)));
   return {
     failures: openFailures(verdicts, identities).filter(isConfirmed),
-    checking: awaited.size > 0 || [newest, ...lists].some(({ isPending }) => isPending),
+    checking: !begun || awaited.size > 0 || [newest, ...lists].some(({ isPending }) => isPending),
     rechecking: lists.some(({ isFetching }) => isFetching),
     newestError: newest.error,
     unread: [...lists, ...runs].filter(({ error }) => error),

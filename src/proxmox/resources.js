@@ -1,3 +1,4 @@
+import { naturalKey } from '@/src/domain/naturalKey';
 import { asFlag, asNumber, asText, expectRows } from './fields';
 import { fetchNodeStorages } from './nodeStorages';
 
@@ -18,10 +19,6 @@ function readNode(row) {
   const status = ['online', 'offline'].includes(reported) ? reported : 'unknown';
   return { name: asText(row.node), status, ...readUsage(row, status === 'online') };
 }
-
-// Puts pve2 before pve10 without localeCompare, which is slow on phones.
-const sortKey = ({ name }) =>
-  name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(9, '0'));
 
 function readGuest(row, nodeOnline) {
   const vmid = asNumber(row.vmid);
@@ -66,7 +63,7 @@ export async function fetchResources(client) {
   const rows = expectRows(await client.get('/cluster/resources')).filter((row) => asText(row.node));
 
   const nodes = rows.filter((row) => row.type === 'node').map(readNode);
-  nodes.sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
+  nodes.sort((a, b) => (naturalKey(a.name) < naturalKey(b.name) ? -1 : 1));
   const silent = new Set(nodes.filter(({ status }) => status !== 'online').map(({ name }) => name));
 
   const resources = { nodes, guests: [], templates: [], storages: [] };

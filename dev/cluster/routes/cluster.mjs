@@ -1,5 +1,5 @@
 import { can } from '../accounts.mjs';
-import { guestCounters, guestFigures, lastReading, nodeFigures } from '../figures.mjs';
+import { guestCounters, guestUsage, lastReading, nodeFigures } from '../figures.mjs';
 import { nowSeconds } from '../units.mjs';
 
 const STALE_SECONDS = 300;
@@ -23,7 +23,7 @@ export const guestReading = (guest, status, time) => ({
   maxdisk: guest.maxdisk,
   ...(status === 'stopped'
     ? AT_REST
-    : { ...guestFigures(guest, time), ...guestCounters(guest, time) }),
+    : { ...guestUsage(guest, time), ...guestCounters(guest, time) }),
 });
 
 function nodeRow({ world, user }, node) {

@@ -1,4 +1,4 @@
-import { guestFigures, history, HISTORY_PARAMS, wasDown } from '../figures.mjs';
+import { guestRates, guestUsage, history, HISTORY_PARAMS, wasDown } from '../figures.mjs';
 import { GiB, nowSeconds } from '../units.mjs';
 import { guestReading } from './cluster.mjs';
 
@@ -68,7 +68,9 @@ function guestHistory({ world, params }) {
   const guest = world.guestAt(params);
   const limits = { maxcpu: guest.cores, maxmem: guest.maxmem, maxdisk: guest.maxdisk };
   return history(world, params.timeframe, (time) =>
-    wasDown(guest, time) ? limits : { ...limits, ...guestFigures(guest, time) },
+    wasDown(guest, time)
+      ? limits
+      : { ...limits, ...guestUsage(guest, time), ...guestRates(guest, time) },
   );
 }
 
