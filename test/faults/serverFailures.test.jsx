@@ -65,7 +65,7 @@ test.each(SCREENS)('%s keeps the rules for offline, old data and failures', asyn
   ]);
 
   server.fault = () => replyOf(401);
-  fireEvent.press(screen.getByText('Retry'));
+  fireEvent.press(screen.getAllByText('Retry')[0]);
   await settle();
   expect(shown()).toContain('Remember password');
 });

@@ -32,3 +32,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: measure(58),
   };
 });
+
+// The whole app runs here, so polls and timers update it between a test's steps; and React
+// Navigation's stack warns on import. Every other warning is still printed.
+for (const level of ['warn', 'error']) {
+  const print = console[level];
+  console[level] = (message, ...rest) =>
+    /not wrapped in act|^InteractionManager has been deprecated/.test(message) ||
+    print(message, ...rest);
+}

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { radius, size, space, themedStyles, useTheme } from '@/src/theme';
+import { radius, space, themedStyles, useTheme } from '@/src/theme';
 import Text from './Text';
 
 const useToast = create(() => ({ toast: null }));
@@ -28,7 +28,7 @@ export default function Toast() {
 
   return (
     toast && (
-      <View style={[styles.lane, { top: insets.top + size.bar + space.xl }]}>
+      <View style={[styles.lane, { top: insets.top + space.lg }]}>
         <View role="status" style={[styles.toast, { backgroundColor: colors[toast.tone] }]}>
           <Text variant="label" tone="onFill" centered>
             {toast.message}
