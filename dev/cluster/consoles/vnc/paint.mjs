@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 export const CELL = { width: 9, height: 18 };
 
-// Printable ASCII in JetBrains Mono, one cell under another, at one byte a pixel.
+// Printable ASCII in JetBrains Mono (OFL-1.1), one cell under another, at one byte a pixel.
 const GLYPHS = readFileSync(new URL('glyphs.pgm', import.meta.url)).subarray(
   -95 * CELL.width * CELL.height,
 );
