@@ -44,6 +44,7 @@ test('the terminal at work', async ({ page, startCluster, enter, shoot }) => {
   await shoot('terminal-compose');
   await tap(page, 'Close');
 
+  await expect(terminal.frame.locator('.keyboard-input')).toBeFocused();
   await terminal.run('htop');
   await terminal.shows('Help');
   await shoot('terminal-htop');
