@@ -65,9 +65,6 @@ test('a log is followed at its end, but not once the user has scrolled up', asyn
 
   task.log.push(...makeLongLog(300));
   await expect(text(page, 'copied part 300 ')).toBeInViewport();
-  // The list takes a few frames to settle at its end, and would undo one turn of the wheel.
-  const polls = () => cluster.sent(/log$/).length;
-  await expect.poll(polls).toBeGreaterThan(polls() + 1);
   await logOf(page).hover();
   await page.mouse.wheel(0, -1500);
   await expect(button(page, 'Jump to bottom')).toBeVisible();

@@ -14,7 +14,9 @@ export function useFollowEnd() {
   }
 
   function keepUp() {
-    if (position.current.follows) list.current?.scrollToEnd({ animated: false });
+    // FlashList's own scrollToEnd finishes later, and would undo a scroll or jump made meanwhile.
+    const scroller = list.current?.getNativeScrollRef();
+    if (position.current.follows) scroller?.scrollToEnd({ animated: false });
   }
 
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
