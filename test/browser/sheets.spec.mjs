@@ -44,3 +44,21 @@ test('Escape closes a sheet and confirms nothing', async ({ page, startCluster, 
   await expect(page.locator('[role=dialog]')).toHaveCount(0);
   expect(cluster.sent(/POST .*stop/)).toEqual([]);
 });
+
+test('a sheet that is reopened while it slides out stays open', async ({
+  page,
+  startCluster,
+  enter,
+}) => {
+  await enter(await startCluster());
+  await openGuest(page, 'pihole');
+  const stop = await button(page, 'Stop').elementHandle();
+  await tap(page, 'Shutdown');
+  await button(page, 'Cancel').tap({ trial: true });
+  await button(page, 'Cancel').evaluate((cancel, next) => {
+    cancel.click();
+    setTimeout(() => next.click(), 200);
+  }, stop);
+  await tap(page.getByRole('dialog'), 'Stop');
+  await expectStatus(page, 'Stopped');
+});

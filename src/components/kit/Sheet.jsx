@@ -16,6 +16,9 @@ export default function Sheet({ open, onClose, ...panel }) {
   const dismiss = useEffectEvent(onClose);
   const [mounted, setMounted] = useState(open);
   if (open && !mounted) setMounted(true);
+  // Each opening gets a new panel, or the last one's slide out would end by closing it.
+  const [seen, setSeen] = useState({ open, openings: 0 });
+  if (seen.open !== open) setSeen({ open, openings: seen.openings + Number(open) });
 
   useEffect(() => {
     if (!mounted) return undefined;
@@ -30,7 +33,7 @@ export default function Sheet({ open, onClose, ...panel }) {
   return (
     mounted && (
       <Portal>
-        <SheetPanel key={key} open={open} onClose={onClose} {...panel} />
+        <SheetPanel key={key + seen.openings} open={open} onClose={onClose} {...panel} />
       </Portal>
     )
   );

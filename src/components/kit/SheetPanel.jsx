@@ -16,12 +16,13 @@ import Text from './Text';
 
 const SLIDE = { duration: motion.sheet };
 
-/** How a Sheet looks and moves. */
+/** How a Sheet looks and moves, for one opening. */
 export default function SheetPanel({ open, onClose, title, icon, tone, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
+  const leaving = useRef(false);
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
   const [arrived, setArrived] = useState(false);
@@ -32,8 +33,9 @@ export default function SheetPanel({ open, onClose, title, icon, tone, children 
   );
 
   useEffect(() => {
-    if (open) sheet.current.expand();
-    else sheet.current.close();
+    if (open) return;
+    leaving.current = true;
+    sheet.current.close();
   }, [open]);
 
   return (
@@ -68,7 +70,7 @@ export default function SheetPanel({ open, onClose, title, icon, tone, children 
             animationConfigs={SLIDE}
             topInset={insets.top + space.xl}
             style={styles.sheet}
-            onClose={open ? onClose : undefined}
+            onClose={() => !leaving.current && onClose()}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}>
