@@ -1,7 +1,27 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions, phone } from './dev/browser.mjs';
 
-const look = (name, use) => ({ name: `look-${name}`, testDir: 'test/screenshots', use });
+const SIZES = {
+  phone: phone.viewport,
+  small: { width: 320, height: 568 },
+  landscape: { width: 844, height: 390 },
+  tablet: { width: 1024, height: 768 },
+};
+
+/** A look is named for how it differs from Blue on a phone, as in look-small-dark-large-text. */
+function look(size, theme, largeText) {
+  const traits = [size !== 'phone' && size, theme !== 'blue' && theme, largeText && 'large-text'];
+  const name = traits.filter(Boolean).join('-');
+  return {
+    name: `look-${name || 'blue'}`,
+    testDir: 'test/screenshots',
+    use: { viewport: SIZES[size], theme, largeText, deviceScaleFactor: name ? 1 : 2 },
+  };
+}
+
+const looks = Object.keys(SIZES).flatMap((size) =>
+  ['blue', 'dark', 'light'].flatMap((theme) => [look(size, theme, false), look(size, theme, true)]),
+);
 
 export default defineConfig({
   globalSetup: './test/support/globalSetup.mjs',
@@ -17,14 +37,5 @@ export default defineConfig({
     actionTimeout: 20_000,
     permissions: ['clipboard-read', 'clipboard-write'],
   },
-  projects: [
-    { name: 'browser', testDir: 'test/browser' },
-    look('blue', { deviceScaleFactor: 2 }),
-    look('dark', { theme: 'dark' }),
-    look('light', { theme: 'light' }),
-    look('large-text', { largeText: true }),
-    look('small', { viewport: { width: 320, height: 568 } }),
-    look('landscape', { viewport: { width: 844, height: 390 } }),
-    look('tablet', { viewport: { width: 1024, height: 768 } }),
-  ],
+  projects: [{ name: 'browser', testDir: 'test/browser' }, ...looks],
 });

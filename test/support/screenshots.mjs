@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from './browser.mjs';
 import { emulateLargeText } from './largeText.mjs';
+import { layoutFaults } from './layoutFaults.mjs';
 
 export { button, demoConnection, expect, tap, text } from './browser.mjs';
 
@@ -29,6 +30,7 @@ export const test = base.extend({
       expect
         .soft(await page.locator('body').innerText(), name)
         .not.toMatch(/\b(NaN|undefined|null)\b|\{\{/);
+      expect.soft(await page.evaluate(layoutFaults), `layout of ${name}`).toEqual([]);
 
       // axe cannot enter the sandboxed console pages.
       const { violations } = await new AxeBuilder({ page })
