@@ -76,8 +76,12 @@ module.exports = {
       'expo-build-properties',
       {
         android: { usesCleartextTraffic: true },
-        // Firebase comes as Swift packages, which need dynamic frameworks.
-        ios: crashReports ? { useFrameworks: 'dynamic' } : {},
+        ios: {
+          // Built by Xcode 27, an app without scenes crashes at launch.
+          enableSceneSupport: true,
+          // Firebase comes as Swift packages, which need dynamic frameworks.
+          ...(crashReports && { useFrameworks: 'dynamic' }),
+        },
       },
     ],
     // Without Google's files these two fail the build.

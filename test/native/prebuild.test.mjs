@@ -56,6 +56,13 @@ for (const [name, project] of Object.entries({ without: plain, with: withFirebas
       ]);
     });
 
+    test('iOS starts in a scene, without which a build by Xcode 27 crashes at launch', () => {
+      assertHas(infoPlist, '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate<');
+      const appDelegate = read(`${project.iosApp}/AppDelegate.swift`);
+      assertHas(appDelegate, 'ExpoReactNativeFactoryProvider');
+      assert.doesNotMatch(appDelegate, /startReactNative/);
+    });
+
     test('iOS explains the local network, and asks for nothing else', () => {
       assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g), [
         'NSLocalNetworkUsageDescription',
