@@ -42,9 +42,9 @@ export function socketTests(serve) {
   });
 
   test('a refused upgrade gives its status, and is neither followed nor repeated', async (t) => {
-    // OkHttp cannot be kept from repeating an upgrade once after a 503 with "Retry-After: 0".
+    const invitations = 'Location: /\r\nRetry-After: 0';
     for (const status of [200, 302, 401, 408, 501, 503]) {
-      const reply = `HTTP/1.1 ${status} No\r\nLocation: /\r\nContent-Length: 0\r\n\r\n`;
+      const reply = `HTTP/1.1 ${status} No\r\n${invitations}\r\nContent-Length: 0\r\n\r\n`;
       const server = await serve(t, { onUpgrade: (socket) => socket.end(reply) });
       await assert.rejects(server.open(), { kind: 'upgradeRefused', status });
       assert.equal(server.seen.length, 1, `after ${status}`);
