@@ -56,6 +56,7 @@ export default function WebPage({ ref, html, label, hidden = false, onMessage })
         keyboardDisplayRequiresUserAction={false}
         hideKeyboardAccessoryView
         textZoom={100}
+        minimumFontSize={1}
         scrollEnabled={false}
         bounces={false}
         overScrollMode="never"

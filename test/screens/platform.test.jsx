@@ -9,6 +9,7 @@ import WebPage from '@/src/device/WebPage';
 import { queryClient } from '@/src/stores/queryClient';
 import { useSettings } from '@/src/stores/settings';
 import { useConnections } from '@/src/stores/connections';
+import { FONT_SIZE_RANGE } from '@/src/stores/terminalOptions';
 import { connection } from '../support/device';
 import { press, renderApp } from '../support/renderApp';
 import { injectJavaScript } from '../support/webView';
@@ -93,6 +94,11 @@ describe('a web page', () => {
       hideKeyboardAccessoryView: true,
       textZoom: 100,
     });
+  });
+
+  test("draws the terminal's smallest text at its true size", () => {
+    show();
+    expect(webView().props.minimumFontSize).toBeLessThanOrEqual(FONT_SIZE_RANGE[0]);
   });
 
   test('borrows a native field to raise the keyboard on Android, until it is touched', () => {
