@@ -1,6 +1,6 @@
-import { deleteSecrets, saveSecret } from '@/src/device/secrets';
+import { deleteSecrets, readSecret, saveSecret } from '@/src/device/secrets';
 import { originOf } from '@/src/domain/address';
-import { sameAccess } from '@/src/domain/connection';
+import { sameAccess, secretKindOf } from '@/src/domain/connection';
 import { getConnection, patchConnection, useConnections } from './connections';
 import { noteResult } from './lastResults';
 import { endSession } from './sessions';
@@ -26,6 +26,15 @@ async function add({ connection, tokenSecret }) {
   }
 }
 
+/** Deletes a connection's secret, and gives the function that puts it back. */
+async function withdrawSecret(connection) {
+  const place = [connection.id, secretKindOf(connection)];
+  // A secret that can no longer be read must still be replaceable.
+  const secret = await readSecret(...place).catch(() => null);
+  await deleteSecrets(connection.id);
+  return () => secret && saveSecret(...place, secret);
+}
+
 /** In this order, a kill between any two steps leaves no secret beside another server's address. */
 async function replace(before, { connection, tokenSecret }) {
   const { id } = connection;
@@ -34,9 +43,15 @@ async function replace(before, { connection, tokenSecret }) {
   const secretOutdated = tokenSecret ? !samePlace : !connection.hasSecret;
 
   if (tokenSecret || !sameAccess(before, connection)) startAfresh(id);
-  if (before.hasSecret && secretOutdated) await deleteSecrets(id);
-  await patchConnection(id, connection);
-  if (tokenSecret) await saveSecret(id, 'tokenSecret', tokenSecret);
+  const putSecretBack = before.hasSecret && secretOutdated ? await withdrawSecret(before) : null;
+  try {
+    await patchConnection(id, connection);
+    if (tokenSecret) await saveSecret(id, 'tokenSecret', tokenSecret);
+  } catch (error) {
+    if (getConnection(id) !== before) await patchConnection(id, before);
+    await putSecretBack?.();
+    throw error;
+  }
 }
 
 export function saveConnection(draft) {

@@ -35,6 +35,14 @@ async function statesDuring(job) {
 test.each([
   ['adding a token', connection, () => saveToken({ id: 'new', host: 'new.test' })],
   ['moving a token', withToken, () => saveToken({ host: 'other.test' })],
+  [
+    'undoing a move that the secure store refused',
+    withToken,
+    () => {
+      setItemAsync.mockRejectedValueOnce(new Error('locked'));
+      return expect(saveToken({ host: 'other.test' })).rejects.toThrow('locked');
+    },
+  ],
   ['changing to a token', remembered, () => saveToken({ host: 'other.test' })],
   [
     'moving a password',

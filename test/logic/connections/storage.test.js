@@ -60,13 +60,19 @@ test.each([
   expect(await readSecret('new', 'tokenSecret')).toBeNull();
 });
 
-test('a save cut short never leaves the old secret at a new address', async () => {
-  failOnce(setItemAsync);
-  await expect(
-    saveConnection({ connection: { ...withToken, host: 'other.test' }, tokenSecret: 'new' }),
-  ).rejects.toThrow();
-  expect(await readSecret('lab', 'tokenSecret')).toBeNull();
-  expect(useSessions.getState().sessions.lab).toBeUndefined();
+describe.each([
+  ['secure store', setItemAsync],
+  ['storage', AsyncStorage.setItem],
+])('a failing %s leaves an edited connection as it was', (_, write) => {
+  test.each([{ tokenId: 'root@pam!b' }, { host: 'other.test' }])('%j', async (change) => {
+    failOnce(write);
+    await expect(
+      saveConnection({ connection: { ...withToken, ...change }, tokenSecret: 'new' }),
+    ).rejects.toThrow();
+    await useConnections.load();
+    expect(getConnection('lab')).toEqual(withToken);
+    expect(await readSecret('lab', 'tokenSecret')).toBe('old');
+  });
 });
 
 test('renaming keeps the session and the secret', async () => {
