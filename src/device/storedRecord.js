@@ -6,6 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
  */
 export function storedRecord({ name, schema, migrations = [] }) {
   const key = `quorate.${name}`;
+  const reportKey = `${key}.toReport`;
   const currentFormat = migrations.length + 1;
 
   function decode(text) {
@@ -15,18 +16,22 @@ export function storedRecord({ name, schema, migrations = [] }) {
   }
 
   return {
-    /** Gives `{ data }`, `{}` when nothing is stored, or `{ keptAside: true }`. */
+    /** Gives `data`, if any is stored. `keptAside` is true from an unreadable value until `acknowledge`. */
     async load() {
+      const keptAside = Boolean(await AsyncStorage.getItem(reportKey));
       const text = await AsyncStorage.getItem(key);
-      if (text === null) return {};
+      if (text === null) return { keptAside };
       try {
-        return { data: decode(text) };
+        return { data: decode(text), keptAside };
       } catch {
         await AsyncStorage.setItem(`${key}.unreadable.${Date.now()}`, text);
+        await AsyncStorage.setItem(reportKey, '1');
         await AsyncStorage.removeItem(key);
         return { keptAside: true };
       }
     },
+
+    acknowledge: () => AsyncStorage.removeItem(reportKey),
 
     save: (data) =>
       AsyncStorage.setItem(

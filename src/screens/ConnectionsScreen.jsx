@@ -19,7 +19,7 @@ import {
 import OfflineBanner from '@/src/components/server/OfflineBanner';
 import { useOnline } from '@/src/hooks/useOnline';
 import { useConnections } from '@/src/stores/connections';
-import { useSavedData } from '@/src/stores/savedData';
+import { dismissUnreadable, useSavedData } from '@/src/stores/savedData';
 
 export default function ConnectionsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -55,7 +55,9 @@ export default function ConnectionsScreen({ navigation }) {
             tone="warning"
             title={t('common.unreadableData.title')}
             message={t('common.unreadableData.message')}
-          />
+          >
+            <Button label={t('common.dismiss')} variant="secondary" onPress={dismissUnreadable} />
+          </Notice>
         )}
         {connections.length === 0 ? (
           <>

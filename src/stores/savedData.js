@@ -31,6 +31,12 @@ export async function loadSavedData() {
   recheckPro();
 }
 
+/** Where storage fails, the report just comes back at the next launch. */
+export function dismissUnreadable() {
+  useSavedData.setState({ unreadable: false });
+  Promise.allSettled(savedStores.map(({ acknowledge }) => acknowledge()));
+}
+
 /** A part that fails does not hold up the others. It rejects at the end, and can be run again. */
 export async function deleteAllData() {
   const failures = [];

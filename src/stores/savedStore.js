@@ -16,7 +16,7 @@ export function createSavedStore({ initial, ...definition }) {
 
   async function load() {
     loaded = false;
-    const { data = initial, keptAside = false } = await record.load();
+    const { data = initial, keptAside } = await record.load();
     store.setState(data, true);
     loaded = true;
     return { keptAside };
@@ -24,6 +24,8 @@ export function createSavedStore({ initial, ...definition }) {
 
   return Object.assign(store, {
     load: () => inTurn(load),
+
+    acknowledge: () => inTurn(record.acknowledge),
 
     save: (change) =>
       inTurn(async () => {

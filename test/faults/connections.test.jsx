@@ -96,9 +96,20 @@ test('a token that the secure store refuses stays in the form, and is saved once
   expect([...keychain.values()]).toContain('ab-12');
 });
 
-test('stored data that cannot be read is reported on the first screen', async () => {
+test('stored data that cannot be read is reported at each launch until it is dismissed', async () => {
   await AsyncStorage.setItem('quorate.snippets', '{"format":1,"da');
   await launch();
   expect(shown()).toContain('Some saved data could not be read');
   expect(shown()).toContain('pve.test:8006');
+
+  screen.unmount();
+  await launch();
+  await press('Dismiss');
+  expect(shown()).not.toContain('could not be read');
+  screen.unmount();
+  await launch();
+  expect(shown()).not.toContain('could not be read');
+  expect((await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).flat()).toContain(
+    '{"format":1,"da',
+  );
 });
