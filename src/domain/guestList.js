@@ -46,9 +46,14 @@ export function findGuests(index, { filter, search }) {
     .map(({ guest }) => guest);
 }
 
+const GONE = { status: 'gone', cpu: null, mem: null, lock: null, haState: null };
+
 /** Renews the rows on show without moving them. Newly found guests join at the end. */
 export function renewInPlace(rows, guests, found) {
   const current = new Map(guests.map((guest) => [guest.vmid, guest]));
-  const vmids = new Set([...rows, ...found].map(({ vmid }) => vmid));
-  return [...vmids].map((vmid) => current.get(vmid)).filter(Boolean);
+  const shown = new Set(rows.map(({ vmid }) => vmid));
+  return [
+    ...rows.map((row) => current.get(row.vmid) ?? { ...row, ...GONE }),
+    ...found.filter(({ vmid }) => !shown.has(vmid)),
+  ];
 }

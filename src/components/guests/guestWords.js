@@ -12,6 +12,7 @@ const statusTones = new Map([
   ['running', 'good'],
   ['stopped', 'muted'],
   ['hibernated', 'muted'],
+  ['gone', 'muted'],
   ['io-error', 'danger'],
   ['internal-error', 'danger'],
   ['guest-panicked', 'danger'],

@@ -35,10 +35,15 @@ test.each([
   expect(find(view)).toEqual(vmids);
 });
 
-test('renewed rows keep their places, lose the deleted and gain newcomers last', () => {
+test('renewed rows keep their places, the deleted too, and newcomers come last', () => {
   const [newcomer, noLongerFound, kept] = guests;
   const rows = [{ vmid: 204 }, { vmid: 999 }, { vmid: 101 }];
-  expect(renewInPlace(rows, guests, [newcomer, kept])).toEqual([kept, noLongerFound, newcomer]);
+  expect(renewInPlace(rows, guests, [newcomer, kept])).toMatchObject([
+    kept,
+    { vmid: 999, status: 'gone', cpu: null },
+    noLongerFound,
+    newcomer,
+  ]);
 });
 
 test.each([
