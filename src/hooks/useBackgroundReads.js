@@ -14,13 +14,15 @@ const outcomes = (queries) =>
 /**
  * One unpolled read for each subject, a few at a time. `describe(subject)` gives what
  * useServerQuery takes. Each subject comes back with the state of its query.
+ * One marked `onlyCached` is not read, and comes back with nothing but its earlier data.
  */
 export function useBackgroundReads(subjects, describe) {
   const toOptions = useServerOptions();
   const [inLane] = useState(() => createLimiter(LANES));
 
-  const queries = subjects.map(describe).map(({ read, ...description }) =>
+  const queries = subjects.map(describe).map(({ read, ...description }, index) =>
     toOptions({
+      enabled: !subjects[index].onlyCached,
       ...description,
       read: (client, { signal }) =>
         inLane(() => {
@@ -30,5 +32,8 @@ export function useBackgroundReads(subjects, describe) {
     }),
   );
   const results = useQueries({ queries, combine: outcomes, subscribed: useIsFocused() });
-  return subjects.map((subject, index) => ({ ...subject, ...results[index] }));
+  return subjects.map((subject, index) => ({
+    ...subject,
+    ...(subject.onlyCached ? { data: results[index].data } : results[index]),
+  }));
 }

@@ -49,20 +49,19 @@ export function useFailedTasks(nodes, guestsById) {
     reads.flatMap(({ data = [] }) => data).filter((task) => isVerdict(task, now));
   // Setting up a read for every node must not hold back the screen's first frame.
   const begun = useDeferredValue(true, false);
-  const reachable = nodes
-    .filter(({ status }) => begun && status !== 'offline')
-    .map(({ name }) => name);
+  // An offline node is not asked, but what it said before still stands.
+  const sources = (begun ? nodes : []).map(({ name, status }) => ({
+    node: name,
+    onlyCached: status === 'offline',
+  }));
   // A guest that has moved is tried again on its new node.
   const retryPlaces = ({ node, type, vmid }) =>
-    [node, guestsById.get(vmid)?.node]
-      .filter((name) => reachable.includes(name))
-      .map((name) => ({ node: name, type }));
+    sources
+      .filter((source) => [node, guestsById.get(vmid)?.node].includes(source.node))
+      .map((source) => ({ ...source, type }));
 
   const newest = useServerQuery(newestInCluster);
-  const lists = useBackgroundReads(
-    reachable.map((node) => ({ node })),
-    failuresOn,
-  );
+  const lists = useBackgroundReads(sources, failuresOn);
   const reported = verdictsIn([newest, ...lists]);
 
   const places = openFailures(reported).flatMap(retryPlaces);

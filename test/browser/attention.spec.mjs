@@ -57,6 +57,28 @@ test('a failure is cleared by a success that neither list shows, and by nothing 
   await expect(text(page, /failed$|Still checking/)).toHaveCount(0);
 });
 
+test('what is known of failed tasks stands while their node is offline', async ({
+  page,
+  startCluster,
+  enter,
+}) => {
+  const cluster = await startCluster();
+  const { world } = cluster;
+  const onBorealis = { type: 'vzdump', node: 'borealis', minutesAgo: 90 };
+  recordTask(world, { ...onBorealis, id: 111, status: 'no space' });
+  recordTask(world, { ...onBorealis, id: 112, status: 'no space' });
+  recordTask(world, { ...onBorealis, id: 112, minutesAgo: 80 });
+  cluster.faults.add({ on: /cluster\/tasks/, edit: () => [] });
+  await enter(cluster);
+  const failures = ['Backup of gitea failed', 'Backup of nextcloud failed'];
+  await expect(text(page, /failed$|Still checking/)).toHaveText(failures);
+
+  world.setNodeOnline('borealis', false);
+  await tap(page, 'Refresh');
+  await expect(text(page, 'borealis is offline')).toBeVisible();
+  await expect(text(page, /failed$|Still checking|Could not check/)).toHaveText(failures);
+});
+
 test('a slow node delays nothing, and all is not called well until it has answered', async ({
   page,
   startCluster,
