@@ -21,6 +21,8 @@ export default function Header({ title, subtitle, onBack, leading, actions }) {
           aria-level={1}
           variant="heading"
           numberOfLines={1}
+          // Long names tend to differ only at their ends.
+          ellipsizeMode="middle"
           maxFontSizeMultiplier={1.4}
         >
           {title}
