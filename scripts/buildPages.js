@@ -17,7 +17,7 @@ function bundle(name) {
     bundle: true,
     minify: true,
     format: 'esm',
-    target: ['safari16.4', 'chrome100'],
+    target: ['safari16.4', 'chrome102'],
     loader: { '.ttf': 'dataurl' },
   });
   const output = (ending) => outputFiles.find((file) => file.path.endsWith(ending)).text;
