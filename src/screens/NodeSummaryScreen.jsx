@@ -27,7 +27,7 @@ export default function NodeSummaryScreen({ route }) {
       updatedAt={resources.dataUpdatedAt}
       onRefresh={refresh}
     >
-      <ScrollBody onRefresh={refresh}>
+      <ScrollBody news={outage?.sentAt} onRefresh={refresh}>
         {outage && <OutageNotice outage={outage} />}
         <QueryView query={resources}>{() => <NodeSummary name={name} node={node} />}</QueryView>
       </ScrollBody>

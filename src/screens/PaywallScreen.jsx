@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button, Card, Row, RowGroup, Screen, ScrollBody, Text } from '@/src/components/kit';
 import { nodeActionLooks } from '@/src/components/nodeActions/nodeActionLooks';
 import ProHero from '@/src/components/pro/ProHero';
 import PurchaseControls from '@/src/components/pro/PurchaseControls';
 import { useProStanding } from '@/src/hooks/useProStanding';
-import { size, space } from '@/src/theme';
 
 export default function PaywallScreen({ navigation }) {
   const { t } = useTranslation();
@@ -13,36 +11,30 @@ export default function PaywallScreen({ navigation }) {
   const leave = () => navigation.goBack();
   return (
     <Screen title={t('pro.title')} onBack={leave}>
-      <ScrollBody>
-        <View style={styles.column}>
-          <ProHero />
-          <RowGroup>
-            {Object.entries(nodeActionLooks).map(([action, looks]) => (
-              <Row
-                key={action}
-                title={t(`nodeActions.${action}.label`)}
-                subtitle={t(`pro.benefits.${action}`)}
-                lines={0}
-                {...looks}
-              />
-            ))}
-          </RowGroup>
-          <Card>
-            <PurchaseControls standing={standing}>
-              {standing === 'active' && <Button label={t('pro.continue')} onPress={leave} />}
-            </PurchaseControls>
-            {standing === 'free' && (
-              <Text variant="detail" tone="muted" centered>
-                {t('pro.terms')}
-              </Text>
-            )}
-          </Card>
-        </View>
+      <ScrollBody narrow>
+        <ProHero />
+        <RowGroup>
+          {Object.entries(nodeActionLooks).map(([action, looks]) => (
+            <Row
+              key={action}
+              title={t(`nodeActions.${action}.label`)}
+              subtitle={t(`pro.benefits.${action}`)}
+              lines={0}
+              {...looks}
+            />
+          ))}
+        </RowGroup>
+        <Card>
+          <PurchaseControls standing={standing}>
+            {standing === 'active' && <Button label={t('pro.continue')} onPress={leave} />}
+          </PurchaseControls>
+          {standing === 'free' && (
+            <Text variant="detail" tone="muted" centered>
+              {t('pro.terms')}
+            </Text>
+          )}
+        </Card>
       </ScrollBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: size.form, alignSelf: 'center', gap: space.md },
-});

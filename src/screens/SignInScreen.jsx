@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import CertificatePrompt from '@/src/components/connections/CertificatePrompt';
 import ConnectFailure from '@/src/components/connections/ConnectFailure';
 import { describeFailure } from '@/src/components/connections/describeFailure';
@@ -13,7 +12,6 @@ import { shortAddress } from '@/src/domain/address';
 import { useConnection } from '@/src/hooks/useConnection';
 import { useOnline } from '@/src/hooks/useOnline';
 import { useSignIn } from '@/src/hooks/useSignIn';
-import { size, space } from '@/src/theme';
 
 const STEPS = { saved: SavedSecretStep, password: PasswordStep, secondFactor: SecondFactorStep };
 // These are shown beside the field that was mistyped.
@@ -27,6 +25,7 @@ export default function SignInScreen({ navigation }) {
   const { error } = signIn;
   const Step = STEPS[signIn.step];
   const mistake = MISTAKES.includes(error?.refused) ? describeFailure(error, connection) : null;
+  const failure = !mistake && error;
   const edit = () => navigation.navigate('ConnectionForm', { connectionId: connection.id });
 
   return (
@@ -36,24 +35,22 @@ export default function SignInScreen({ navigation }) {
       pinned={!online && <OfflineBanner />}
       onBack={() => navigation.goBack()}
     >
-      <ScrollBody form>
-        <View style={styles.column}>
-          {error && !mistake ? (
-            <ConnectFailure error={error} connection={connection}>
-              {!error.expired && (
-                <Button label={t('connections.editTitle')} variant="secondary" onPress={edit} />
-              )}
-            </ConnectFailure>
-          ) : (
-            <Wordmark />
-          )}
-          <Step
-            connection={connection}
-            signIn={signIn}
-            mistake={mistake && t('signIn.mistake', mistake)}
-            onEdit={edit}
-          />
-        </View>
+      <ScrollBody form narrow news={failure}>
+        {failure ? (
+          <ConnectFailure error={error} connection={connection}>
+            {!error.expired && (
+              <Button label={t('connections.editTitle')} variant="secondary" onPress={edit} />
+            )}
+          </ConnectFailure>
+        ) : (
+          <Wordmark />
+        )}
+        <Step
+          connection={connection}
+          signIn={signIn}
+          mistake={mistake && t('signIn.mistake', mistake)}
+          onEdit={edit}
+        />
       </ScrollBody>
       <CertificatePrompt
         error={error}
@@ -63,7 +60,3 @@ export default function SignInScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: size.form, alignSelf: 'center', gap: space.md },
-});

@@ -10,7 +10,7 @@ import {
   unremembered,
   wrongCode,
 } from '../support/connections.mjs';
-import { button, demoConnection, tap, test, text } from '../support/screenshots.mjs';
+import { button, demoConnection, expect, tap, test, text } from '../support/screenshots.mjs';
 
 test('adding a connection', async ({ page, openApp, startCluster, shoot }) => {
   const cluster = await startCluster();
@@ -66,7 +66,7 @@ test('signing in', async ({ page, openApp, startCluster, shoot }) => {
   await shoot('sign-in-password');
   cluster.faults.add({ times: 1, cut: 'before' });
   await submitPassword(page, user.password);
-  await text(page, "Can't reach the server").waitFor();
+  await expect(text(page, "Can't reach the server")).toBeInViewport();
   await shoot('sign-in-unreachable');
   await tap(page, 'Sign in');
   await submitCode(page, wrongCode(user));

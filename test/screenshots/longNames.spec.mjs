@@ -37,7 +37,7 @@ test.beforeEach(async ({ page, startCluster, enter }) => {
 
 test('long names on the Dashboard, a node and a guest', async ({ page, shoot }) => {
   await tap(page, `Terminal on ${NODE}`);
-  await (await terminalOf(page)).atPrompt();
+  await (await terminalOf(page)).shows(/#$/);
   await shoot('long-terminal');
   await tap(page, 'Back');
   await shoot('long-dashboard');

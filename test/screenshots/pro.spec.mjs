@@ -8,7 +8,7 @@ import {
   question,
   row,
 } from '../support/pro.mjs';
-import { tap, test, text } from '../support/screenshots.mjs';
+import { expect, tap, test, text } from '../support/screenshots.mjs';
 
 test('the paywall and node actions', async ({ page, startCluster, enter, shoot }) => {
   const cluster = await startCluster({ pace: 100 });
@@ -38,7 +38,7 @@ test('the paywall and node actions', async ({ page, startCluster, enter, shoot }
   await shoot('node-reboot');
   await fill(page, { 'Node name': 'atlas' });
   await tap(question(page), 'Reboot');
-  await text(page, 'atlas is going down').waitFor();
+  await expect(text(page, 'atlas is going down')).toBeInViewport();
   await shoot('node-going-down');
   cluster.faults.add({ cut: 'before' });
   await tap(page, 'Refresh');
@@ -62,7 +62,7 @@ test('a node action that is refused or unanswered', async ({
   await shoot('node-action-refused');
   cluster.faults.add({ on: /^POST/, cut: 'before' });
   await powerNode(page, 'Shut down', 'atlas');
-  await text(page, 'atlas may be').waitFor();
+  await expect(text(page, 'atlas may be')).toBeInViewport();
   await shoot('node-action-unanswered');
 });
 

@@ -20,6 +20,8 @@ export function useBodyProps(onRefresh) {
   }
 
   return {
+    // A hardware keyboard can then scroll a screen that has nothing to tap.
+    tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
       paddingTop: HEADER_OVERLAP + space.md,
