@@ -8,10 +8,14 @@ export const size = {
   bar: 54,
   tile: 36,
   gutter: 14,
+  narrowPhone: 370,
   form: 480,
   sheet: 520,
   page: 768,
 };
+
+/** The font scale above which a line of labels no longer fits as drawn. */
+export const LARGE_TEXT = 1.15;
 
 export const fonts = {
   regular: 'Inter_400Regular',

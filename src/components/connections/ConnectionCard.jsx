@@ -2,7 +2,16 @@ import MoreHorizontalIcon from '@hugeicons/core-free-icons/MoreHorizontalIcon';
 import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Divider, IconButton, IconTile, Pill, Text, Touchable } from '@/src/components/kit';
+import {
+  Card,
+  Divider,
+  IconButton,
+  IconTile,
+  Pill,
+  Text,
+  Touchable,
+  useCrowded,
+} from '@/src/components/kit';
 import { shortAddress } from '@/src/domain/address';
 import { loginOf } from '@/src/domain/connection';
 import { formatAge } from '@/src/domain/format';
@@ -31,6 +40,7 @@ export default function ConnectionCard({ connection, onOpen, onMenu }) {
   const { t } = useTranslation();
   const { id, name, lastSeenAt } = connection;
   const [status, tone] = useStatus(id);
+  const crowded = useCrowded();
   const age = formatAge(Date.parse(lastSeenAt), useNow(15_000));
 
   return (
@@ -38,11 +48,9 @@ export default function ConnectionCard({ connection, onOpen, onMenu }) {
       <Touchable onPress={onOpen} onLongPress={onMenu}>
         <Card>
           <View style={styles.top}>
-            <IconTile icon={ServerStack01Icon} />
+            {!crowded && <IconTile icon={ServerStack01Icon} />}
             <View style={styles.words}>
-              <Text variant="heading" numberOfLines={2}>
-                {name}
-              </Text>
+              <Text variant="heading">{name}</Text>
               <Text variant="detail" tone="muted" numberOfLines={2}>
                 {shortAddress(connection)}
               </Text>

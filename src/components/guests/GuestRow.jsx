@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Row, Text } from '@/src/components/kit';
 import { formatBytes, formatPercent } from '@/src/domain/format';
 import { useGuestProgress } from '@/src/hooks/useGuestProgress';
@@ -53,8 +52,8 @@ function GuestRow({ guest, showNode, selected, onOpen }) {
           )}
         </>
       }
-      trailing={
-        <View style={styles.figures}>
+      figures={
+        <>
           <Text live variant="label">
             {cpu}
           </Text>
@@ -63,7 +62,7 @@ function GuestRow({ guest, showNode, selected, onOpen }) {
               {ram}
             </Text>
           )}
-        </View>
+        </>
       }
       aria-label={spoken.filter(Boolean).join(', ')}
       aria-current={selected}
@@ -95,7 +94,6 @@ export default memo(GuestRow, (before, after) => {
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  figures: { alignItems: 'flex-end' },
   selected: {
     marginHorizontal: -space.sm,
     paddingHorizontal: space.sm,

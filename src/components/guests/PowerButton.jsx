@@ -1,22 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Icon, Spinner, Text, Touchable } from '@/src/components/kit';
+import { Icon, Spinner, Text, Touchable, useCrowded } from '@/src/components/kit';
 import { radius, size, space, themedStyles } from '@/src/theme';
 import { actionLooks } from './guestLooks';
-
-const NARROW_PHONE = 370;
 
 export default function PowerButton({ action, busy, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const narrow = useWindowDimensions().width < NARROW_PHONE;
+  const narrow = useWindowDimensions().width < size.narrowPhone;
+  const crowded = useCrowded();
   const label = t(`guests.actions.${action}.label`);
   return (
-    <Touchable aria-label={label} aria-busy={busy} style={styles.button} {...props}>
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      style={[styles.button, crowded && styles.half]}
+      {...props}
+    >
       <View style={styles.disc}>
         {busy ? <Spinner tone="text" /> : <Icon {...actionLooks[action]} size={22} />}
       </View>
-      <Text variant={narrow ? 'tiny' : 'detailStrong'} style={styles.label}>
+      <Text variant={narrow && !crowded ? 'tiny' : 'detailStrong'} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -25,6 +29,7 @@ export default function PowerButton({ action, busy, ...props }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   button: { flexGrow: 1, alignItems: 'center', gap: 6 },
+  half: { flexBasis: '40%' },
   disc: {
     width: size.control,
     height: size.control,

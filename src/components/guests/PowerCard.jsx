@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Pill, Text } from '@/src/components/kit';
 import ConsoleButton from '@/src/components/vnc/ConsoleButton';
 import { formatDuration } from '@/src/domain/format';
-import { space } from '@/src/theme';
+import { LARGE_TEXT, space } from '@/src/theme';
 import { describeStatus, wordFor } from './guestWords';
 import PowerButton from './PowerButton';
 
@@ -35,7 +35,7 @@ export default function PowerCard({ guest, power }) {
           </Text>
         )}
       </View>
-      <View style={[styles.buttons, fontScale > 1.15 && styles.spread]}>
+      <View style={[styles.buttons, fontScale > LARGE_TEXT && styles.spread]}>
         {power.actions.map((action) => (
           <PowerButton
             key={action}

@@ -5,13 +5,18 @@ import Icon from './Icon';
 import IconTile from './IconTile';
 import Text from './Text';
 import Touchable from './Touchable';
+import { useCrowded } from './useCrowded';
 
-/** Tile, title over subtitle, and something trailing: by default a chevron when it can be tapped. */
+/**
+ * Tile, title over subtitle, and something trailing: by default a chevron when it can be tapped.
+ * `figures` are short texts at the row's end, which move beneath the words under large text.
+ */
 export default function Row({
   icon,
   tone,
   title,
   subtitle,
+  figures,
   trailing,
   lines = 2,
   onPress,
@@ -19,7 +24,9 @@ export default function Row({
   ...props
 }) {
   const scaledLines = Math.round(lines * PixelRatio.getFontScale());
+  const crowded = useCrowded();
   const Frame = onPress ? Touchable : View;
+  const hasChevron = Boolean(onPress) && !figures && !crowded;
   return (
     <Frame style={[styles.row, style]} {...(onPress && { onPress })} {...props}>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -32,8 +39,10 @@ export default function Row({
             {subtitle}
           </Text>
         ) : null}
+        {figures && crowded && <View style={styles.figuresBeneath}>{figures}</View>}
       </View>
-      {trailing ?? (onPress && <Icon icon={ArrowRight01Icon} tone="muted" size={18} />)}
+      {figures && !crowded && <View style={styles.figures}>{figures}</View>}
+      {trailing ?? (hasChevron && <Icon icon={ArrowRight01Icon} tone="muted" size={18} />)}
     </Frame>
   );
 }
@@ -47,4 +56,11 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   words: { flex: 1 },
+  figures: { maxWidth: '40%', alignItems: 'flex-end' },
+  figuresBeneath: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.md,
+  },
 });

@@ -1,7 +1,7 @@
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { size, space } from '@/src/theme';
 import FloatingBar from './FloatingBar';
 import Icon from './Icon';
@@ -10,6 +10,7 @@ import Input from './Input';
 
 export default function SearchField({ label, value, onChangeText, style, ...props }) {
   const { t } = useTranslation();
+  const narrow = useWindowDimensions().width < size.narrowPhone;
   return (
     <FloatingBar style={[styles.bar, style]}>
       <Icon icon={Search01Icon} tone="muted" />
@@ -18,7 +19,7 @@ export default function SearchField({ label, value, onChangeText, style, ...prop
         aria-label={label}
         placeholder={label}
         enterKeyHint="search"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={narrow ? 1.2 : 1.4}
         value={value}
         onChangeText={onChangeText}
         {...props}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { radius, size, themedStyles, useTheme } from '@/src/theme';
+import { LARGE_TEXT, radius, size, themedStyles, useTheme } from '@/src/theme';
 import FloatingBar from './FloatingBar';
 import SlidingThumb from './SlidingThumb';
 import Text from './Text';
@@ -12,7 +12,7 @@ export default function Segments({ label, options, value, onChange }) {
   const { colors } = useTheme();
   const [widths, setWidths] = useState({});
   const chosenIndex = options.findIndex((option) => option.value === value);
-  const wraps = useWindowDimensions().fontScale > 1.15;
+  const wraps = useWindowDimensions().fontScale > LARGE_TEXT;
   const slides = !wraps && chosenIndex >= 0 && options.every((option) => widths[option.value] > 0);
   const x = options.slice(0, chosenIndex).reduce((sum, option) => sum + widths[option.value], 0);
 

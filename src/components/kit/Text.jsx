@@ -1,6 +1,9 @@
 import { Text as NativeText } from 'react-native';
 import { textVariants, themedStyles } from '@/src/theme';
 
+// As in the phones' own apps, type that is large already grows less.
+const LARGE_TYPE = 20;
+
 /** `tone` is a palette colour. `live` gives digits equal widths, so changing figures stay still. */
 export default function Text({
   variant = 'body',
@@ -14,7 +17,7 @@ export default function Text({
   const tones = useTones();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={textVariants[variant].fontSize >= LARGE_TYPE ? 1.6 : 2}
       style={[
         styles[variant],
         tones[tone],

@@ -45,3 +45,4 @@ export { useBodyProps } from './useBodyProps';
 export { useOnSheetShown, useSheet } from './useSheet';
 export { copyText } from './copyText';
 export { reportSave } from './reportSave';
+export { useCrowded } from './useCrowded';

@@ -1,14 +1,10 @@
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
-import { useWindowDimensions } from 'react-native';
-import { Icon, MenuSheet, Row, Text, useSheet } from '@/src/components/kit';
-
-// With larger text, a value beside the label would leave it no room.
-const LARGE_TEXT = 1.3;
+import { Icon, MenuSheet, Row, Text, useCrowded, useSheet } from '@/src/components/kit';
 
 /** Shows the chosen one of `options` (`{ value, label, subtitle }`), and opens the rest. */
 export default function ChoiceRow({ icon, label, options, value, onChange }) {
   const menu = useSheet();
-  const { fontScale } = useWindowDimensions();
+  const crowded = useCrowded();
   const items = options.map(({ value: option, ...item }) => ({
     ...item,
     chosen: option === value,
@@ -28,7 +24,7 @@ export default function ChoiceRow({ icon, label, options, value, onChange }) {
         icon={icon}
         title={label}
         lines={0}
-        {...(fontScale > LARGE_TEXT ? { subtitle: current } : { trailing })}
+        {...(crowded ? { subtitle: current } : { trailing })}
         onPress={() => menu.show()}
       />
       <MenuSheet icon={icon} title={label} items={items} {...menu.props} />
