@@ -2,6 +2,7 @@ import { pause } from '@/src/domain/pause';
 import { ProxmoxError } from './errors';
 import { fetchLatestTasks } from './latestTasks';
 import { parseUpid } from './tasks';
+import { TIMEOUT_MS } from './transport';
 
 // A busy server can start the task some seconds after the link gave out.
 const LOOK_AFTER_MS = [0, 2000, 4000];
@@ -23,7 +24,7 @@ const readOrGiveUp = (client) => (read) =>
  * Posts a write that starts a task, and resolves with that task, or null if the server began none.
  *
  * If the answer is lost, it calls `onLost` and looks for a task like `expected`
- * (`{ node, vmid, types }`) that was not there before the write. No clock is involved.
+ * (`{ node, vmid, types }`) that was not there before the write. The server's clock plays no part.
  * A rejection therefore means that no task was begun, unless its kind is `unconfirmed`: the look
  * failed too. To outlast such failures, pass `reread(read)`, which runs `read(client)`.
  */
@@ -32,7 +33,10 @@ export async function sendOnce(
   { path, params, expected, onLost, reread = readOrGiveUp(client) },
 ) {
   const listTasks = (reader) => fetchLatestTasks(reader, expected);
+  const askedAt = Date.now();
   const earlier = await listTasks(client).catch(tolerateRefusal);
+  // A phone can suspend the app here, and an order must not go out long after it was given.
+  if (Date.now() - askedAt > TIMEOUT_MS) throw new ProxmoxError('timeout');
   const isOurs = ({ upid, type }) =>
     expected.types.includes(type) && !earlier.some((task) => task.upid === upid);
 

@@ -29,9 +29,10 @@ export function withFreshGuestStates(connectionId, resources) {
 /** Shows a guest's state on every screen at once, and holds it until the list has caught up. */
 export function publishGuestState(connectionId, vmid, state) {
   readings.push({ connectionId, vmid, state, readAt: Date.now() });
-  const key = [connectionId, 'resources'];
-  const { data, dataUpdatedAt: updatedAt } = queryClient.getQueryState(key) ?? {};
-  if (data) queryClient.setQueryData(key, withFreshGuestStates(connectionId, data), { updatedAt });
+  const query = queryClient.getQueryCache().find({ queryKey: [connectionId, 'resources'] });
+  const listed = query?.state.data;
+  // Unlike setQueryData, this leaves the list's age and its last error as they are.
+  if (listed) query.setState({ data: withFreshGuestStates(connectionId, listed) });
 }
 
 onServerLeft((connectionId) => {

@@ -24,7 +24,9 @@ export async function cancelGuestAction(connectionId, vmid) {
 
 /** A hanging shutdown or reboot holds the guest's lock, so its task has to go first. */
 export async function forceStopGuest(connectionId, guest) {
-  await cancelGuestAction(connectionId, guest.vmid);
+  const { action, phase, upid, cancelled } = getGuestAction(connectionId, guest.vmid) ?? {};
+  if (phase && action === 'stop') return undefined;
   forgetGuestAction(connectionId, guest.vmid);
-  return runGuestAction(connectionId, guest, 'stop');
+  const supersedes = phase === 'running' && !cancelled ? upid : undefined;
+  return runGuestAction(connectionId, guest, 'stop', { supersedes });
 }

@@ -2,11 +2,12 @@ import { statusAfter } from '@/src/domain/guestPower';
 import { pause } from '@/src/domain/pause';
 import { sendGuestAction, sequelOf } from '@/src/proxmox/guestPower';
 import { fetchGuestState } from '@/src/proxmox/guests';
-import { fetchTask } from '@/src/proxmox/tasks';
+import { fetchTask, stopTask } from '@/src/proxmox/tasks';
 import { publishGuestState } from './freshGuestStates';
 import { forgetGuestAction, getGuestAction, putGuestAction } from './guestActions';
 import { createPatientReader } from './patientReader';
 import { queryClient } from './queryClient';
+import { renewWhatChanged } from './runningTasks';
 import { clientFor } from './sessions';
 
 const POLL_MS = 2000;
@@ -34,8 +35,8 @@ function beginRun(connectionId, guest, action) {
   return { connectionId, guest, action, signal, progress, update, read };
 }
 
-const invalidate = ({ connectionId }, ...key) =>
-  queryClient.invalidateQueries({ queryKey: [connectionId, ...key] });
+const rereadGuest = ({ connectionId, guest }) =>
+  queryClient.invalidateQueries({ queryKey: [connectionId, 'guest', guest.vmid] });
 
 async function renewState({ connectionId, guest }, client) {
   const state = await fetchGuestState(client, guest);
@@ -54,7 +55,7 @@ async function awaitTask({ read }, upid) {
 /** Resolves with null once the guest has the status asked for, else with an ending. */
 async function awaitStatus(run, { phase, patienceMs, overdue }) {
   run.update({ phase });
-  invalidate(run, 'guest', run.guest.vmid);
+  rereadGuest(run);
   for (let waited = 0; waited < patienceMs; waited += POLL_MS) {
     const state = await run.read((client) => renewState(run, client));
     if (!state) return 'unknown';
@@ -65,15 +66,18 @@ async function awaitStatus(run, { phase, patienceMs, overdue }) {
   return overdue;
 }
 
-async function carryOut(run) {
+async function carryOut(run, supersedes) {
   const { connectionId, guest, action, signal } = run;
-  const task = await sendGuestAction(clientFor(connectionId, signal), guest, action, {
+  const client = clientFor(connectionId, signal);
+  // If that task lives on, this action's own result says what stood in its way.
+  if (supersedes) await stopTask(client, supersedes).catch(() => {});
+  const task = await sendGuestAction(client, guest, action, {
     onLost: () => run.update({ phase: 'searching' }),
     reread: run.read,
   });
   if (!task) return { ending: 'unknown' };
   run.update({ phase: 'running', upid: task.upid });
-  invalidate(run, 'guest', guest.vmid);
+  rereadGuest(run);
 
   const { outcome, status } = await awaitTask(run, task.upid);
   const failed = outcome === 'failed';
@@ -95,18 +99,16 @@ function resultOfError({ progress }, error) {
 /**
  * Sends a power action and follows it to its end, whichever screen is open.
  * Resolves with the ending, or with nothing if another action was pending or this one was forgotten.
+ * `supersedes` names a task to stop first.
  */
-export async function runGuestAction(connectionId, guest, action) {
+export async function runGuestAction(connectionId, guest, action, { supersedes } = {}) {
   if (getGuestAction(connectionId, guest.vmid)?.phase) return undefined;
   const run = beginRun(connectionId, guest, action);
-  const result = await carryOut(run).catch((error) => resultOfError(run, error));
+  const result = await carryOut(run, supersedes).catch((error) => resultOfError(run, error));
   if (run.signal.aborted) return undefined;
 
   if (result.ending === 'ok') forgetGuestAction(connectionId, guest.vmid);
   else putGuestAction(connectionId, guest.vmid, { action, upid: run.progress().upid, ...result });
-  invalidate(run, 'resources');
-  invalidate(run, 'guest', guest.vmid);
-  // The result may add a line to Needs attention, or clear one.
-  queryClient.invalidateQueries({ queryKey: [connectionId, 'verdicts'], exact: true });
+  renewWhatChanged(connectionId, { vmid: guest.vmid });
   return result.ending;
 }

@@ -3,7 +3,8 @@ import { queryClient } from './queryClient';
 
 const seenRunning = new Set();
 
-function renewWhatChanged(connectionId, { type, vmid }) {
+/** A task's result may also add a line to Needs attention, or clear one. */
+export function renewWhatChanged(connectionId, { type, vmid }) {
   const keys = [['resources'], ['guest', vmid]];
   if (type === 'vzdump') keys.push(['backups']);
   for (const key of keys) queryClient.invalidateQueries({ queryKey: [connectionId, ...key] });

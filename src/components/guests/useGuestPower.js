@@ -43,7 +43,7 @@ export function useGuestPower(guest) {
 
   async function run(action) {
     if (action === 'forceStop') {
-      announce(id, guest, 'stop', await forceStopGuest(id, guest).catch(sayNotCancelled));
+      announce(id, guest, 'stop', await forceStopGuest(id, guest));
     } else {
       announce(id, guest, action, await runGuestAction(id, guest, action));
     }

@@ -3,9 +3,10 @@ import { describeEnding } from '@/src/components/guests/describeEnding';
 import { NetworkError } from '@/src/device/network';
 import { sendOnce } from '@/src/proxmox/sendOnce';
 import { patchConnection, useConnections } from '@/src/stores/connections';
-import { withFreshGuestStates } from '@/src/stores/freshGuestStates';
+import { publishGuestState, withFreshGuestStates } from '@/src/stores/freshGuestStates';
 import { getGuestAction, useGuestActions } from '@/src/stores/guestActions';
 import { cancelGuestAction, forceStopGuest } from '@/src/stores/interruptGuestAction';
+import { queryClient } from '@/src/stores/queryClient';
 import { runGuestAction } from '@/src/stores/runGuestAction';
 import { clientFor, startSession, useSessions } from '@/src/stores/sessions';
 import { setUpDevice } from '../../support/device';
@@ -64,6 +65,17 @@ test('a second tap sends nothing while the first is pending', async () => {
   expect(await endings).toEqual(['ok', undefined]);
   expect(writes()).toHaveLength(1);
   expect(progress()).toBeUndefined();
+});
+
+test('an action that the phone slept on is not sent when it wakes', async () => {
+  serve('reset', 'qmreset');
+  standIn.replies['GET /nodes/pve1/tasks'] = () => {
+    jest.setSystemTime(Date.now() + 20 * 60_000);
+    return [];
+  };
+  const ending = run('reset');
+  await pass(5);
+  expect([await ending, writes()]).toEqual(['refused', []]);
 });
 
 test.each([
@@ -260,6 +272,35 @@ describe('in the middle of an action', () => {
     expect(writes()).toEqual([`POST ${STATUS}/shutdown`, cancel, `POST ${STATUS}/stop`]);
   });
 
+  describe('while Force stop waits for its Cancel', () => {
+    let answer;
+    const stops = () => writes().filter((line) => line.endsWith('/stop'));
+
+    beforeEach(async () => {
+      standIn.replies[`DELETE /nodes/pve1/tasks/${upidOf('qmshutdown')}`] = () =>
+        new Promise((resolve) => (answer = resolve));
+      serve('stop', 'qmstop');
+      forceStopGuest('lab', guest);
+      await pass(4);
+    });
+
+    test('a second one sends nothing', async () => {
+      forceStopGuest('lab', guest);
+      await pass(3);
+      answer();
+      await pass(3);
+      expect(stops()).toHaveLength(1);
+    });
+
+    test('it does not follow the connection to another server', async () => {
+      await patchConnection('lab', { host: 'other.test' });
+      signIn();
+      answer();
+      await pass(3);
+      expect(stops()).toEqual([]);
+    });
+  });
+
   test('a refused Cancel leaves it pending', async () => {
     await expect(cancelGuestAction('lab', 101)).rejects.toMatchObject({ status: 501 });
     expect(progress()).toMatchObject({ phase: 'running', cancelled: false });
@@ -280,6 +321,17 @@ test("a lagging list is corrected for 20 seconds, and only this connection's", a
   expect(shown({ status: 'stopped' }, 'other').status).toBe('stopped');
   await pass(20);
   expect(shown({ status: 'stopped' }).status).toBe('stopped');
+});
+
+test('a correction does not make a list that failed to load look fresh', async () => {
+  const queryKey = ['lab', 'resources'];
+  queryClient.setQueryData(queryKey, { nodes: [], guests: [{ ...guest, status: 'stopped' }] });
+  await queryClient.prefetchQuery({ queryKey, queryFn: refuse(500) });
+  publishGuestState('lab', 101, { status: 'running' });
+  expect(queryClient.getQueryState(queryKey)).toMatchObject({
+    status: 'error',
+    data: { guests: [{ status: 'running' }] },
+  });
 });
 
 test('a correction does not follow the connection to another server', async () => {
