@@ -6,6 +6,9 @@ const GOES_DOWN_WITHIN_MS = 15 * 60_000;
 
 const NO_FIGURES = { cpu: null, mem: null, disk: null, uptime: null };
 
+/** Whether an error means that no node answered at all. */
+export const isSilence = ({ kind }) => ['unreachable', 'timeout', 'gateway'].includes(kind);
+
 export const namesNode = (typed, name) => plainText(typed).toLowerCase() === name.toLowerCase();
 
 /**

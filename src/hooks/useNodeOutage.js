@@ -5,11 +5,11 @@ import { useConnectionId } from './useConnection';
 
 export const useNodeOutage = (name) => useNodeOutages(selectOutage(useConnectionId(), name));
 
-/** The outage of the node that the app is, or may be, connected through. */
+/** The outage of a node that the app is, or may be, connected through, once the link has failed. */
 export function useLinkOutage() {
   const connectionId = useConnectionId();
   return useNodeOutages(({ outages }) =>
-    outages.find((each) => each.connectionId === connectionId && each.carriesLink !== false),
+    outages.find((each) => each.connectionId === connectionId && each.phase === 'silent'),
   );
 }
 

@@ -4,7 +4,7 @@ import { queryClient } from './queryClient';
 import { useSessions } from './sessions';
 
 const SAVE_EVERY_MS = 60_000;
-// Other failures of a query concern one node or feature, not the connection.
+// Other failures, and those of any query but the cluster's list, concern one node or feature.
 const LINK_FAILURES = ['unreachable', 'timeout', 'gateway', 'redirected', 'notProxmox'];
 
 /** By connection id, since launch: 'ok', or the kind of error that the last contact met. */
@@ -23,9 +23,13 @@ export function noteSeen(connectionId, facts) {
 }
 
 queryClient.getQueryCache().subscribe(({ action, query }) => {
-  const [connectionId] = query.queryKey;
+  const [connectionId, subject] = query.queryKey;
   if (!action || !useSessions.getState().sessions[connectionId]) return;
-  if (action.type === 'error' && LINK_FAILURES.includes(action.error.kind))
+  if (
+    action.type === 'error' &&
+    subject === 'resources' &&
+    LINK_FAILURES.includes(action.error.kind)
+  )
     noteResult(connectionId, action.error.kind);
   if (action.type !== 'success' || action.manual) return;
   const savedAgo = Date.now() - Date.parse(getConnection(connectionId)?.lastSeenAt);

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { advanceOutage, withNodeOffline } from '@/src/domain/nodeOutage';
+import { advanceOutage, isSilence, withNodeOffline } from '@/src/domain/nodeOutage';
 import { onServerLeft } from './connections';
 import { queryClient } from './queryClient';
 
@@ -37,7 +37,8 @@ export function beginOutage(facts) {
 
 /** The node that carried the link cannot report its own absence, so its silence has to. */
 function noteSilence(query, outage) {
-  if (outage.carriesLink === false || outage.phase !== 'leaving') return outage;
+  const mayCarryLink = outage.carriesLink !== false && outage.phase === 'leaving';
+  if (!mayCarryLink || !isSilence(query.state.error)) return outage;
   query.setState({ data: withNodeOffline(query.state.data, outage.node) });
   return { ...outage, phase: 'silent' };
 }

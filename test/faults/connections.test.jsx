@@ -1,24 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import App from '@/src/root/App';
+import { act, screen } from '@testing-library/react-native';
 import { getConnection, patchConnection, useConnections } from '@/src/stores/connections';
 import { beginResumable, useResumableShells } from '@/src/stores/resumableShells';
 import { startSession } from '@/src/stores/sessions';
 import { connection } from '../support/device';
 import { keychain, setItemAsync } from '../support/secureStore';
-import { connectToDemo, settle, shown } from './screens';
+import { connectToDemo, launch, press, settle, shown, type } from './screens';
 
 const signIn = (id) => startSession(id, { ticket: 'ticket', csrfToken: 'csrf' });
-
-async function launch() {
-  render(<App />);
-  await settle();
-}
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await settle(1000);
-}
 
 let server;
 beforeEach(async () => {
@@ -82,8 +71,7 @@ test('a token that the secure store refuses stays in the form, and is saved once
   await launch();
   await press('Add');
   const typed = { Name: 'Office', Host: 'office.test', Username: 'root@pam!phone=ab-12' };
-  for (const [label, text] of Object.entries(typed))
-    fireEvent.changeText(screen.getByLabelText(label), text);
+  for (const [label, text] of Object.entries(typed)) await type(label, text);
   setItemAsync.mockRejectedValueOnce(new Error('locked'));
   await press('Save');
   expect(shown()).toContain('Not saved');

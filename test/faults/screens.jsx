@@ -1,7 +1,8 @@
 import '@/src/strings';
 import { NavigationContainer } from '@react-navigation/native';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import App from '@/src/root/App';
 import ClusterNavigator from '@/src/root/ClusterNavigator';
 import Providers from '@/src/root/Providers';
 import { queryClient } from '@/src/stores/queryClient';
@@ -43,6 +44,21 @@ export async function connectToDemo(options) {
 export async function settle(ms = 0) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
   for (let round = 0; round < 4; round += 1) await act(() => jest.advanceTimersByTimeAsync(1));
+}
+
+export async function launch() {
+  render(<App />);
+  await settle();
+}
+
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await settle(1000);
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
+  await settle();
 }
 
 export async function openScreen(title, { world }) {

@@ -1,15 +1,14 @@
 import { Button, Notice } from '@/src/components/kit';
 import { formatAge } from '@/src/domain/format';
+import { isSilence } from '@/src/domain/nodeOutage';
 import { useLinkOutage } from '@/src/hooks/useNodeOutage';
 import { useNow } from '@/src/hooks/useNow';
 import { t } from '@/src/strings';
 import { describeError } from './describeError';
 
-const SILENCES = ['unreachable', 'timeout', 'gateway'];
-
 /** This server has answered before, so its address is not what to check. */
 function describeLoss(error, outage) {
-  if (outage && SILENCES.includes(error.kind)) {
+  if (outage && isSilence(error)) {
     const facts = { name: outage.node, context: outage.action };
     return {
       title: t('nodeActions.outage.link.title', facts),
