@@ -76,10 +76,11 @@ export function useSignIn(connection, reportSave) {
     submitSaved: () => attempt(offerSavedSecret),
     typePassword: () => update({ ...AT_REST, typing: true }),
 
-    submitPassword(password, remember) {
-      typed.current = { password, remember };
-      return attempt((target) => offerPassword(target, password));
-    },
+    submitPassword: (password, remember) =>
+      attempt((target) => {
+        typed.current = { password, remember };
+        return offerPassword(target, password);
+      }),
 
     submitFactor: (answer) =>
       attempt(async (target) => {

@@ -29,6 +29,11 @@ export async function settlePassword({ id, hasSecret }, { password, remember }) 
   } else if (hasSecret) await forgetPassword(id);
 }
 
+/** An answer no longer counts if its connection was edited or deleted while it was on its way. */
+function dropIfEdited(connection) {
+  if (!sameAccess(connection, getConnection(connection.id))) throw new ProxmoxError('cancelled');
+}
+
 /** Gives what offerPassword gives. A refused password is forgotten, lest it lock the account. */
 export async function offerSavedSecret(connection) {
   const secret = await readSavedSecret(connection);
@@ -37,6 +42,7 @@ export async function offerSavedSecret(connection) {
     return await offerPassword(connection, secret);
   } catch (error) {
     if (error.refused !== 'password') throw error;
+    dropIfEdited(connection);
     // Either is enough to keep it from being sent again.
     await Promise.allSettled([deleteSecrets(connection.id), markSecret(connection.id, false)]);
     throw refusal('savedPassword');
@@ -45,8 +51,7 @@ export async function offerSavedSecret(connection) {
 
 export async function openSession(connection, credentials) {
   const serverVersion = await checkCredentials(connection, credentials);
-  // It may have been edited or deleted while the server was answering.
-  if (!sameAccess(connection, getConnection(connection.id))) throw new ProxmoxError('cancelled');
+  dropIfEdited(connection);
   noteSeen(connection.id, { serverVersion });
   startSession(connection.id, credentials, serverVersion);
 }

@@ -108,6 +108,24 @@ test('a password that could not be removed is not called forgotten, nor sent twi
   expect(getConnection('lab').hasSecret).toBe(false);
 });
 
+test('a late refusal of the old password leaves a newer secret alone', async () => {
+  await setUpDevice({
+    connections: [{ ...connection, hasSecret: true }],
+    replies: {
+      async 'POST /access/ticket'() {
+        await saveConnection({ connection: withToken, tokenSecret: 'new' });
+        throw { status: 401 };
+      },
+    },
+  });
+  await saveSecret('lab', 'password', 'outdated');
+  await expect(offerSavedSecret(connection)).rejects.toMatchObject({ kind: 'cancelled' });
+  expect([await readSecret('lab', 'tokenSecret'), getConnection('lab')]).toEqual([
+    'new',
+    withToken,
+  ]);
+});
+
 test('a session knows its server version even when storage fails', async () => {
   failOnce(AsyncStorage.setItem);
   await openSession(withToken, { token: 'token' });
