@@ -9,10 +9,11 @@ const WITH_MASK = /^([\d.]+|[\da-f]*:[\da-f]*:[\da-f:]*)\/\d{1,3}$/i;
 /** "pve.lan:8006", with brackets around an IPv6 address. */
 export const hostAndPort = ({ host, port }) => `${host.includes(':') ? `[${host}]` : host}:${port}`;
 
-/** Scheme, host and port: what a pin and a saved secret belong to. */
+/** Scheme, host and port: what a pin belongs to. */
 export const originOf = (address) =>
   `${address.https ? 'https' : 'http'}://${hostAndPort(address)}`;
 
+/** What a saved secret belongs to, since one proxy can serve two clusters by path. */
 export const apiBaseUrl = (connection) =>
   `${originOf(connection)}${connection.pathPrefix}/api2/json`;
 

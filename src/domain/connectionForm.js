@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { t } from '@/src/strings';
-import { isHost, isPathPrefix, originOf } from './address';
+import { apiBaseUrl, isHost, isPathPrefix, originOf } from './address';
 import { userIdOf, usesToken } from './connection';
 import { plainText } from './plainText';
 
@@ -23,7 +23,7 @@ const NEW_CONNECTION = {
   realm: 'pam',
 };
 
-/** `pinOrigin` and `secretOrigin` say where the pin and the saved secret may be used. */
+/** `pinOrigin` and `secretAddress` say where the pin and the saved secret may be used. */
 export function formValuesOf(saved = NEW_CONNECTION) {
   const { id, hasSecret, lastSeenAt, serverVersion, ...fields } = saved;
   return {
@@ -32,7 +32,7 @@ export function formValuesOf(saved = NEW_CONNECTION) {
     tokenId: saved.tokenId ?? '',
     tokenSecret: '',
     pinOrigin: originOf(saved),
-    secretOrigin: originOf(saved),
+    secretAddress: apiBaseUrl(saved),
   };
 }
 
@@ -49,7 +49,7 @@ export const pinOf = (values) =>
 export const keepsSecret = (values, saved) =>
   Boolean(saved?.hasSecret) &&
   values.authMethod === saved.authMethod &&
-  values.secretOrigin === originOf(values) &&
+  [apiBaseUrl(saved), values.secretAddress].includes(apiBaseUrl(values)) &&
   (usesToken(values) || userIdOf(values) === userIdOf(saved));
 
 /** `others` are the connections whose names are taken. */
@@ -103,7 +103,7 @@ export function draftOf(values, { id, saved }) {
   const tokenId = usesToken(values) ? values.tokenId : null;
   const tokenSecret = (tokenId && values.tokenSecret) || null;
   const [, username = values.username, realm = values.realm] = TOKEN_ID.exec(tokenId) ?? [];
-  const known = saved && originOf(saved) === originOf(values) ? saved : {};
+  const known = saved && apiBaseUrl(saved) === apiBaseUrl(values) ? saved : {};
   const connection = {
     id,
     name: values.name,

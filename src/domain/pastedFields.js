@@ -27,8 +27,10 @@ const splitters = {
   tokenId: (text, { authMethod }) => ({ tokenId: text, ...splitToken(text), authMethod }),
 };
 
+export const PASTE_TARGETS = Object.keys(splitters);
+
 /** The form's values, with what was pasted into the named fields moved to where it belongs. */
-export const spreadPasted = (values, names = Object.keys(splitters)) =>
+export const spreadPasted = (values, names = PASTE_TARGETS) =>
   names.reduce(
     (all, name) => ({ ...all, ...splitters[name]?.(bareValue(all[name]), all) }),
     values,

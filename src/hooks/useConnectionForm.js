@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { apiBaseUrl, originOf } from '@/src/domain/address';
 import { sameAccess, usesToken } from '@/src/domain/connection';
@@ -11,7 +11,7 @@ import {
   passwordTwinOf,
   pinOf,
 } from '@/src/domain/connectionForm';
-import { spreadPasted } from '@/src/domain/pastedFields';
+import { PASTE_TARGETS, spreadPasted } from '@/src/domain/pastedFields';
 import { probeServer } from '@/src/proxmox/probe';
 import { getConnection, useConnections } from '@/src/stores/connections';
 import { saveConnection } from '@/src/stores/editConnections';
@@ -58,6 +58,7 @@ export function useConnectionForm({ connectionId, twinOf }, onInvalid) {
   const values = useWatch({ control: form.control });
   const [test, setTest] = useState({});
   const [outcome, setOutcome] = useState(null);
+  const splitUsername = useRef(values.username);
 
   function change(fields) {
     const tested = testedPart(form.getValues());
@@ -68,7 +69,13 @@ export function useConnectionForm({ connectionId, twinOf }, onInvalid) {
     if (Object.keys(errors).length > 0) form.trigger(Object.keys(errors));
   }
 
-  const tidy = (names) => change(spreadPasted(form.getValues(), names));
+  function tidy(names = PASTE_TARGETS) {
+    // What is left of "jo@corp@ldap" would lose a second realm if it were split again.
+    const isSplit = form.getValues('username') === splitUsername.current;
+    const untidy = names.filter((name) => name !== 'username' || !isSplit);
+    change(spreadPasted(form.getValues(), untidy));
+    if (untidy.includes('username')) splitUsername.current = form.getValues('username');
+  }
 
   async function runTest() {
     tidy();

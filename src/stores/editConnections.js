@@ -1,5 +1,5 @@
 import { deleteSecrets, readSecret, saveSecret } from '@/src/device/secrets';
-import { originOf } from '@/src/domain/address';
+import { apiBaseUrl } from '@/src/domain/address';
 import { sameAccess, secretKindOf } from '@/src/domain/connection';
 import { getConnection, patchConnection, useConnections } from './connections';
 import { noteResult } from './lastResults';
@@ -39,7 +39,7 @@ async function withdrawSecret(connection) {
 async function replace(before, { connection, tokenSecret }) {
   const { id } = connection;
   const samePlace =
-    originOf(before) === originOf(connection) && before.authMethod === connection.authMethod;
+    apiBaseUrl(before) === apiBaseUrl(connection) && before.authMethod === connection.authMethod;
   const secretOutdated = tokenSecret ? !samePlace : !connection.hasSecret;
 
   if (tokenSecret || !sameAccess(before, connection)) startAfresh(id);

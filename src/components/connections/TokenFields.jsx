@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, SwitchRow } from '@/src/components/kit';
-import { originOf } from '@/src/domain/address';
+import { apiBaseUrl } from '@/src/domain/address';
 import { usesToken } from '@/src/domain/connection';
 import { keepsSecret } from '@/src/domain/connectionForm';
 import FormField from './FormField';
@@ -10,7 +10,8 @@ export default function TokenFields({ form }) {
   const { values, saved, change } = form;
   const kept = keepsSecret(values, saved);
   // Proxmox shows a secret only once, so the user may have no other copy to enter.
-  const mayCarryOver = saved?.hasSecret && usesToken(saved) && originOf(saved) !== originOf(values);
+  const mayCarryOver =
+    saved?.hasSecret && usesToken(saved) && apiBaseUrl(saved) !== apiBaseUrl(values);
 
   return (
     <Card>
@@ -26,7 +27,7 @@ export default function TokenFields({ form }) {
           label={t('connections.fields.carrySecret')}
           subtitle={t('connections.hints.carrySecret')}
           value={kept}
-          onChange={(allowed) => change({ secretOrigin: originOf(allowed ? values : saved) })}
+          onChange={(allowed) => change({ secretAddress: apiBaseUrl(allowed ? values : saved) })}
         />
       )}
     </Card>
