@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { storedRecord } from '@/src/device/storedRecord';
 import { useConnections } from '@/src/stores/connections';
 import { useCachedEntitlement } from '@/src/stores/pro';
 import { useResumableShells } from '@/src/stores/resumableShells';
@@ -45,6 +47,17 @@ test('what version 1.0.0 stored can all be deleted', async () => {
   await loadSavedData();
   await deleteAllData();
   expect([await AsyncStorage.getAllKeys(), keychain.size]).toEqual([['quorate.installed'], 0]);
+});
+
+test.each([
+  [1, 'stored, 2, 3'],
+  [2, 'stored, 3'],
+  [3, 'stored'],
+])('a record of format %d takes only the migrations that it lacks', async (format, expected) => {
+  const migrations = [2, 3].map((next) => (data) => `${data}, ${next}`);
+  await AsyncStorage.setItem('quorate.example', JSON.stringify({ format, data: 'stored' }));
+  const { data } = await storedRecord({ name: 'example', schema: z.string(), migrations }).load();
+  expect(data).toBe(expected);
 });
 
 test('a record that a full phone cannot move aside is not overwritten', async () => {
