@@ -5,33 +5,32 @@ import { Row, Text } from '@/src/components/kit';
 import { describeError } from '@/src/components/server/describeError';
 import { useOnline } from '@/src/hooks/useOnline';
 import { useRefresh } from '@/src/hooks/useRefresh';
+import { ProxmoxError } from '@/src/proxmox/errors';
 import { nameNodes } from './nodeLooks';
 
+const WITHHELD = new ProxmoxError('forbidden');
+
 /** Without an `error`, the server silently withheld what the check `needs`. */
-export default function MissedCheckRow({ check, nodes = [], error, needs }) {
+export default function MissedCheckRow({ check, nodes = [], error = WITHHELD, needs }) {
   const { t } = useTranslation();
   const refresh = useRefresh();
   const online = useOnline();
+  const { title, message } = describeError(error, needs);
   const row = {
     tone: 'warning',
     lines: 0,
     title: t(`cluster.attention.unchecked.${check}`, { nodes: nameNodes(nodes) }),
   };
 
-  if (!error || error.kind === 'forbidden') {
-    const why = error?.missing
-      ? describeError(error).message
-      : t('errors.forbidden.needs', { privilege: needs });
-    return (
-      <Row {...row} icon={SquareLock02Icon} subtitle={`${t('errors.forbidden.title')}. ${why}`} />
-    );
+  if (error.kind === 'forbidden') {
+    return <Row {...row} icon={SquareLock02Icon} subtitle={`${title}. ${message}`} />;
   }
   return (
     <Row
       {...row}
       icon={HelpCircleIcon}
-      subtitle={describeError(error).title}
-      trailing={
+      subtitle={title}
+      figures={
         <Text variant="detailStrong" tone="accent">
           {t('common.retry')}
         </Text>

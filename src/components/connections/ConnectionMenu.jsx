@@ -4,19 +4,13 @@ import Key01Icon from '@hugeicons/core-free-icons/Key01Icon';
 import Logout01Icon from '@hugeicons/core-free-icons/Logout01Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import {
-  ConfirmSheet,
-  MenuSheet,
-  Notice,
-  reportSave,
-  showToast,
-  useSheet,
-} from '@/src/components/kit';
+import { ConfirmSheet, MenuSheet, reportSave, showToast, useSheet } from '@/src/components/kit';
 import { usesToken } from '@/src/domain/connection';
 import { useShellsLeftRunning } from '@/src/hooks/useShells';
 import { deleteConnection } from '@/src/stores/editConnections';
 import { signOut, useSessions } from '@/src/stores/sessions';
 import { forgetPassword } from '@/src/stores/signIn';
+import ShellsLeftNotice from './ShellsLeftNotice';
 
 export default function ConnectionMenu({ connection, ...sheet }) {
   const { t } = useTranslation();
@@ -60,15 +54,7 @@ export default function ConnectionMenu({ connection, ...sheet }) {
         }
         {...deletion.props}
       >
-        {shells.length > 0 && (
-          <Notice
-            tone="warning"
-            message={t('connections.delete.shells', {
-              count: shells.length,
-              nodes: [...new Set(shells.map(({ node }) => node))].join(', '),
-            })}
-          />
-        )}
+        <ShellsLeftNotice shells={shells} />
       </ConfirmSheet>
     </>
   );

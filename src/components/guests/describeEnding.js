@@ -10,15 +10,10 @@ function whyRefused(error) {
   return `${title}. ${message}`;
 }
 
-function describeDenial(error) {
-  const { title, message } = describeError(error);
-  const needs = t('errors.forbidden.needs', { privilege: 'VM.PowerMgmt' });
-  return { tone: 'warning', title, message: error.detail ? message : needs };
-}
-
 /** How an action ended, when not in plain success, as a Notice's `tone`, `title` and `message`. */
 export function describeEnding({ action, ending, words, error }) {
-  if (error?.kind === 'forbidden') return describeDenial(error);
+  if (error?.kind === 'forbidden')
+    return { tone: 'warning', ...describeError(error, 'VM.PowerMgmt') };
   const facts = {
     action: t(`guests.actions.${action}.label`),
     words: error ? whyRefused(error) : words,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Row } from '@/src/components/kit';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
 import { size, space } from '@/src/theme';
+import { nodeActionPrivileges } from './nodeActionPrivileges';
 
 export default function NodeActionFailure({ order, error, onDismiss }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export default function NodeActionFailure({ order, error, onDismiss }) {
         lines={0}
         style={styles.heading}
       />
-      <ErrorNotice error={error} needs={order.vmids ? 'VM.PowerMgmt' : 'Sys.PowerMgmt'} />
+      <ErrorNotice error={error} needs={nodeActionPrivileges[order.action]} />
     </View>
   );
 }

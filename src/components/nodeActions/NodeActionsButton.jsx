@@ -9,13 +9,7 @@ import { useRefresh } from '@/src/hooks/useRefresh';
 import { space } from '@/src/theme';
 import NodeActionQuestion from './NodeActionQuestion';
 import { nodeActionLooks } from './nodeActionLooks';
-
-const PRIVILEGES = {
-  startAll: 'VM.PowerMgmt',
-  stopAll: 'VM.PowerMgmt',
-  reboot: 'Sys.PowerMgmt',
-  shutdown: 'Sys.PowerMgmt',
-};
+import { nodeActionPrivileges } from './nodeActionPrivileges';
 
 /** `actions` comes from useNodeActions. */
 export default function NodeActionsButton({ node, actions }) {
@@ -35,8 +29,8 @@ export default function NodeActionsButton({ node, actions }) {
     trailing: pill,
     disabled: !actions.possible,
     onPress: () => (locked ? navigation.navigate('Paywall') : question.show(action)),
-    ...(lacks(PRIVILEGES[action]) && {
-      subtitle: t('errors.forbidden.lacks', { privilege: PRIVILEGES[action] }),
+    ...(lacks(nodeActionPrivileges[action]) && {
+      subtitle: t('errors.forbidden.lacks', { privilege: nodeActionPrivileges[action] }),
       disabled: true,
     }),
   }));

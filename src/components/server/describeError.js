@@ -4,11 +4,16 @@ import { t } from '@/src/strings';
 // For the other kinds the server's words are absent, or less use than ours.
 const SERVER_EXPLAINS = ['server', 'badRequest', 'forbidden'];
 
-/** Any thrown value as a `title` and a `message` for the user. */
-export function describeError(error) {
+/**
+ * Any thrown value as a `title` and a `message` for the user.
+ * `needs` names the privilege for a 403 whose own words were lost, as on iPhones before 8.4.
+ */
+export function describeError(error, needs) {
   const kind = error instanceof ProxmoxError ? error.kind : 'unexpected';
   const title = t(`errors.${kind}.title`);
   if (error?.missing) return { title, message: t('errors.forbidden.privilege', error.missing) };
   if (SERVER_EXPLAINS.includes(kind) && error.detail) return { title, message: error.detail };
+  if (kind === 'forbidden' && needs)
+    return { title, message: t('errors.forbidden.needs', { privilege: needs }) };
   return { title, message: t(`errors.${kind}.message`, { status: error?.status }) };
 }

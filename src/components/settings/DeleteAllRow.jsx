@@ -1,7 +1,7 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { nameNodes } from '@/src/components/cluster/nodeLooks';
+import ShellsLeftNotice from '@/src/components/connections/ShellsLeftNotice';
 import { ConfirmSheet, Notice, Row, Text, useSheet } from '@/src/components/kit';
 import { usePro } from '@/src/stores/pro';
 import { useResumableShells } from '@/src/stores/resumableShells';
@@ -17,7 +17,6 @@ export default function DeleteAllRow() {
   const bought = usePro(({ entitlement }) => entitlement.pro);
   const ending = useShells(countEnding);
   const { sessions } = useResumableShells();
-  const nodes = nameNodes([...new Set(sessions.map(({ node }) => node))]);
 
   const erase = () =>
     deleteAllData().then(
@@ -49,12 +48,7 @@ export default function DeleteAllRow() {
         {ending > 0 && (
           <Notice tone="warning" message={t('settings.deleteAll.open', { count: ending })} />
         )}
-        {sessions.length > 0 && (
-          <Notice
-            tone="warning"
-            message={t('connections.delete.shells', { count: sessions.length, nodes })}
-          />
-        )}
+        <ShellsLeftNotice shells={sessions} />
         {question.subject === 'failed' && (
           <Notice
             tone="danger"

@@ -1,0 +1,6 @@
+export const nodeActionPrivileges = {
+  startAll: 'VM.PowerMgmt',
+  stopAll: 'VM.PowerMgmt',
+  reboot: 'Sys.PowerMgmt',
+  shutdown: 'Sys.PowerMgmt',
+};
