@@ -10,7 +10,8 @@ const ATTRIBUTE_MEASURES = [
   ['pending', /^197 Current_Pending_Sector/],
   ['uncorrectable', /^198 Offline_Uncorrectable/],
   ['mediaErrors', /^187 .*Uncorrect/],
-  ['wear', / Media_Wearout_Indicator/],
+  // WD's 230 has this name too, but counts up on some firmware and down on others.
+  ['wear', /^(?!230 )\d+ Media_Wearout_Indicator/],
   ['wear', / SSD_Life_Left/],
   ['wear', / Wear_Leveling_Count/],
   ['wear', /Life(time)?_(Left|Remain|Used)|Remaining_Life/],

@@ -81,6 +81,11 @@ test('an id that a maker uses for something else raises no alarm', async () => {
   expect(diskConcerns(await read(ata(198, 'Host_Reads_GiB', '5120')))).toEqual([]);
 });
 
+test('a new WD SSD, whose wear attribute counts up, is not called worn out', async () => {
+  const smart = await read(ata(230, 'Media_Wearout_Indicator', '0x0114001e0114', { value: 1 }));
+  expect(diskConcerns(smart)).toEqual([]);
+});
+
 test.each([
   ['FAILED!', 'failed'],
   ['DATA CHANNEL IMPENDING FAILURE', 'failed'],
