@@ -4,7 +4,6 @@ import { DAY, HOUR, nowSeconds } from './units.mjs';
 const NIGHTS = 7;
 const BACKED_UP_GUESTS = 24;
 const TASK_PREFIXES = { qemu: 'qm', lxc: 'vz' };
-const NO_SPACE = 'write error: no space left on device';
 
 function backupLog({ vmid, type, name }, failed) {
   const opening = [
@@ -18,7 +17,8 @@ function backupLog({ vmid, type, name }, failed) {
   return failed
     ? [
         ...opening,
-        `ERROR: Backup of VM ${vmid} failed - ${NO_SPACE}`,
+        'INFO: zstd: error 70 : Write error : cannot write block : No space left on device',
+        `ERROR: Backup of VM ${vmid} failed - command 'tar cpf - ./ | zstd' failed: exit code 70`,
         'INFO: Backup job finished with errors',
       ]
     : [...opening, `INFO: Finished Backup of VM ${vmid}`, 'INFO: Backup job finished successfully'];
@@ -46,7 +46,7 @@ export function recordPastTasks(world) {
       record(
         { ...facts, log: backupLog(guest, failed) },
         40 + ((index * 53) % 230),
-        failed ? NO_SPACE : 'OK',
+        failed ? 'job errors' : 'OK',
       );
     });
     for (const { name } of world.nodes) {

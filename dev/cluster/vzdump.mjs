@@ -90,7 +90,8 @@ export function runBackup(world, job) {
   const ahead = world.tasks.filter(
     (task) => task.node === node && task.type === 'vzdump' && !task.endtime,
   );
-  const task = openTask(world, { node, type: 'vzdump', id: vmid, user: user.id, log });
+  const id = world.pve > 4 ? vmid : '';
+  const task = openTask(world, { node, type: 'vzdump', id, user: user.id, log });
   if (ahead.length > 0) log.push('INFO: trying to get global lock - waiting...');
 
   function awaitTurn() {

@@ -8,8 +8,8 @@ export const holdsBackups = ({ content }) => content.includes('backup');
 export const backupInterrupts = ({ guest, mode }) =>
   mode !== 'snapshot' && guest.status !== 'stopped';
 
-export const freeSpace = ({ size, used }) =>
-  size > 0 && used !== null ? Math.max(0, size - used) : null;
+export const freeSpace = ({ size, used, free }) =>
+  size > 0 && used !== null ? Math.max(0, free ?? size - used) : null;
 
 /** The active storage of that name, or else the one with the most room. */
 export function chooseStorage(storages, wanted) {

@@ -1,7 +1,7 @@
 const BLOCK_LINES = 12;
 
 // Backups and migrations put a guest's ID, a time or "INFO:" before a tool's own words.
-const ERROR = /(^\s*|[\d:] )(ERROR\b|[Ee]rror:|E: )|^TASK ERROR/;
+const ERROR = /(^\s*|[\d:] )(ERROR\b|[Ee]rror( \d+ ?)?:|E: )|^TASK ERROR/;
 const WARNING = /(^\s*|[\d:] )(WARN(ING)?\b|[Ww]arning:|W: )|^TASK WARNINGS/;
 
 /** The outcome that a line speaks of: failed, warning, ok, or null for an ordinary one. */
@@ -29,11 +29,13 @@ function firstProblem(parts, outcome) {
 export function joinLog(parts) {
   const missing = parts[0].skipped;
   const tail = parts.at(-1);
+  const lines = () => parts.flatMap((part) => part.lines);
   return {
     missing,
     length: tail.skipped + tail.lines.length,
     problem: firstProblem(parts, 'failed') ?? firstProblem(parts, 'warning'),
-    text: () => parts.flatMap(({ lines }) => lines).join('\n'),
+    lines,
+    text: () => lines().join('\n'),
     lineAt(index) {
       const part = parts.findLast(({ skipped }) => skipped <= index);
       return part?.lines[index - part.skipped];

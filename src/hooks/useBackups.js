@@ -18,13 +18,16 @@ const combine = (queries) => ({
 });
 
 /**
- * The backups that a node can reach, or one guest's, newest first. Never polled: listing wakes disks.
+ * The backups that a node can reach, newest first, or `only` those of a `vmid` or `storage`.
+ * Never polled: listing wakes disks.
  * Each storage answers by itself: `awaited` names those still to, and `unread` has those that can't.
  * While some wait for a network, it is `paused`.
  */
-export function useBackups(node, vmid) {
+export function useBackups(node, only) {
+  const { vmid } = only;
   const toOptions = useServerOptions();
-  const { query: storagesQuery, storages } = useBackupStorages(node);
+  const { query: storagesQuery, storages: all } = useBackupStorages(node);
+  const storages = all.filter(({ name }) => !only.storage || name === only.storage);
   const names = storages.filter(({ active }) => active).map(({ name }) => name);
   const privileges = useSeesAllBackups(names, vmid);
 
@@ -52,7 +55,7 @@ export function useBackups(node, vmid) {
       ...reads.flatMap((read, index) => (read.error ? { ...read, name: names[index] } : [])),
       ...storages.filter(({ active }) => !active),
     ],
-    seesAll: privileges.data,
+    seesAll: privileges.isLoadingError ? false : privileges.data,
     updatedAt: readAt.length > 0 ? Math.min(...readAt) : undefined,
   };
 }

@@ -2,7 +2,7 @@ import { fetchNodeStorages } from '@/src/proxmox/nodeStorages';
 import { SLOW_POLL } from './pollRates';
 import { useServerQuery } from './useServerQuery';
 
-/** `[{ name, type, content, shared, active, size, used }]`. An inactive storage has no figures. */
+/** `[{ name, type, content, shared, active, size, used, free }]`. An inactive one has no figures. */
 export const useNodeStorages = (node) =>
   useServerQuery({
     key: ['nodeStorages', node],

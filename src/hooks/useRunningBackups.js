@@ -3,7 +3,7 @@ import { fetchLatestTasks } from '@/src/proxmox/latestTasks';
 import { noteTask } from '@/src/stores/runningTasks';
 import { useServerQuery } from './useServerQuery';
 
-/** The backups under way on a node. Watching them end is what keeps the lists of files true. */
+/** Data is the backups under way on a node. Watching them end keeps the lists of files true. */
 export const useRunningBackups = (node) =>
   useServerQuery({
     key: ['runningBackups', node],
@@ -15,4 +15,4 @@ export const useRunningBackups = (node) =>
     },
     poll: true,
     staleTime: 0,
-  }).data ?? [];
+  });

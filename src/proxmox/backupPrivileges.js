@@ -1,8 +1,11 @@
 import { asRecord, expectRecord } from './fields';
 
+// No path has this name, so it gets what its parent passes on.
+const ANY_OTHER = '';
+
 /**
- * Whether the server lists every backup on these storages to this user, or every one of a guest.
- * It hides the others without a word. Null where it is too old to tell.
+ * Whether the server lists every backup to this user, or every one of a guest. It hides the others
+ * without a word, and whole storages beyond these `storages`. Null where it is too old to tell.
  */
 export async function fetchSeesAllBackups(client, { user, storages, vmid }) {
   if (user === 'root@pam') return true;
@@ -14,8 +17,10 @@ export async function fetchSeesAllBackups(client, { user, storages, vmid }) {
       ? privilege in asRecord(grants[`${parent}/${name}`])
       : Boolean(asRecord(grants[parent])[privilege]);
 
-  return (
-    holds('VM.Backup', '/vms', vmid ?? '') &&
-    storages.every((storage) => holds('Datastore.AllocateSpace', '/storage', storage))
+  const mayBackUp = holds('VM.Backup', '/vms', vmid ?? ANY_OTHER);
+  return [...storages, ANY_OTHER].every(
+    (storage) =>
+      (mayBackUp && holds('Datastore.AllocateSpace', '/storage', storage)) ||
+      (client.since('7.2') && holds('Datastore.Allocate', '/storage', storage)),
   );
 }

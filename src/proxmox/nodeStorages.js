@@ -14,6 +14,8 @@ function readStorage(row) {
     active,
     size: active ? asNumber(row.total) : null,
     used: active ? asNumber(row.used) : null,
+    // Less than the difference, where the file system holds some back.
+    free: active ? asNumber(row.avail) : null,
   };
 }
 

@@ -8,12 +8,13 @@ const UPID = /^UPID:([^:]+):[\dA-F]+:[\dA-F]+:([\dA-F]+):([^:]+):([^:]*):([^:]+)
 export function parseUpid(value) {
   const [upid, node, started, type, subject, user] = UPID.exec(asText(value)) ?? [];
   if (!upid) return null;
-  const vmid = /^\d+$/.test(subject) && Number(subject) >= 100 ? Number(subject) : null;
+  // Ceph numbers its disks too.
+  const isGuest = /^\d+$/.test(subject) && Number(subject) >= 100 && !type.startsWith('ceph');
   return {
     upid,
     node,
     type,
-    vmid,
+    vmid: isGuest ? Number(subject) : null,
     subject: subject || null,
     user,
     starttime: parseInt(started, 16),

@@ -20,6 +20,7 @@ export function startBackup(client, { guest: { node, vmid }, storage, mode, comp
       // The server's default deletes older backups.
       remove: false,
     },
-    expected: { node, vmid, types: ['vzdump'] },
+    // Until late in 5.3, a backup's task names no guest.
+    expected: { node, vmid: client.since('5.4') ? vmid : undefined, types: ['vzdump'] },
   });
 }

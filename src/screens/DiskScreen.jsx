@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Greyed, ScrollBody } from '@/src/components/kit';
+import QueryFallback from '@/src/components/server/QueryFallback';
 import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import DiskFacts from '@/src/components/storage/DiskFacts';
@@ -14,7 +15,8 @@ export default function DiskScreen({ route }) {
   const refresh = useRefresh();
   const report = useSmart(node, devpath);
   // Shown even without a report: the serial matters most when the disk no longer answers.
-  const disk = useDisks(node).data?.find((each) => each.devpath === devpath);
+  const disks = useDisks(node);
+  const disk = disks.data?.find((each) => each.devpath === devpath);
 
   return (
     <ServerScreen
@@ -28,6 +30,7 @@ export default function DiskScreen({ route }) {
           {(smart) => <DiskVerdict devpath={devpath} smart={smart} readAt={report.dataUpdatedAt} />}
         </QueryView>
         {disk && <DiskFacts disk={disk} />}
+        {!disks.data && report.isSuccess && <QueryFallback query={disks} needs="Sys.Audit" />}
         {report.data && (
           <Greyed when={report.isError}>
             <SmartEntries devpath={devpath} smart={report.data} />

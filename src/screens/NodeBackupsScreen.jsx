@@ -7,18 +7,20 @@ import { joinFacts } from '@/src/domain/format';
 import { useBackups } from '@/src/hooks/useBackups';
 import { useRefresh } from '@/src/hooks/useRefresh';
 
+/** With a `storage` beside its `node`, it lists only that one's backups. */
 export default function NodeBackupsScreen({ route }) {
   const { t } = useTranslation();
-  const { node } = route.params;
+  const { node, storage } = route.params;
   const [search, setSearch] = useState('');
-  const backups = useBackups(node);
+  const backups = useBackups(node, { storage });
   const refresh = useRefresh();
   const { files, storages, awaited } = backups;
   const subtitle = joinFacts(
     files.length > 0 && t('backups.list.files', { count: files.length }),
     awaited.length > 0
       ? t('backups.list.reading', { names: awaited.join(', ') })
-      : storages.length > 0 && t('backups.list.storages', { count: storages.length }),
+      : (storage ??
+          (storages.length > 0 && t('backups.list.storages', { count: storages.length }))),
   );
 
   return (
@@ -31,7 +33,13 @@ export default function NodeBackupsScreen({ route }) {
         <SearchField label={t('backups.list.search')} value={search} onChangeText={setSearch} />
       }
     >
-      <BackupList node={node} backups={backups} search={search} onRefresh={refresh} />
+      <BackupList
+        node={node}
+        storage={storage}
+        backups={backups}
+        search={search}
+        onRefresh={refresh}
+      />
     </ServerScreen>
   );
 }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Greyed, ScrollBody, Skeleton } from '@/src/components/kit';
+import { guestLabel } from '@/src/components/guests/guestWords';
+import { ScrollBody, Skeleton } from '@/src/components/kit';
 import QueryFallback from '@/src/components/server/QueryFallback';
 import ServerScreen from '@/src/components/server/ServerScreen';
-import StaleNotice from '@/src/components/server/StaleNotice';
-import TaskLog from '@/src/components/tasks/TaskLog';
-import TaskPanes from '@/src/components/tasks/TaskPanes';
-import TaskSummary from '@/src/components/tasks/TaskSummary';
+import TaskDetail from '@/src/components/tasks/TaskDetail';
 import { taskSubject, taskTitle } from '@/src/components/tasks/taskTitle';
+import { useGuest } from '@/src/hooks/useGuest';
 import { useGuestNames } from '@/src/hooks/useGuestNames';
 import { useTask } from '@/src/hooks/useTask';
 import { parseUpid } from '@/src/proxmox/tasks';
@@ -17,29 +16,18 @@ export default function TaskScreen({ route }) {
   const { upid, node, vmid } = named;
   const guestNames = useGuestNames();
   const query = useTask(upid);
-  const { task, tail } = query.data ?? {};
+  const { template, guest = template } = useGuest(vmid).data ?? {};
+  const label = guestLabel(guest ?? { type: 'unknown', vmid });
   const title = taskTitle(named, taskSubject(named, guestNames));
 
   return (
     <ServerScreen
       title={title}
-      subtitle={t(vmid ? 'tasks.detail.guestPlace' : 'tasks.detail.place', { vmid, node })}
+      subtitle={t(vmid ? 'guests.detail.place' : 'tasks.detail.place', { guest: label, node })}
       updatedAt={query.dataUpdatedAt}
     >
-      {task ? (
-        <TaskPanes
-          key={upid}
-          summary={
-            <>
-              {query.isError && <StaleNotice query={query} />}
-              <Greyed when={query.isError}>
-                <TaskSummary task={task} title={title} hasGuest={vmid in guestNames} />
-              </Greyed>
-            </>
-          }
-        >
-          <TaskLog task={task} tail={tail} />
-        </TaskPanes>
+      {query.data ? (
+        <TaskDetail key={upid} query={query} title={title} guestNames={guestNames} />
       ) : (
         <ScrollBody>
           <QueryFallback

@@ -23,6 +23,10 @@ test('a healthy node, and a bad night', async ({ page, context, startCluster, en
   await openStorage(page, 'atlas');
   await expect(text(page, 'PASSED')).toHaveCount(4);
   await shoot('storage');
+  await rowNamed(page, /^backup-nfs is 97% full/).tap();
+  await expect(text(page, /backups · backup-nfs$/)).toBeVisible();
+  await shoot('storage-full-backups');
+  await page.getByRole('tab', { name: 'Storage' }).tap();
   await rowNamed(page, /^\/dev\/nvme0n1/).tap();
   await shoot('storage-disk-nvme');
   await tap(page, 'Back');

@@ -48,3 +48,17 @@ test('tasks', async ({ page, context, startCluster, enter, shoot }) => {
   await context.setOffline(true);
   await shoot('task-offline');
 });
+
+test('a backup job that left guests out', async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  const log = [
+    'ERROR: Backup of VM 104 failed - VM is locked (snapshot)',
+    'zstd: error 70 : Write error : cannot write block : No space left on device',
+    'ERROR: Backup of VM 105 failed - vma_queue_write: write error - Broken pipe',
+  ];
+  recordTask(cluster.world, { type: 'vzdump', status: 'job errors', log });
+  await enter(cluster);
+  await row(page, /^Backup job/).tap();
+  await expectResult(page, '2 guests were not backed up');
+  await shoot('task-backup-job');
+});

@@ -73,6 +73,10 @@ function nodeHistory({ world, params }) {
   });
 }
 
+/** ext4 holds back a twentieth, which counts as neither used nor available. */
+const roomOn = ({ type, total, used }) =>
+  Math.max(0, Math.round(total * (type === 'dir' ? 0.95 : 1) - used));
+
 function nodeStorages({ world, user, params }) {
   return (can(user, 'Datastore.Audit') ? world.storagesOn(params.node) : [])
     .filter(({ content }) => content.includes(params.content ?? ''))
@@ -84,7 +88,7 @@ function nodeStorages({ world, user, params }) {
       enabled: world.pve > 4 ? 1 : undefined,
       ...(inactive
         ? { active: 0, total: 0, used: 0, avail: 0 }
-        : { active: 1, total, used, avail: total - used }),
+        : { active: 1, total, used, avail: roomOn({ type, total, used }) }),
     }));
 }
 

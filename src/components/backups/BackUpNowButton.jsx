@@ -4,15 +4,18 @@ import { Button } from '@/src/components/kit';
 import { useLacks } from '@/src/hooks/useLacks';
 import { useOnline } from '@/src/hooks/useOnline';
 
+const PRIVILEGES = ['VM.Backup', 'Datastore.AllocateSpace'];
+
 export default function BackUpNowButton(props) {
   const { t } = useTranslation();
   const online = useOnline();
-  const denied = useLacks()('VM.Backup');
+  const lacks = useLacks();
+  const privilege = PRIVILEGES.find((each) => lacks(each));
   return (
     <Button
-      label={t(denied ? 'backups.denied' : 'backups.backUpNow')}
+      label={privilege ? t('backups.denied', { privilege }) : t('backups.backUpNow')}
       icon={FolderAddIcon}
-      disabled={!online || denied}
+      disabled={!online || Boolean(privilege)}
       {...props}
     />
   );

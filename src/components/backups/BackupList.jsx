@@ -9,10 +9,14 @@ import BackupSheet from './BackupSheet';
 import { absenceOf, backupTitle } from './backupWords';
 import NoBackups from './NoBackups';
 
+const DRAWN_AHEAD = 750;
+
 const keyOf = ({ volid }) => volid;
+// A row that is reused for its own kind of guest keeps its icon.
+const kindOf = ({ type }) => type ?? 'unknown';
 
 /** `backups` is what useBackups gives. */
-export default function BackupList({ node, backups, search, onRefresh }) {
+export default function BackupList({ node, storage, backups, search, onRefresh }) {
   const { files, loading, paused, storagesQuery } = backups;
   const guestNames = useGuestNames();
   const rows = useMemo(() => findBackups(files, search, guestNames), [files, search, guestNames]);
@@ -21,7 +25,7 @@ export default function BackupList({ node, backups, search, onRefresh }) {
   const list = useRef(null);
   useEffect(() => {
     list.current.scrollToTop();
-  }, [search]);
+  }, [search, storage]);
 
   const renderRow = useCallback(
     (file) => <BackupRow file={file} title={backupTitle(file, guestNames)} onOpen={show} />,
@@ -32,11 +36,21 @@ export default function BackupList({ node, backups, search, onRefresh }) {
     <>
       <ListBody
         ref={list}
+        tabIndex={0}
         data={rows}
         keyExtractor={keyOf}
+        getItemType={kindOf}
+        drawDistance={DRAWN_AHEAD}
         renderRow={renderRow}
         onRefresh={onRefresh}
-        header={<BackupListHeader node={node} backups={backups} guestNames={guestNames} />}
+        header={
+          <BackupListHeader
+            node={node}
+            storage={storage}
+            backups={backups}
+            guestNames={guestNames}
+          />
+        }
         empty={
           loading ? (
             <QueryFallback
@@ -45,7 +59,10 @@ export default function BackupList({ node, backups, search, onRefresh }) {
               skeleton={<Skeleton rows={7} />}
             />
           ) : (
-            <NoBackups reason={files.length > 0 ? 'noMatch' : absenceOf(backups)} />
+            <NoBackups
+              reason={files.length > 0 ? 'noMatch' : absenceOf(backups)}
+              context={storage && 'storage'}
+            />
           )
         }
       />

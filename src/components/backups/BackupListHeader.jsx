@@ -1,24 +1,48 @@
-import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon';
+import HardDriveIcon from '@hugeicons/core-free-icons/HardDriveIcon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Notice, RowGroup } from '@/src/components/kit';
+import { Button, Notice, RowGroup } from '@/src/components/kit';
 import StaleNotice from '@/src/components/server/StaleNotice';
 import TaskRow from '@/src/components/tasks/TaskRow';
 import { taskSubject } from '@/src/components/tasks/taskTitle';
+import { useResources } from '@/src/hooks/useResources';
 import { useRunningBackups } from '@/src/hooks/useRunningBackups';
 import BackUpNowButton from './BackUpNowButton';
+import MissedRead from './MissedRead';
+import SomeHidden from './SomeHidden';
 import UnreadStorages from './UnreadStorages';
 
-export default function BackupListHeader({ node, backups, guestNames }) {
+// Unlike `isError`, this holds during the next try, so a notice does not blink with each poll.
+const lastFailed = ({ errorUpdatedAt, dataUpdatedAt }) => errorUpdatedAt > dataUpdatedAt;
+
+export default function BackupListHeader({ node, storage, backups, guestNames }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const running = useRunningBackups(node);
-  const { storagesQuery, storages, files, unread, seesAll } = backups;
+  const sideReads = { running: useRunningBackups(node), names: useResources() };
+  const running = sideReads.running.data ?? [];
+  const { storagesQuery, storages, unread } = backups;
+  // A link that is down fails every read, and one notice says it for all.
+  const told = !storagesQuery.isSuccess || unread.some(({ error }) => error);
+  const missed = !told && Object.keys(sideReads).find((name) => lastFailed(sideReads[name]));
 
   return (
     <>
-      {storages.length > 0 && (
-        <BackUpNowButton onPress={() => navigation.navigate('BackUpNow', { node })} />
+      {storage ? (
+        <Notice
+          icon={HardDriveIcon}
+          title={t('backups.oneStorage.title', { storage })}
+          message={t('backups.oneStorage.message')}
+        >
+          <Button
+            label={t('backups.oneStorage.showAll')}
+            variant="secondary"
+            onPress={() => navigation.setParams({ storage: undefined })}
+          />
+        </Notice>
+      ) : (
+        storages.length > 0 && (
+          <BackUpNowButton onPress={() => navigation.navigate('BackUpNow', { node })} />
+        )
       )}
       {running.length > 0 && (
         <RowGroup>
@@ -32,14 +56,14 @@ export default function BackupListHeader({ node, backups, guestNames }) {
       ) : (
         <UnreadStorages unread={unread} />
       )}
-      {seesAll === false && files.length > 0 && (
-        <Notice
-          tone="warning"
-          icon={SquareLock02Icon}
-          title={t('backups.list.someHidden')}
-          message={t('backups.absence.hidden.message')}
+      {missed && (
+        <MissedRead
+          read={sideReads[missed]}
+          title={t(`backups.missed.${missed}.title`)}
+          message={t(`backups.missed.${missed}.message`)}
         />
       )}
+      <SomeHidden backups={backups} />
     </>
   );
 }

@@ -10,13 +10,17 @@ import { useRunningBackups } from '@/src/hooks/useRunningBackups';
 import { space } from '@/src/theme';
 import BackUpNowButton from './BackUpNowButton';
 import { absenceOf } from './backupWords';
+import SomeHidden from './SomeHidden';
 import UnreadStorages from './UnreadStorages';
 
-export default function LastBackup({ guest: { node, vmid } }) {
+export default function LastBackup({ guest: { node, vmid, lock } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const backups = useBackups(node, vmid);
-  const underWay = useRunningBackups(node).some((task) => task.vmid === vmid);
+  const backups = useBackups(node, { vmid });
+  // A job of several guests names none, but locks the one that it has reached.
+  const underWay = useRunningBackups(node).data?.some((task) =>
+    task.vmid ? task.vmid === vmid : lock === 'backup',
+  );
   const { files, storages, unread, loading, paused } = backups;
   const [last] = files;
   const waiting = t(paused ? 'common.offline.title' : 'backups.guest.looking');
@@ -57,6 +61,7 @@ export default function LastBackup({ guest: { node, vmid } }) {
               )}
             </Card>
             {!backups.storagesQuery.isError && <UnreadStorages unread={unread} />}
+            <SomeHidden backups={backups} />
           </>
         )}
       </QueryView>

@@ -9,14 +9,14 @@ const looks = {
   hidden: { icon: SquareLock02Icon, tone: 'warning' },
 };
 
-export default function NoBackups({ reason }) {
+export default function NoBackups({ reason, context }) {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon={FolderLibraryIcon}
       {...looks[reason]}
-      title={t(`backups.absence.${reason}.title`)}
-      message={t(`backups.absence.${reason}.message`)}
+      title={t(`backups.absence.${reason}.title`, { context })}
+      message={t(`backups.absence.${reason}.message`, { context })}
     />
   );
 }

@@ -2,6 +2,7 @@ import Database01Icon from '@hugeicons/core-free-icons/Database01Icon';
 import Folder01Icon from '@hugeicons/core-free-icons/Folder01Icon';
 import HardDriveIcon from '@hugeicons/core-free-icons/HardDriveIcon';
 import Layers01Icon from '@hugeicons/core-free-icons/Layers01Icon';
+import { freeSpace, holdsBackups } from '@/src/domain/backups';
 import { formatBytes, formatBytesOf, formatPercent, joinFacts } from '@/src/domain/format';
 import { t } from '@/src/strings';
 import { describeDiskConcern } from './diskWords';
@@ -28,15 +29,20 @@ export const troubleRows = {
     title: t('cluster.attention.storageDown', { name }),
     subtitle: t('storage.problems.lostStorage'),
   }),
-  fullStorage: ({ fraction, subject: { name, used, size, content } }) => ({
-    icon: Folder01Icon,
-    title: t('cluster.attention.storageFull', { name, percent: formatPercent(fraction) }),
-    subtitle: joinFacts(
+  fullStorage({ fraction, subject }) {
+    const { name, used, size, content = [] } = subject;
+    const figures = joinFacts(
       formatBytesOf(used, size),
-      t('cluster.attention.left', { size: formatBytes(Math.max(0, size - used)) }),
-    ),
-    screen: content?.includes('backup') ? 'NodeBackups' : undefined,
-  }),
+      t('cluster.attention.left', { size: formatBytes(freeSpace(subject)) }),
+    );
+    return {
+      icon: Folder01Icon,
+      title: t('cluster.attention.storageFull', { name, percent: formatPercent(fraction) }),
+      ...(holdsBackups({ content })
+        ? { subtitle: figures, screen: 'NodeBackups', params: { storage: name } }
+        : { subtitle: `${figures}\n${t('storage.problems.fullStorageDetail')}` }),
+    };
+  },
   fullMetadata: ({ fraction, subject: { name } }) => ({
     icon: Layers01Icon,
     title: t('storage.problems.fullMetadata', { name, percent: formatPercent(fraction) }),

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Card, JumpToBottom, Text } from '@/src/components/kit';
 import { isRunning } from '@/src/domain/taskList';
 import { cutIntoBlocks } from '@/src/domain/taskLog';
-import { useWholeLog } from '@/src/hooks/useWholeLog';
 import { space, themedStyles } from '@/src/theme';
 import LogBar from './LogBar';
 import LogLine from './LogLine';
@@ -12,10 +11,9 @@ import { useFollowEnd } from './useFollowEnd';
 
 const keyOf = ({ start }) => String(start);
 
-export default function TaskLog({ task, tail }) {
+export default function TaskLog({ task, log, earlier }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { log, earlier } = useWholeLog(task.upid, tail);
   const { following, listProps, goToEnd, goToIndex } = useFollowEnd();
   const problemAt = log.problem?.index;
   const blocks = useMemo(() => cutIntoBlocks(log.length, problemAt), [log.length, problemAt]);

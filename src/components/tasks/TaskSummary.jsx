@@ -8,16 +8,18 @@ import { useOpenGuest } from '@/src/hooks/useOpenGuest';
 import { useStopTask } from '@/src/hooks/useStopTask';
 import { useTaskEndTime } from '@/src/hooks/useTask';
 import { space } from '@/src/theme';
+import FailureReason from './FailureReason';
 import { outcomeLooks } from './outcomeLooks';
 import StopTaskButton from './StopTaskButton';
 import TaskDuration from './TaskDuration';
 
-export default function TaskSummary({ task, title, hasGuest }) {
+export default function TaskSummary({ task, log, title, guestNames }) {
   const { t } = useTranslation();
   const openGuest = useOpenGuest();
   const endtime = useTaskEndTime(task);
   const stopping = useStopTask(task.upid);
   const running = isRunning(task);
+  const hasGuest = task.vmid in guestNames;
   const { icon, tone } = outcomeLooks[task.outcome];
 
   return (
@@ -37,7 +39,9 @@ export default function TaskSummary({ task, title, hasGuest }) {
             </Text>
           </View>
         </View>
-        {task.outcome === 'failed' && <Text selectable>{task.status}</Text>}
+        {task.outcome === 'failed' && (
+          <FailureReason task={task} log={log} guestNames={guestNames} />
+        )}
         {task.outcome === 'warning' && <Text>{t('tasks.detail.warned')}</Text>}
         {(running || hasGuest) && (
           <ButtonRow>

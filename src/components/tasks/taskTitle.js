@@ -1,8 +1,10 @@
+import { isBackupJob } from '@/src/domain/failedTasks';
 import { t } from '@/src/strings';
 import tasks from '@/src/strings/en/tasks.json';
 
 /** "Backup", or "Backup of nextcloud". A type that we have no words for keeps the server's. */
-export function taskTitle({ type }, subject) {
+export function taskTitle({ type, subject: id }, subject) {
+  if (isBackupJob({ type, subject: id })) return t('tasks.backupJob');
   const task = Object.hasOwn(tasks.types, type) ? t(`tasks.types.${type}`) : type;
   return subject ? t('tasks.ofSubject', { task, subject }) : task;
 }
@@ -10,3 +12,7 @@ export function taskTitle({ type }, subject) {
 /** What a task worked on: a guest's name from `guestNames`, else the server's word for it. */
 export const taskSubject = ({ vmid, subject }, guestNames) =>
   vmid ? (guestNames[vmid] ?? t('tasks.unnamedGuest', { vmid })) : subject;
+
+/** A failed task's status, in plain words where the server's own say nothing. */
+export const describeTaskFailure = ({ status }) =>
+  Object.hasOwn(tasks.failures, status) ? t(`tasks.failures.${status}`) : status;

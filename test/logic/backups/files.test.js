@@ -82,6 +82,13 @@ test.each([
     undefined,
     false,
   ],
+  [
+    'one who may see no other storage',
+    { ...everyGuest, '/storage/nas': { 'Datastore.AllocateSpace': 1 } },
+    104,
+    false,
+  ],
+  ['a storage administrator', { '/storage': { 'Datastore.Allocate': 1 } }, undefined, true],
   ["one guest's owner, on the node", oneGuest, undefined, false],
   ["one guest's owner, on that guest", oneGuest, 104, true],
 ])('whether all backups are shown to %s', async (_, grants, vmid, seesAll) => {

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+import { backupFailures } from '@/src/domain/backupFailures';
 import { cutIntoBlocks, joinLog, markProblems, outcomeOfLine } from '@/src/domain/taskLog';
 import { fetchLogBefore, fetchLogTail } from '@/src/proxmox/taskLog';
+import { parseUpid } from '@/src/proxmox/tasks';
 import { UPID } from '../../support/standIn';
 
 const serving = (lines) => ({
@@ -60,6 +62,7 @@ test.each([
   ['ERROR: Backup of VM 106 failed', 'failed'],
   ['2026-01-03 10:00:01 ERROR: migration aborted', 'failed'],
   ['INFO: Error: no space left', 'failed'],
+  ['zstd: error 70 : Write error : cannot write block', 'failed'],
   ['E: Failed to fetch', 'failed'],
   ['TASK ERROR: job errors', 'failed'],
   ['WARN: old systemd', 'warning'],
@@ -69,6 +72,22 @@ test.each([
   ['INFO: CT Name: error-pages', null],
   ['errors: No known data errors', null],
 ])('%s reads as %s', (line, outcome) => expect(outcomeOfLine(line)).toBe(outcome));
+
+test('a full storage explains the broken pipe of its own guest, and of no other', () => {
+  const lines = [
+    'INFO: Starting Backup of VM 100 (qemu)',
+    'zstd: error 70 : Write error : cannot write block : No space left on device',
+    'ERROR: Backup of VM 100 failed - vma_queue_write: write error - Broken pipe',
+    "ERROR: Backup of VM 101 failed - unable to find VM '101'",
+  ];
+  expect(backupFailures(lines)).toEqual([
+    { vmid: 100, reason: 'No space left on device' },
+    { vmid: 101, reason: "unable to find VM '101'" },
+  ]);
+});
+
+test("a Ceph disk's number is not taken for a guest's", () =>
+  expect(parseUpid('UPID:a:1:2:3:cephdestroyosd:104:root@pam:').vmid).toBeNull());
 
 test('the first error outranks an earlier warning, and starts a block', () => {
   const parts = [
