@@ -7,6 +7,8 @@ const esmPackages = [
   'd3-shape',
   'd3-path',
   'otpauth',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const shared = {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createLimiter } from '@/src/domain/limiter';
+import pLimit from 'p-limit';
 import { secureStore } from './secureStore';
 
 // The secure store cannot list its keys, so it holds a list of the connections that have any.
@@ -26,7 +26,7 @@ async function purgeAfterReinstall() {
   await AsyncStorage.setItem(INSTALL_MARKER, '1');
 }
 
-const inTurn = createLimiter(1);
+const inTurn = pLimit(1);
 const access = (job) => inTurn(() => purgeAfterReinstall().then(job));
 
 export const purgeSecretsOfEarlierInstall = () => inTurn(purgeAfterReinstall);

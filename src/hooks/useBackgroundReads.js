@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import { useState } from 'react';
-import { createLimiter } from '@/src/domain/limiter';
 import { ProxmoxError } from '@/src/proxmox/errors';
 import { useServerOptions } from './useServerQuery';
 
@@ -18,7 +18,7 @@ const outcomes = (queries) =>
  */
 export function useBackgroundReads(subjects, describe) {
   const toOptions = useServerOptions();
-  const [inLane] = useState(() => createLimiter(LANES));
+  const [inLane] = useState(() => pLimit(LANES));
 
   const queries = subjects.map(describe).map(({ read, ...description }, index) =>
     toOptions({

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { storedRecord } from '@/src/device/storedRecord';
-import { createLimiter } from '@/src/domain/limiter';
 
 /**
  * A zustand store whose whole state lives in AsyncStorage.
@@ -12,7 +12,7 @@ export function createSavedStore({ initial, ...definition }) {
   const record = storedRecord(definition);
   const store = create(() => initial);
   let loaded = false;
-  const inTurn = createLimiter(1);
+  const inTurn = pLimit(1);
 
   async function load() {
     loaded = false;
