@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +20,10 @@ import ClusterNavigator from './ClusterNavigator';
 import { useStackProps } from './useStackProps';
 
 const Stack = createStackNavigator();
+
+// A pan from a console's left edge would otherwise swipe the whole cluster away.
+const clusterOptions = ({ route }) =>
+  getFocusedRouteNameFromRoute(route) === 'Console' ? { gestureEnabled: false } : {};
 
 export default function RootNavigator() {
   const { colors, dark } = useTheme();
@@ -38,6 +46,7 @@ export default function RootNavigator() {
             name="Cluster"
             component={ClusterNavigator}
             getId={({ params }) => params.connectionId}
+            options={clusterOptions}
           />
           <Stack.Screen
             name="Terminal"
