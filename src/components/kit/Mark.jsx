@@ -11,7 +11,8 @@ export default function Mark({ size = 100 }) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={shape.viewBox}>
-        <Mask id={gaps}>
+        {/* Android's default region leaves out the ring's stroke. */}
+        <Mask id={gaps} maskUnits="userSpaceOnUse" x={0} y={0} width={100} height={100}>
           <Rect width="100" height="100" fill="white" />
           {shape.nodes.map((node) => (
             <Circle key={node.cx} {...node} r={shape.gapRadius} fill="black" />
