@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Appearance, BackHandler, Platform, TextInput } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler, Platform, TextInput } from 'react-native';
 import * as ConnectionCard from '@/src/components/connections/ConnectionCard';
 import InputBar from '@/src/components/console/InputBar';
-import { Field } from '@/src/components/kit';
+import { Field, Notice } from '@/src/components/kit';
 import { services } from '@/src/device/services';
 import WebPage from '@/src/device/WebPage';
 import { queryClient } from '@/src/stores/queryClient';
@@ -41,6 +41,20 @@ test("the phone's own keyboard and menus follow the app's theme", async () => {
   expect(setColorScheme).toHaveBeenLastCalledWith('dark');
   await act(() => useSettings.save({ theme: 'light' }));
   expect(setColorScheme).toHaveBeenLastCalledWith('light');
+});
+
+test('a screen reader is told of each new error once, and not of a ticking age', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const trouble = (age, error) => (
+    <>
+      <Notice tone="warning" title="No link" message={age} />
+      <Notice tone="warning" title="No link" message={age} />
+      <Field label="Port" error={error} />
+    </>
+  );
+  render(trouble('1 s'));
+  screen.rerender(trouble('2 s', 'Too high'));
+  expect(announce.mock.calls).toEqual([['No link'], ['Too high']]);
 });
 
 test('the back button asks before losing typed text, and then closes only the sheet', async () => {

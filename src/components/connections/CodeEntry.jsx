@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Text } from '@/src/components/kit';
+import { Button, Text, useAnnouncement } from '@/src/components/kit';
 import { CODE_LENGTH } from '@/src/domain/secondFactor';
 import { space } from '@/src/theme';
 import CodeField from './CodeField';
@@ -11,6 +11,7 @@ export default function CodeEntry({ signIn, mistake }) {
   const [{ code, incomplete }, setEntry] = useState({ code: '' });
   const [tries, setTries] = useState(0);
   const problem = incomplete ? t('signIn.code.incomplete') : !code && mistake;
+  useAnnouncement(problem);
 
   async function submit() {
     if (code.length < CODE_LENGTH) {

@@ -7,6 +7,7 @@ import { radius, space, themedStyles } from '@/src/theme';
 import IconButton from './IconButton';
 import Input from './Input';
 import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A labelled input on a card, with its hint or error beneath. Other props go to the input. */
 export default function Field({
@@ -23,6 +24,7 @@ export default function Field({
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <Text variant="detailStrong" tone="muted" style={styles.inset}>

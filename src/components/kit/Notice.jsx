@@ -8,6 +8,7 @@ import Card from './Card';
 import Icon from './Icon';
 import Spinner from './Spinner';
 import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const icons = { good: CheckmarkCircle02Icon, warning: Alert02Icon, danger: AlertCircleIcon };
 
@@ -21,15 +22,11 @@ export default function Notice({
   children,
 }) {
   const { colors } = useTheme();
+  useAnnouncement(tone !== 'muted' && (title ?? message));
   return (
     <Card style={[styles.card, { borderColor: `${colors[tone]}59` }]}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: `${colors[tone]}12` }]} />
-      <View
-        accessible
-        role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
-        style={styles.row}
-      >
+      <View accessible role={tone === 'danger' ? 'alert' : 'status'} style={styles.row}>
         {busy ? <Spinner tone={tone} /> : <Icon icon={icon} tone={tone} />}
         <View style={styles.words}>
           {title ? (

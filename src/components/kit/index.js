@@ -46,3 +46,4 @@ export { useOnSheetShown, useSheet } from './useSheet';
 export { copyText } from './copyText';
 export { reportSave } from './reportSave';
 export { useCrowded } from './useCrowded';
+export { useAnnouncement } from './useAnnouncement';

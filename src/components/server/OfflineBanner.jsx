@@ -1,7 +1,7 @@
 import WifiDisconnected01Icon from '@hugeicons/core-free-icons/WifiDisconnected01Icon';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FloatingBar, Icon, Text } from '@/src/components/kit';
+import { FloatingBar, Icon, Text, useAnnouncement } from '@/src/components/kit';
 import { formatAge } from '@/src/domain/format';
 import { useNow } from '@/src/hooks/useNow';
 import { space, themedStyles } from '@/src/theme';
@@ -10,6 +10,7 @@ export default function OfflineBanner({ updatedAt }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const age = formatAge(updatedAt, useNow());
+  useAnnouncement(t('common.offline.banner'));
   return (
     <FloatingBar accessible role="alert" style={styles.banner}>
       <Icon icon={WifiDisconnected01Icon} tone="warning" />

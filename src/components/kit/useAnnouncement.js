@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+// Screens beneath the visible one stay mounted, and would each say the same thing.
+const onShow = [];
+
+/** Has a screen reader say `words` when they appear. Phones, unlike browsers, ignore role="alert". */
+export function useAnnouncement(words) {
+  useEffect(() => {
+    if (!words) return undefined;
+    if (!onShow.includes(words)) AccessibilityInfo.announceForAccessibility(words);
+    onShow.push(words);
+    return () => void onShow.splice(onShow.indexOf(words), 1);
+  }, [words]);
+}
