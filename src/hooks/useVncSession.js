@@ -29,8 +29,11 @@ export function useVncSession(page, { node, type, vmid }, handlers) {
     });
     session.current = current;
     current.connect();
-    const checkIf = (isBack) => isBack && current.check();
-    const undo = [onlineManager.subscribe(checkIf), watchForeground(checkIf), current.close];
+    const undo = [
+      onlineManager.subscribe((online) => (online ? current.check() : current.stall())),
+      watchForeground((inFront) => inFront && current.check()),
+      current.close,
+    ];
     return () => undo.forEach((step) => step());
   }, [page, pageReady, connectionId, node, type, vmid]);
 

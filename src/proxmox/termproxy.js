@@ -43,11 +43,15 @@ export async function openTermproxy(client, target, getSize) {
 
   const size = getSize();
   send(utf8Bytes(`${grant.user}:${grant.ticket}\n`) + (size ? resizeMessage(size) : ''));
-  const giveUp = setTimeout(socket.close, TIMEOUT_MS);
+  let timeout;
+  const giveUp = setTimeout(() => {
+    timeout = new ProxmoxError('timeout');
+    socket.close();
+  }, TIMEOUT_MS);
   let unread = await readGreeting(socket)
     .catch((error) => {
       socket.close();
-      throw error;
+      throw timeout ?? error;
     })
     .finally(() => clearTimeout(giveUp));
 

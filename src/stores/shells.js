@@ -6,7 +6,8 @@ import { openTermproxy } from '@/src/proxmox/termproxy';
 import { createDisplay } from '@/src/terminal/display';
 import { createShell } from '@/src/terminal/shell';
 import { getConnection, onServerLeft } from './connections';
-import { openConsoleLink } from './consoleLink';
+import { locateGuest, openConsoleLink } from './consoleLink';
+import { queryClient } from './queryClient';
 import {
   beginResumable,
   forgetResumable,
@@ -17,7 +18,7 @@ import { useSessions } from './sessions';
 
 export const display = createDisplay();
 
-/** The open tabs: `{ id, connectionId, target }` and the state that terminal/shell.js describes. */
+/** The open tabs: `{ id, connectionId, target, nodes }` and the state from terminal/shell.js. */
 export const useShells = create(() => ({ shells: [], activeId: null, visible: false }));
 
 export const isLive = ({ status }) => !['ended', 'failed', 'detached'].includes(status);
@@ -27,6 +28,21 @@ const eachShell = (action) => openShells().forEach(({ id }) => action(display.sh
 let lastId = 0;
 
 export const showShell = (id) => useShells.setState({ activeId: id });
+
+/** As the Dashboard last saw them. Tabs keep a copy, since the cache drops what no screen shows. */
+export const knownNodes = (connectionId) =>
+  queryClient.getQueryData([connectionId, 'resources'])?.nodes ??
+  openShells().findLast((shell) => shell.connectionId === connectionId)?.nodes;
+
+/** A guest may have moved or stopped since its tab opened, so each later link looks for it first. */
+function linkOpener(connectionId, target) {
+  let links = 0;
+  return async (getSize) => {
+    links += 1;
+    const place = target.vmid && links > 1 ? await locateGuest(connectionId, target) : target;
+    return openConsoleLink(connectionId, place, (client) => openTermproxy(client, place, getSize));
+  };
+}
 
 /** `target` is `{ node }`, or a guest's `{ node, type, vmid, name, serial }`. */
 export function addShell(connectionId, target, resumeId = null) {
@@ -39,8 +55,7 @@ export function addShell(connectionId, target, resumeId = null) {
     node: target.node,
     resumeId,
     onChange,
-    openLink: (getSize) =>
-      openConsoleLink(connectionId, target, (client) => openTermproxy(client, target, getSize)),
+    openLink: linkOpener(connectionId, target),
     probe: async () => onlineManager.isOnline() && serverAnswers(getConnection(connectionId)),
     resumables: {
       wanted: () => !target.vmid && useResumableShells.getState().choices[connectionId] === true,
@@ -50,8 +65,9 @@ export function addShell(connectionId, target, resumeId = null) {
   };
 
   display.add(id, (output) => createShell({ ...parts, output }), onChange);
+  const nodes = knownNodes(connectionId);
   useShells.setState({
-    shells: [...openShells(), { id, connectionId, target, resumeId, status: 'connecting' }],
+    shells: [...openShells(), { id, connectionId, target, nodes, resumeId, status: 'connecting' }],
     activeId: id,
   });
   display.shell(id).connect();
@@ -61,16 +77,22 @@ export function resumeShell({ id, connectionId, node }) {
   if (!openShells().some(({ resumeId }) => resumeId === id)) addShell(connectionId, { node }, id);
 }
 
-/** Goes to the target's live tab, or opens one in place of any that never connected. */
+const consoleOf = ({ node, type, vmid, serial }) => (vmid ? `${type} ${vmid} ${serial}` : node);
+
+/**
+ * Goes to the target's live tab, or opens one in place of any that never connected.
+ * A guest has only one console, so its tab is reconnected.
+ */
 export function openShell(connectionId, target) {
   const same = openShells().filter(
-    (shell) =>
-      shell.connectionId === connectionId &&
-      shell.target.node === target.node &&
-      shell.target.vmid === target.vmid,
+    (shell) => shell.connectionId === connectionId && consoleOf(shell.target) === consoleOf(target),
   );
   const live = same.filter(isLive).pop();
   if (live) return showShell(live.id);
+  if (target.vmid && same.length > 0) {
+    display.shell(same[0].id).connect();
+    return showShell(same[0].id);
+  }
   addShell(connectionId, target);
   return same.filter(({ blank }) => blank === undefined).forEach(({ id }) => closeShell(id));
 }
@@ -110,4 +132,12 @@ onServerLeft((connectionId) => {
 // A session that merely lapses leaves its shells open. Signing out must not.
 useSessions.subscribe(({ endings }) =>
   Object.keys(endings).forEach((id) => endings[id]?.signedOut && closeShellsOf(id)),
+);
+
+// A resumable shell that was stopped by a lapsed sign-in goes on once there is a new one.
+useSessions.subscribe(({ sessions }, before) =>
+  openShells()
+    .filter(({ connectionId }) => sessions[connectionId] && !before.sessions[connectionId])
+    .filter(({ status, resumeId }) => status === 'failed' && resumeId)
+    .forEach(({ id }) => display.shell(id).connect()),
 );

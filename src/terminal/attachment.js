@@ -1,5 +1,5 @@
 import { CLEAR_ON_ATTACH, FAREWELL, resumeCommand, signal, startCommand } from './dtach';
-import { endsInLogin, endsInRootPrompt, mayEndInPrompt } from './prompts';
+import { endsInLineBreak, endsInLogin, endsInRootPrompt, mayEndInPrompt } from './prompts';
 
 const TAIL_BYTES = 384;
 const TAIL_BASE64 = (TAIL_BYTES / 3) * 4;
@@ -76,6 +76,7 @@ export function createAttachment({ node, link, hidden, show, onOutcome }) {
 
     touch: () => (greeting = null),
     untouched: () => greeting !== null,
+    promptPending: () => greeting !== null && endsInLineBreak(tail),
     surelyAtPrompt: () => greeting !== null && endsInRootPrompt(tail, node),
     maybeAtPrompt: () => mayEndInPrompt(tail),
     atLogin: () => link.user !== 'root@pam' && endsInLogin(tail),

@@ -5,11 +5,13 @@ const UNANSWERED_MS = 3000;
 /**
  * Keeps a link alive and notices when it is not. Keep-alives get no answer, and neither do keys at
  * a password prompt, so silence only raises the question: `probe` settles it over HTTP.
+ * `onDoubt` is told when the server answers while this link still owes an answer.
  */
-export function watchLink({ link, probe, onStall, onRecover }) {
+export function watchLink({ link, probe, onStall, onRecover, onDoubt }) {
   const keepAlive = setInterval(link.keepAlive, KEEP_ALIVE_MS);
   let timer;
   let stalled = false;
+  let answerOwed = false;
   // Output, or the end of the watch, makes a probe under way obsolete.
   let round = 0;
 
@@ -37,14 +39,24 @@ export function watchLink({ link, probe, onStall, onRecover }) {
     const reachable = await probe();
     if (asked !== round) return;
     cancelCheck();
-    if (reachable) recover(false);
-    else stall();
+    const doubted = answerOwed && !stalled;
+    answerOwed = false;
+    if (!reachable) stall();
+    else if (doubted) onDoubt();
+    else recover(false);
   }
 
   return {
     check,
-    typed: () => (timer ??= setTimeout(check, UNANSWERED_MS)),
+    stall,
+    typed(owesAnswer = false) {
+      // Such a key gets the whole wait, however long the silent ones before it took.
+      if (owesAnswer && !answerOwed) cancelCheck();
+      answerOwed ||= owesAnswer;
+      timer ??= setTimeout(check, UNANSWERED_MS);
+    },
     heard() {
+      answerOwed = false;
       cancelCheck();
       recover(true);
     },

@@ -11,12 +11,17 @@ const lastLine = (output) =>
 export const endsInRootPrompt = (output, node) =>
   lastLine(output).toLowerCase() === `root@${node.toLowerCase()}:~# `;
 
-export const endsInLogin = (output) => /(login|password): ?$/i.test(lastLine(output));
+export const endsInLineBreak = (output) => lastLine(output) === '';
+
+// From "pve login:" through the name being typed, until something follows the password.
+const LOGIN = /(?:^|[\r\n])(?!last )(?:\S+ )?login:.*\s*(?:password:\s*)?$/i;
+
+export const endsInLogin = (output) => LOGIN.test(output.replace(ESCAPES, ''));
 
 /** False wherever something is plainly running or asking: the user is left to judge the rest. */
 export function mayEndInPrompt(output) {
   const line = lastLine(output).trim();
-  return line !== '' && !/[:?\]]$|passw|passphrase/i.test(line);
+  return line !== '' && !/[:?\]]$|\? |login:|passw|passphrase/i.test(line);
 }
 
 // What qm and lxc-console write of their own accord. dtach only clears the screen.

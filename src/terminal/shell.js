@@ -1,4 +1,5 @@
 import { t } from '@/src/strings';
+import { CLEAR_ON_ATTACH } from './dtach';
 import { saysNothing } from './prompts';
 import { runLink } from './shellLink';
 
@@ -12,10 +13,11 @@ const PASSING_FAULTS = [
   'consoleRefused',
   'notProxmox',
   'redirected',
+  // An upgrade restarts the services that open shells.
+  'server',
 ];
 
-const isPassing = ({ kind, status }) =>
-  PASSING_FAULTS.includes(kind) || (kind === 'upgradeRefused' && status >= 502);
+const isPassing = ({ kind, refusal }) => !refusal && PASSING_FAULTS.includes(kind);
 
 /**
  * A shell's life across its links. `onChange` gets parts of its state:
@@ -23,7 +25,7 @@ const isPassing = ({ kind, status }) =>
  *   resumeId    set while a dtach session on the node belongs to this tab
  *   attached    whether this link is inside that session
  *   ending      why it ended: closed, exited or gone
- *   error, blank, canAttach, atLogin, dtachFailed
+ *   error, blank, attachOffered, canAttach, atLogin, dtachFailed
  *
  * `resumables` is `{ wanted(), begin(), forget(id) }`, and `output` takes items for the page.
  */
@@ -51,7 +53,7 @@ export function createShell({
     onChange(change);
   }
 
-  const note = (name, more) => output({ note: t(`terminal.notes.${name}`), ...more });
+  const note = (name, modes) => output({ note: t(`terminal.notes.${name}`), modes });
   const redraw = () => size && current?.askForRedraw(() => size);
 
   function leaveLink(change) {
@@ -61,6 +63,7 @@ export function createShell({
     current = undefined;
     update({
       attached: false,
+      attachOffered: false,
       canAttach: false,
       atLogin: false,
       error: null,
@@ -89,7 +92,7 @@ export function createShell({
   const outcomes = {
     attached() {
       if (everAttached) {
-        note('resumed');
+        note('resumed', 'takeBack');
         redraw();
       }
       everAttached = true;
@@ -126,10 +129,17 @@ export function createShell({
     },
   };
 
+  /** A container's console begins by clearing the screen, which would take the last lines with it. */
+  function showOpening(chunk) {
+    const bytes = atob(chunk).replace(CLEAR_ON_ATTACH, '');
+    output(btoa(bytes));
+    update({ blank: saysNothing(bytes) });
+  }
+
   function adopt(link) {
     const facts = { resuming: Boolean(state.resumeId), user: link.user };
     if (size) link.resize(size);
-    if (!facts.resuming && state.blank !== undefined) note('reconnected', { reset: true });
+    if (!facts.resuming && state.blank !== undefined) note('reconnected', 'reset');
     if (!facts.resuming) update({ status: 'connected', blank: true });
 
     current = runLink({
@@ -137,10 +147,7 @@ export function createShell({
       node,
       resumable,
       probe,
-      output(chunk) {
-        output(chunk);
-        if (state.blank !== false) update({ blank: saysNothing(atob(chunk)) });
-      },
+      output: (chunk) => (state.blank === false ? output(chunk) : showOpening(chunk)),
       on: {
         prompt: update,
         outcome: (name) => outcomes[name](facts),
@@ -150,8 +157,9 @@ export function createShell({
           if (!heardFromShell && current.resumesItself()) resumeSoon();
           else if (state.status === 'stalled') update({ status: 'connected' });
         },
+        doubt: () => current.resumesItself() && resumeSoon(),
         handOver() {
-          note('outerShell', { reset: true });
+          note('outerShell', 'setAside');
           update({ status: 'connected' });
         },
         end() {

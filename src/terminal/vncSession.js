@@ -59,7 +59,7 @@ export function createVncSession({ openLink, outlivesLink, toPage, onChange }) {
       const opened = await openLink();
       if (mine !== id) return opened.close();
       link = opened;
-      timer = setTimeout(() => lose(), TIMEOUT_MS);
+      timer = setTimeout(() => lose(new ProxmoxError('timeout')), TIMEOUT_MS);
       toPage({ type: 'open', id, password: link.password });
       for (let data; (data = await opened.read()) !== null && mine === id;) {
         watch?.heard();
@@ -108,6 +108,7 @@ export function createVncSession({ openLink, outlivesLink, toPage, onChange }) {
   return {
     connect,
     close: leaveLink,
+    stall: () => watch?.stall(),
 
     /** What the page meant for an earlier link never reaches this one. */
     onMessage: (message) => link && message.id === id && fromPage[message.type](message),

@@ -84,7 +84,16 @@ test('a stopped container offers Start, then opens in the terminal', async ({
   await expect(text(page, 'staging-web is not running')).toBeVisible();
   expect(cluster.sent(/POST \/nodes/)).toEqual([]);
   await tap(page, 'Start');
-  await (await terminalOf(page)).shows(/staging-web login:$/);
+  const terminal = await terminalOf(page);
+  await terminal.shows(/staging-web login:$/);
+
+  cluster.world.setGuestStatus(cluster.world.guest('staging-web'), 'stopped');
+  await tap(page, 'Reconnect');
+  await expect(text(page, 'staging-web is not running')).toBeVisible();
+  await tap(page, 'Start…');
+  await tap(page, 'Start');
+  await terminal.shows(/^staging-web login:\n── Reconnected ──\nstaging-web login:$/);
+  await expect(page.getByRole('tab')).toHaveText(['staging-web']);
 
   await tap(page, 'Back');
   await expect(button(page, 'Shutdown')).toBeEnabled();

@@ -217,7 +217,9 @@ test('version 4 shows shells and containers through VNC', async ({ page, startCl
   expect(cluster.sent(/POST .*vncshell/)).toHaveLength(1);
   await tap(page, 'Reconnect');
   await shell.connected();
+  await expect(text(page, /^Connected/)).toBeVisible();
   await tap(page, 'Back');
+  await tap(page.getByRole('dialog', { name: 'Leave and end this shell?' }), 'End shell');
 
   await openConsole(page, 'pihole');
   await logIn(await viewerOf(page), screenOf(cluster.world.guest('pihole')), cluster);

@@ -1,5 +1,6 @@
 import { openGuest } from '../support/guests.mjs';
 import { expect, tap, test, text } from '../support/screenshots.mjs';
+import { terminalOf } from '../support/terminal.mjs';
 import { openConsole, viewerOf } from '../support/vnc.mjs';
 
 test("a VM's console", async ({ page, startCluster, enter, shoot }) => {
@@ -31,6 +32,17 @@ test("a VM's console", async ({ page, startCluster, enter, shoot }) => {
   await shoot('console-reconnecting');
   await page.context().setOffline(true);
   await shoot('console-offline');
+});
+
+test("a container's console after it stops", async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  await enter(cluster);
+  await openConsole(page, 'pihole');
+  await (await terminalOf(page)).shows(/login:$/);
+  cluster.world.setGuestStatus(cluster.world.guest('pihole'), 'stopped');
+  await tap(page, 'Reconnect');
+  await expect(text(page, 'pihole is not running')).toBeVisible();
+  await shoot('console-text-stopped');
 });
 
 for (const [state, login, name, words] of [

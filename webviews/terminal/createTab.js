@@ -4,7 +4,7 @@ import { WebLinksAddon } from '@xterm/addon-web-links';
 import { Terminal } from '@xterm/xterm';
 import { post } from '../shared/bridge';
 import { createBacklog } from './backlog';
-import { resetModes, restoreModes, watchModes } from './modes';
+import { modeChanges, restoreModes, watchModes } from './modes';
 
 const SCROLLBACK_LINES = 10_000;
 
@@ -54,7 +54,12 @@ export function createTab(stage, look) {
     (text) => (typing || !restoring) && post('input', { id: tab.id, text, typed: typing }),
   );
   terminal.onBinary((bytes) => post('input', { id: tab.id, bytes }));
-  watchModes(terminal, (modes) => post('modes', { id: tab.id, modes }));
+  let modesOn = [];
+  watchModes(terminal, (modes) => {
+    modesOn = modes;
+    post('modes', { id: tab.id, modes });
+  });
+  const changes = modeChanges(terminal, () => modesOn);
 
   function asUser(send) {
     typing = true;
@@ -64,7 +69,7 @@ export function createTab(stage, look) {
 
   function write(items) {
     for (const item of items) {
-      if (item.reset) backlog.addStep(() => resetModes(terminal));
+      if (item.modes) backlog.addStep(changes[item.modes]);
       if (item.note) backlog.addStep(() => noteLine(item.note));
       if (typeof item === 'string') backlog.add(atob(item));
     }

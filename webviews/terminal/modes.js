@@ -28,10 +28,35 @@ export function watchModes(terminal, onChange) {
 export const restoreModes = (modes) => modes.map((mode) => `\x1b[?${mode}h`).join('');
 
 /** Undoes whatever a program that was cut off had set, and keeps the scrollback. */
-export function resetModes(terminal) {
+function resetModes(terminal) {
   // Leaving the alternate screen also moves the cursor, so it is done only when on it.
   const modes = TRACKED.filter(
     (mode) => mode !== 1049 || terminal.buffer.active.type === 'alternate',
   );
   return `\x18\x1b[?${modes.join(';')}l\x1b[!p`;
+}
+
+/**
+ * What becomes of the modes when the link changes; each gives the text to write. A program that is
+ * resumed does not set its modes again, so they are put aside while a login has the screen.
+ */
+export function modeChanges(terminal, getModes) {
+  let aside;
+
+  function reset() {
+    aside = undefined;
+    return resetModes(terminal);
+  }
+
+  return {
+    reset,
+    setAside() {
+      aside ??= getModes();
+      return resetModes(terminal);
+    },
+    takeBack() {
+      const modes = aside;
+      return modes && reset() + restoreModes(modes);
+    },
+  };
 }

@@ -41,9 +41,12 @@ export function createScrolling(getTerminal) {
 
   function glide(point, since) {
     frame = requestAnimationFrame((now) => {
-      const elapsed = Math.max(0, now - since);
-      speed *= GLIDE[programScrolls(getTerminal()) ? 'program' : 'scrollback'] ** elapsed;
-      if (Math.abs(speed) > SLOWEST_GLIDE && scrollBy(speed * elapsed, point)) glide(point, now);
+      const kept = GLIDE[programScrolls(getTerminal()) ? 'program' : 'scrollback'];
+      const before = speed;
+      speed *= kept ** Math.max(0, now - since);
+      // The exact distance, so that a fling goes as far however few frames it gets.
+      const pixels = (speed - before) / Math.log(kept);
+      if (Math.abs(before) > SLOWEST_GLIDE && scrollBy(pixels, point)) glide(point, now);
       else stop();
     });
   }

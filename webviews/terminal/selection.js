@@ -95,6 +95,8 @@ export function createSelection(getTerminal) {
         hidden = false;
         startDrag(wordAt(getTerminal(), cellAt(getTerminal(), point)));
         extendTo(point);
+        // xterm reports no change when the same cells are selected again after being cleared.
+        redraw();
       },
       holdMove: extendTo,
       holdEnd: endDrag,

@@ -3,17 +3,13 @@ import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import { useTranslation } from 'react-i18next';
 import { IconButton, MenuSheet, useSheet } from '@/src/components/kit';
 import { useShellsOf } from '@/src/hooks/useShells';
-import { queryClient } from '@/src/stores/queryClient';
-import { addShell, resumeShell } from '@/src/stores/shells';
+import { addShell, knownNodes, resumeShell } from '@/src/stores/shells';
 import { leftRunningRow } from './leftRunningRow';
 
 export default function NewShellButton({ shell: { connectionId, target } }) {
   const { t } = useTranslation();
   const menu = useSheet();
   const { tabless } = useShellsOf(connectionId);
-  // The terminal polls nothing, so these are the nodes as the Dashboard last saw them.
-  const knownNodes = () =>
-    queryClient.getQueryData([connectionId, 'resources'])?.nodes ?? [{ name: target.node }];
 
   const items = [
     ...tabless.map((session) => ({
@@ -34,7 +30,7 @@ export default function NewShellButton({ shell: { connectionId, target } }) {
       <IconButton
         icon={PlusSignIcon}
         label={t('terminal.newShell')}
-        onPress={() => menu.show(knownNodes())}
+        onPress={() => menu.show(knownNodes(connectionId) ?? [{ name: target.node }])}
       />
       <MenuSheet title={t('terminal.newShell')} items={items} {...menu.props} />
     </>

@@ -5,6 +5,7 @@ import { reportSave } from '@/src/components/kit';
 import { useOnline } from '@/src/hooks/useOnline';
 import { usePasswordInstead } from '@/src/hooks/usePasswordInstead';
 import { chooseResumable, forgetResumable, useResumableShells } from '@/src/stores/resumableShells';
+import { useSessions } from '@/src/stores/sessions';
 import { closeShell, display } from '@/src/stores/shells';
 import ConsoleNotice from './ConsoleNotice';
 import { shellAdvice } from './shellAdvice';
@@ -16,14 +17,14 @@ export default function ShellNotice({ shell }) {
   const online = useOnline();
   const toPassword = usePasswordInstead(connectionId);
   const [dismissed, setDismissed] = useState(null);
-  const advice = shellAdvice(
-    shell,
-    useResumableShells(({ choices }) => choices[connectionId]),
-    online,
-  );
+  const signedIn = useSessions(({ sessions }) => Boolean(sessions[connectionId]));
+  const resumableChoice = useResumableShells(({ choices }) => choices[connectionId]);
+  const advice = shellAdvice(shell, { online, signedIn, resumableChoice });
   if (!advice || advice.name === dismissed) return null;
 
   const { connect, attach } = display.shell(id);
+  const toCluster = (inner) =>
+    navigation.navigate('Cluster', { connectionId, ...inner }, { pop: true });
   const handlers = {
     retry: connect,
     reconnect: connect,
@@ -38,7 +39,9 @@ export default function ShellNotice({ shell }) {
     dismiss: () => setDismissed(advice.name),
     turnOn: () => reportSave(chooseResumable(connectionId, true)),
     notNow: () => reportSave(chooseResumable(connectionId, false)),
-    signIn: () => navigation.navigate('Cluster', { connectionId }, { pop: true }),
+    signIn: toCluster,
+    startGuest: () =>
+      toCluster({ screen: 'Console', params: { vmid: shell.target.vmid }, initial: false }),
     usePassword: toPassword,
   };
 
@@ -48,6 +51,7 @@ export default function ShellNotice({ shell }) {
       {...notice}
       actions={actions.map((action) => ({
         label: t(`terminal.actions.${action}`),
+        disabled: handlers[action] === attach && !shell.canAttach,
         onPress: () => handlers[action](),
       }))}
     />

@@ -121,7 +121,8 @@ export default function TerminalHost() {
               <SelectionMenu area={selection} onPaste={paste.fromClipboard} send={send} />
             )}
           </View>
-          {shell && <ShellNotice key={shell.id} shell={shell} />}
+          {/* An offer that was hidden on one link is made again on the next. */}
+          {shell && <ShellNotice key={`${shell.id} ${shell.status}`} shell={shell} />}
           {shell && bars[bar.name]}
         </ConsoleFrame>
         <PasteSheet paste={paste} />

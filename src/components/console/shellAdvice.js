@@ -9,17 +9,33 @@ const advice = (name, tone, actions, values) => ({
   message: t(`terminal.advice.${name}.message`, values),
 });
 
-function failureAdvice({ error, target, resumeId }) {
-  if (error.refusal === 'token') return advice('token', 'warning', ['usePassword', 'close']);
+const REMEDIES = { token: ['usePassword'], guestStopped: ['startGuest'], privilege: ['retry'] };
+
+function failureAdvice({ error, target, resumeId }, { online, signedIn }) {
+  const giveUp = resumeId ? 'forget' : 'close';
   if (error.refusal)
-    return advice(error.refusal, 'warning', ['close'], {
+    return advice(error.refusal, 'warning', [...(REMEDIES[error.refusal] ?? []), giveUp], {
+      name: target.name,
       privilege: target.vmid ? 'VM.Console' : 'Sys.Console',
     });
-  const needsSignIn = /^(unauthorized|certificate)/.test(error.kind);
+  const failure = { ...describeError(error), tone: 'danger', actions: ['retry', giveUp] };
+  if (/^(unauthorized|certificate)/.test(error.kind))
+    return signedIn
+      ? advice('signedIn', 'muted', failure.actions)
+      : { ...failure, actions: ['signIn', 'close'] };
+  if (!online) return advice('failedOffline', 'warning', failure.actions);
+  return error.kind === 'unreachable'
+    ? { ...failure, message: t('errors.unreachable.lost') }
+    : failure;
+}
+
+function resumingAdvice({ error, blank }) {
+  // A shell left on a node that never returns would otherwise stay listed for good.
+  const mayBeLost = blank === undefined && ['nodeUnreachable', 'server'].includes(error.kind);
+  const reason = describeError(error).title;
   return {
-    ...describeError(error),
-    tone: 'danger',
-    actions: needsSignIn ? ['signIn', 'retry'] : ['retry', resumeId ? 'forget' : 'close'],
+    ...advice('resuming', 'warning', mayBeLost ? ['close', 'forget'] : [], { reason }),
+    busy: true,
   };
 }
 
@@ -28,7 +44,7 @@ function connectedAdvice(shell, resumableChoice) {
   if (shell.atLogin) return advice(shell.resumeId ? 'loginToResume' : 'login', 'accent', []);
   if (shell.fullScreen) return null;
   if (shell.dtachFailed) return advice('noDtach', 'warning', ['dismiss']);
-  if (shell.canAttach)
+  if (shell.attachOffered)
     return shell.resumeId
       ? advice('resumeHere', 'accent', ['resumeHere', 'dismiss'])
       : advice('makeResumable', 'accent', ['makeResumable', 'dismiss']);
@@ -36,7 +52,7 @@ function connectedAdvice(shell, resumableChoice) {
 }
 
 /** What the user should be told about a shell, as `{ tone, title, message, actions }`, if anything. */
-export function shellAdvice(shell, resumableChoice, online = true) {
+export function shellAdvice(shell, { online, signedIn, resumableChoice }) {
   if (!online && ['stalled', 'resuming'].includes(shell.status))
     return advice('offline', 'warning', []);
   switch (shell.status) {
@@ -45,12 +61,7 @@ export function shellAdvice(shell, resumableChoice, online = true) {
     case 'stalled':
       return { ...advice('stalled', 'warning', []), busy: true };
     case 'resuming':
-      return (
-        shell.error && {
-          ...advice('resuming', 'warning', [], { reason: describeError(shell.error).title }),
-          busy: true,
-        }
-      );
+      return shell.error && resumingAdvice(shell);
     case 'detached':
       return shell.ending
         ? advice('otherAccount', 'muted', ['resume', 'forget'])
@@ -61,7 +72,7 @@ export function shellAdvice(shell, resumableChoice, online = true) {
         'close',
       ]);
     case 'failed':
-      return failureAdvice(shell);
+      return failureAdvice(shell, { online, signedIn });
     default:
       return null;
   }

@@ -6,7 +6,8 @@ import { useOnline } from '@/src/hooks/useOnline';
 /** Why a VNC console is not connected, in the terminal's words wherever they fit. */
 export default function LinkNotice({ target, status, error, onReconnect }) {
   const { t } = useTranslation();
-  const offline = !useOnline() && Boolean(target.vmid);
+  const online = useOnline();
+  const offline = !online && Boolean(target.vmid);
 
   if (offline || status === 'reconnecting') {
     return (
@@ -19,20 +20,17 @@ export default function LinkNotice({ target, status, error, onReconnect }) {
     );
   }
 
-  const advice = shellAdvice({ target, status, error, ending: 'closed' });
+  const advice = shellAdvice({ target, status, error, ending: 'closed' }, { online });
   if (!advice) return null;
+  const label = t(status === 'failed' ? 'common.retry' : 'terminal.reconnect');
   return (
     <ConsoleNotice
       tone={advice.tone}
       title={advice.title}
       message={advice.message}
       busy={advice.busy}
-      actions={[
-        {
-          label: t(status === 'failed' ? 'common.retry' : 'terminal.reconnect'),
-          onPress: onReconnect,
-        },
-      ]}
+      // A stalled shell may still be at work, and a new link would end it.
+      actions={status === 'stalled' ? [] : [{ label, onPress: onReconnect }]}
     />
   );
 }

@@ -16,6 +16,7 @@ import { useVncSession } from '@/src/hooks/useVncSession';
 import { useTerminalOptions } from '@/src/stores/terminalOptions';
 import { prepareTyping } from '@/src/terminal/typing';
 import LinkNotice from './LinkNotice';
+import ShellGuard from './ShellGuard';
 import StageOverlay from './StageOverlay';
 import VncHeader from './VncHeader';
 import VncKeys from './VncKeys';
@@ -87,6 +88,7 @@ export default function VncConsole({ target, graphical = false, children }) {
       )}
       <VncKeys name={target.name} graphical={graphical} keyboard={keyboard} paste={paste} />
       <PasteSheet paste={paste} />
+      {!target.vmid && <ShellGuard live={connected || status === 'stalled'} />}
     </ConsoleFrame>
   );
 }

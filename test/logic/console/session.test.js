@@ -70,7 +70,7 @@ test('a link that drops as soon as it opens is not reopened for ever', async () 
 test('a server that never greets is given up on', async () => {
   const rig = await start({ opens: false });
   await wait(15_000);
-  expect(rig).toMatchObject({ status: 'failed', error: { kind: 'consoleRefused' } });
+  expect(rig).toMatchObject({ status: 'failed', error: { kind: 'timeout' } });
   expect(rig.links[0].close).toHaveBeenCalled();
 });
 
@@ -98,6 +98,15 @@ test("a node's shell is kept through a silence, and never restarted unasked", as
   expect(rig.links).toHaveLength(1);
 });
 
+test.each([
+  [true, 'reconnecting'],
+  [false, 'stalled'],
+])('going offline shows at once (outlivesLink: %s)', async (outlivesLink, status) => {
+  const rig = await start({ outlivesLink });
+  rig.session.stall();
+  expect(rig.status).toBe(status);
+});
+
 test('a link that opens after the screen was left is closed', async () => {
   const rig = await start();
   rig.session.connect();
@@ -112,7 +121,10 @@ test.each([
   [{ ticket: 'PVEVNC:6B3FD779::k5' }, 'PVEVNC:6'],
   [{ ticket: 'PVEVNC:6B3FD779::k5', password: 12345678 }, '12345678'],
 ])('the password of %j', async (grant, password) => {
-  const client = { post: async () => ({ port: '5900', ...grant }), openSocket: jest.fn(fakeLink) };
+  const client = {
+    post: async () => ({ port: '5900', ...grant }),
+    openSocket: jest.fn(async () => fakeLink()),
+  };
   expect(await openVnc(client, { node: 'pve1' })).toMatchObject({ password });
   expect(client.openSocket.mock.calls[0][1]).toEqual({ port: 5900, vncticket: grant.ticket });
 });

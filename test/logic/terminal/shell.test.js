@@ -25,7 +25,7 @@ function fakeLink(user) {
 async function start({ user = 'root@pam', wanted = true, resumeId } = {}) {
   const world = { state: {}, screen: '', reachable: true, forget: jest.fn() };
   world.openLink = jest.fn(async () => {
-    if (!world.reachable) throw { kind: world.failure ?? 'unreachable' };
+    if (!world.reachable) throw world.failure ?? { kind: 'unreachable' };
     return (world.link = fakeLink(user));
   });
   world.shell = createShell({
@@ -53,6 +53,8 @@ afterEach(() => jest.clearAllTimers());
 
 test.each([
   ['a login prompt', 'oncall@pve', 'pve1 login: '],
+  ['a half-typed login name', 'oncall@pve', 'pve1 login: ro'],
+  ['a half-answered question', 'root@pam', 'Do you want to continue? [Y/n] n'],
   ['a password prompt', 'root@pam', "root@pve1's password: "],
   ['a question from ssh', 'root@pam', 'Are you sure you want to continue connecting (yes/no)? '],
   ['a program that is still printing', 'root@pam', 'updating\r\n'],
@@ -114,14 +116,17 @@ test('after a drop it backs off, only attaches, and replays no key', async () =>
   expect(world.screen).toMatch(/\x1b\[K\[Resumed[^\]]*missing\]$/);
 });
 
-test('a refusal that will not pass stops the retries and keeps the session', async () => {
-  const world = await startAttached();
-  Object.assign(world, { reachable: false, failure: 'unauthorized' });
-  await world.link.emit(null);
-  await pass(60_000);
-  expect(world.openLink).toHaveBeenCalledTimes(2);
-  expect(world.state).toMatchObject({ status: 'failed', resumeId: ID });
-});
+test.each([{ kind: 'unauthorized' }, { kind: 'server', refusal: 'token' }])(
+  '%j stops the retries and keeps the session',
+  async (failure) => {
+    const world = await startAttached();
+    Object.assign(world, { reachable: false, failure });
+    await world.link.emit(null);
+    await pass(60_000);
+    expect(world.openLink).toHaveBeenCalledTimes(2);
+    expect(world.state).toMatchObject({ status: 'failed', resumeId: ID });
+  },
+);
 
 test('exit ends the shell even when the server leaves the socket open', async () => {
   const world = await startAttached();
@@ -198,4 +203,74 @@ test('a resumable shell takes a new link once a stalled server is back', async (
   world.reachable = true;
   await pass(5000);
   expect(world.openLink).toHaveBeenCalledTimes(2);
+});
+
+test('an error from services that are restarting does not stop the retries', async () => {
+  const world = await startAttached();
+  Object.assign(world, { reachable: false, failure: { kind: 'server' } });
+  await world.link.emit(null);
+  await pass(1250);
+  expect(world.openLink).toHaveBeenCalledTimes(3);
+});
+
+test.each([
+  ['Enter', '\r'],
+  ['Ctrl+C', '\x03'],
+])('a resumable link that swallows %s is replaced, though the server answers', async (_, key) => {
+  const world = await startAttached();
+  world.shell.write(key, true);
+  await pass(4000);
+  expect(world.openLink).toHaveBeenCalledTimes(2);
+  expect(world.link.written).toBe('');
+});
+
+test('a password typed without echo costs no link', async () => {
+  const world = await startAttached();
+  world.shell.write('s', true);
+  await pass(2990);
+  world.shell.write('\r', true);
+  await pass(2000);
+  await world.link.emit('\r\n');
+  world.shell.write('s', true);
+  await pass(60_000);
+  expect(world.openLink).toHaveBeenCalledTimes(1);
+});
+
+test('a plain shell keeps its link whatever goes unanswered', async () => {
+  const { link, shell } = await start({ wanted: false });
+  shell.write('\r', true);
+  await pass(60_000);
+  expect(link.close).not.toHaveBeenCalled();
+});
+
+test.each([10_000, 60_000])(
+  'a link that hangs for %i ms between the banner and the prompt, then drops, is replaced',
+  async (ms) => {
+    const world = await start({ resumeId: ID });
+    await world.link.emit('Linux pve1\r\n');
+    await pass(ms);
+    await world.link.emit(null);
+    await pass(250);
+    expect(world.openLink).toHaveBeenCalledTimes(2);
+  },
+);
+
+test.each([
+  ['pve1 login: ', true],
+  ['pve1 login: me', true],
+  ['pve1 login: me\r\nPassword: ', true],
+  ['pve1 login: me\r\nPassword: \r\n', true],
+  ['pve1 login: me\r\nPassword: \r\nLast login: today\r\n', false],
+  ['pve1 login: me\r\nPassword: \r\nme@pve1:~$ su\r\nPassword: ', false],
+])('%j is the Linux login: %s', async (output, atLogin) => {
+  const { link, state } = await start({ user: 'oncall@pve' });
+  await link.emit(output);
+  expect(state.atLogin).toBe(atLogin);
+});
+
+test('the offer stays in place, out of use, while a command runs', async () => {
+  const { link, state } = await start();
+  await link.emit('~ > ');
+  await link.emit('apt update\r\n');
+  expect(state).toMatchObject({ attachOffered: true, canAttach: false });
 });
