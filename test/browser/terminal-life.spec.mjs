@@ -2,7 +2,8 @@ import { enterCluster } from '../../dev/drive.mjs';
 import { button, expect, tap, test, text } from '../support/browser.mjs';
 import { openShell, terminalOf } from '../support/terminal.mjs';
 
-const COUNTING = 'i=0; while sleep 0.2; do echo count $((i += 1)); done';
+// It stays on one line, so nothing scrolls away. Without the trap, Ctrl+C is lost as a sleep ends.
+const COUNTING = String.raw`(trap exit INT; while sleep 0.2; do printf '\rcount %d' $((i += 1)); done)`;
 const TERMPROXY = /POST .*termproxy/;
 
 const lastCount = async (terminal) =>
@@ -56,6 +57,7 @@ test('a plain shell that ends keeps its scrollback, and no key is replayed', asy
   cluster.cutLinks();
   await expect(text(page, 'Reconnect starts a new shell')).toBeVisible();
   await terminal.run('old=replayed');
+  await terminal.keysReachedApp();
   expect(cluster.sent(TERMPROXY)).toHaveLength(1);
 
   await tap(page, 'Reconnect');
@@ -74,13 +76,14 @@ test('a resumable shell counts on through cuts, and exit does not loop', async (
   await enter(cluster);
   const terminal = await openShell(page, 'Turn on');
   await terminal.run(`stat -c folder:%a .quorate; ${COUNTING}`);
-  await terminal.shows(/folder:700[^]*count 2/);
+  await terminal.shows(/folder:700\ncount \d/);
 
   const restore = cluster.faults.add({ cut: 'before' });
   cluster.cutLinks();
   await expect(text(page, 'keeps trying to resume')).toBeVisible();
   const atCut = await lastCount(terminal);
   await page.keyboard.press('Control+c');
+  await terminal.keysReachedApp();
   restore();
   await terminal.shows('Output from the gap is missing');
   await expect.poll(() => lastCount(terminal)).toBeGreaterThan(atCut + 3);
@@ -120,13 +123,14 @@ test('a shell left running is resumed after the app restarts', async ({
   await enter(await startCluster());
   const terminal = await openShell(page, 'Turn on');
   await terminal.run(COUNTING);
-  await terminal.shows('count 3');
+  await terminal.shows(/count \d+$/);
+  const atClose = await lastCount(terminal);
   await closeTab(page, 'go on running');
 
   await page.reload();
   await enterCluster(page, 'Home lab');
   await page.getByRole('button', { name: /^Resume on atlas/ }).tap();
-  await expect.poll(() => lastCount(terminal)).toBeGreaterThan(3);
+  await expect.poll(() => lastCount(terminal)).toBeGreaterThan(atClose + 3);
 
   await tap(page, 'New shell');
   await tap(page, 'cygnus');
@@ -159,12 +163,17 @@ test('behind a Linux login nothing is typed until the user says so', async ({
     await terminal.focus();
   }
   await logIn('Make resumable');
-  await terminal.run('kept=yes; echo set:$kept');
+  await terminal.run(String.raw`kept=yes; printf '\e[?1h'; echo set:$kept; head -1 | cat -v`);
   await terminal.shows('set:yes');
 
   cluster.cutLinks();
   await expect(text(page, 'Log in again to resume')).toBeVisible();
   await logIn('Resume');
+  // The program still has the cursor mode that it asked for before the login.
+  await terminal.shows('Output from the gap is missing');
+  await terminal.keys('Up');
+  await page.keyboard.press('Enter');
+  await terminal.shows(/\^\[OA\nroot@atlas:~#$/);
   await terminal.run('echo kept:$kept');
   await terminal.shows('kept:yes');
   await expect(terminal.screen).not.toContainText('incorrect');
@@ -175,6 +184,7 @@ test('a shell outlives its session and its web view', async ({ page, startCluste
   await enter(cluster);
   const terminal = await openShell(page);
   await terminal.run('kept=yes; echo early:$kept');
+  await terminal.shows('early:yes');
 
   cluster.accounts.expireTickets();
   await tap(page, 'New shell');
@@ -211,6 +221,7 @@ test('unanswered keys lead to a check of the link, and the shell is kept', async
   await terminal.type('a');
   await status(page, 'No answer');
   await terminal.type('dropped');
+  await terminal.keysReachedApp();
   restore();
   await status(page, 'Connected');
   await terminal.run('b');

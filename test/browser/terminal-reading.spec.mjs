@@ -12,9 +12,20 @@ const topLine = async () => Number((await terminal.lines())[0]);
 const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 const choose = (page, name) => page.getByRole('menuitem', { name }).tap();
 
+/** The menu follows the selection, and a tap made as it moves would be lost. */
+async function copyAll(page) {
+  const place = () => page.getByRole('menu').boundingBox();
+  const before = await place();
+  await choose(page, 'Select all');
+  await expect.poll(place).not.toEqual(before);
+  await choose(page, 'Copy');
+}
+
 test('the scrollback glides, holds still under new output, and jumps back', async ({ page }) => {
-  await terminal.run('seq 9000; until [ -e go ]; do sleep 0.1; done; seq 9001 9500; touch done');
-  await terminal.shows(/9000$/);
+  await terminal.run(
+    'seq 9000; printf idle; until [ -e go ]; do sleep 0.1; done; seq 9001 9500; touch done',
+  );
+  await terminal.shows(/9000\nidle$/);
   const bottom = await topLine();
   await terminal.swipe(300);
   await expect.poll(topLine).toBeLessThan(bottom - 15);
@@ -45,7 +56,7 @@ test('a swipe scrolls less and htop, and a tap clicks', async ({ page }) => {
   await terminal.atPrompt();
 
   await terminal.run(
-    '(for i in $(seq 150); do sleep 99 & done; htop -p $(jobs -p | paste -sd,); kill $(jobs -p))',
+    '(for i in $(seq 150); do sleep 600 & done; htop -p $(jobs -p | paste -sd,); kill $(jobs -p))',
   );
   const firstPid = async () =>
     parseInt(
@@ -63,7 +74,7 @@ test('a swipe scrolls less and htop, and a tap clicks', async ({ page }) => {
 
 test('a long press selects a word, and its handle widens the selection', async ({ page }) => {
   await terminal.run('clear; echo "full: /mnt/pve/backup-nfs 97% used"');
-  await terminal.shows(/^full/);
+  await terminal.shows(/^full.*\nroot@atlas/);
   await terminal.hold(await terminal.pointOf('backup'));
   await choose(page, 'Copy');
   await expect.poll(() => clipboard(page)).toBe('/mnt/pve/backup-nfs');
@@ -77,8 +88,7 @@ test('a long press selects a word, and its handle widens the selection', async (
   await expect.poll(() => clipboard(page)).toBe('/mnt/pve/backup-nfs 97%');
 
   await terminal.hold(await terminal.pointOf('used'));
-  await choose(page, 'Select all');
-  await choose(page, 'Copy');
+  await copyAll(page);
   await expect.poll(() => clipboard(page)).toMatch(/^full: .* used\nroot@atlas/);
 });
 
@@ -101,20 +111,21 @@ test('Find starts at the newest match and steps both ways', async ({ page }) => 
 test('rotating and pinching tell the server, and the size of type is remembered', async ({
   page,
 }) => {
-  async function serverAgrees() {
-    const { cols, rows } = await terminal.size();
-    await terminal.run('clear; stty size');
-    await terminal.shows(new RegExp(`^${rows} ${cols}\n`));
-  }
+  // A turn or a pinch passes through several sizes, so the server is asked over and over.
+  await terminal.run('while sleep 0.2; do printf "\\e[H\\e[J%s" "$(stty size)"; done');
+  const serverAgrees = () =>
+    expect(async () => {
+      const { cols, rows } = await terminal.size();
+      expect((await terminal.lines())[0]).toBe(`${rows} ${cols}`);
+    }).toPass({ timeout: 20_000 });
   const columns = async () => (await terminal.size()).cols;
   const upright = await columns();
 
   await page.setViewportSize({ width: 844, height: 390 });
   await expect.poll(columns).toBeGreaterThan(100);
   await serverAgrees();
-  expect((await button(page, 'Esc').boundingBox()).y).toBe(
-    (await button(page, 'Tab').boundingBox()).y,
-  );
+  const topOf = async (key) => (await button(page, key).boundingBox()).y;
+  await expect.poll(async () => (await topOf('Esc')) - (await topOf('Tab'))).toBe(0);
 
   await page.setViewportSize({ width: 390, height: 844 });
   await expect.poll(columns).toBe(upright);
@@ -122,6 +133,7 @@ test('rotating and pinching tell the server, and the size of type is remembered'
     [-1, 1].map((side) => [60, 90].map((reach) => ({ x: 195 + side * reach, y: 400 }))),
   );
   await expect.poll(columns).toBeLessThan(upright * 0.72);
+  await expect.poll(() => page.evaluate(() => localStorage['quorate.terminal'])).toBeDefined();
   await serverAgrees();
 
   const enlarged = await columns();
@@ -176,8 +188,7 @@ test('Ctrl+C ends a flood, and a long listing keeps its last 10,000 lines', asyn
   await terminal.run('seq 2000000');
   await terminal.shows(/2000000\nroot/);
   await terminal.hold(await terminal.pointOf('1999990'));
-  await choose(page, 'Select all');
-  await choose(page, 'Copy');
+  await copyAll(page);
   const last = Array.from({ length: 10_000 }, (_, index) => 1_990_001 + index).join('\n');
   await expect.poll(async () => (await clipboard(page)).includes(last)).toBe(true);
 });

@@ -21,6 +21,7 @@ test.describe('in a node shell', () => {
   test('a hardware keyboard types without a tap first', async ({ page }) => {
     await tap(page, 'Back');
     await tap(page, 'Terminal on atlas');
+    await expect(page.getByRole('toolbar')).toBeVisible();
     await terminal.atPrompt();
     await page.keyboard.press('l');
     await expect(terminal.frame.locator('.keyboard-input')).toBeFocused();
@@ -36,7 +37,7 @@ test.describe('in a node shell', () => {
   test('a command runs, and Ctrl from the key bar interrupts the next', async () => {
     await terminal.run('echo $((6 * 7)) é日本😀');
     await terminal.shows('\n42 é日本😀');
-    await terminal.run('echo be$((1))gun; sleep 600');
+    await terminal.run("sh -c 'echo be$((1))gun; exec sleep 600'");
     await terminal.shows('be1gun');
     await terminal.keys('Ctrl');
     await terminal.type('c');
@@ -100,7 +101,8 @@ test.describe('in a node shell', () => {
   });
 
   test('kana and accents arrive whole, once chosen', async ({ page }) => {
-    await terminal.run('clear; head -1 | od -An -tx1');
+    await terminal.run('clear; echo go$((1)); head -1 | od -An -tx1');
+    await terminal.shows('go1');
     for (const [draft, chosen] of [
       ['に', '日'],
       ['´', 'é'],
@@ -132,7 +134,7 @@ test.describe('in a node shell', () => {
     await terminal.type('e');
     await terminal.keys('Ctrl');
     await terminal.type('xy');
-    await terminal.shows(/Write/);
+    await terminal.shows(/Write.*: note/);
     await page.keyboard.press('Enter');
     await terminal.atPrompt();
     await terminal.run('cat note');
@@ -171,6 +173,7 @@ test.describe('in a node shell', () => {
     await terminal.keys('Snippets');
     await tap(page, 'Cluster status');
     await terminal.shows(/# pvecm status$/);
+    await terminal.focused();
     await terminal.run(' | grep Quorate');
     await terminal.shows(/Quorate: +Yes/);
 

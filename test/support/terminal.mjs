@@ -1,4 +1,4 @@
-import { expect, tap, text } from './browser.mjs';
+import { button, expect, tap, text } from './browser.mjs';
 
 const APP_KEYS = ['Fn', 'Paste', 'Snippets', 'Compose', 'Ctrl+Alt+Del'];
 
@@ -8,6 +8,12 @@ const watchForKey = () => ({
       'message',
       ({ data }) => /^(key|modifiers)/.test(data.type) && resolve(),
     ),
+  ),
+});
+
+const watchForMark = () => ({
+  arrived: new Promise((resolve) =>
+    window.addEventListener('message', ({ data }) => data === '{"type":"mark"}' && resolve()),
   ),
 });
 
@@ -69,10 +75,31 @@ export async function terminalOf(page, title = 'Terminal') {
       }
     },
 
+    focused: () => expect(frame.locator('.keyboard-input')).toBeFocused(),
+
     async focus() {
       await terminal.keys('Keyboard');
-      await expect(frame.locator('.keyboard-input')).toBeFocused();
+      await terminal.focused();
     },
+
+    /** Waits until the app has had all that was typed, for keys that show nothing. */
+    async keysReachedApp() {
+      const mark = await page.evaluateHandle(watchForMark);
+      await frame.locator('body').evaluate(() => parent.postMessage('{"type":"mark"}', '*'));
+      await mark.evaluate(({ arrived }) => arrived);
+    },
+
+    /** Waits until the screen fills its room, and the app has told the server so. */
+    fitted: () =>
+      expect(async () => {
+        const { rows } = await terminal.size();
+        const [room, box] = [
+          await frame.locator('.stage').boundingBox(),
+          await screen.boundingBox(),
+        ];
+        expect(await lines()).toHaveLength(rows);
+        expect(Math.floor(room.height / (box.height / rows))).toBe(rows);
+      }).toPass({ timeout: 20_000 }),
 
     /** The middle of the cell where `words` last begin, or of the one `offset` cells on. */
     async pointOf(words, offset = 0) {
@@ -125,15 +152,9 @@ export async function openShell(page, answer = 'Not now') {
   await terminal.atPrompt();
   await tap(page, answer);
   if (answer === 'Turn on') await expect(text(page, 'Connected · resumable')).toBeVisible();
+  await expect(button(page, answer)).toHaveCount(0);
+  await terminal.fitted();
   await terminal.focus();
   await terminal.atPrompt();
-  // The offer has gone, and the screen has grown into its place.
-  await expect
-    .poll(
-      async () =>
-        (await terminal.frame.locator('.stage').boundingBox()).height -
-        (await terminal.screen.boundingBox()).height,
-    )
-    .toBeLessThan(20);
   return terminal;
 }
