@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/src/components/kit';
 import { formatBytes, formatTime, joinFacts } from '@/src/domain/format';
 import { looksOf } from './backupWords';
@@ -19,19 +18,17 @@ export default memo(function BackupRow({ file, title, onOpen }) {
           {remark ? <Text variant="detail">{`\n${remark}`}</Text> : null}
         </>
       }
-      trailing={
-        <View style={styles.figures}>
+      figures={
+        <>
           <Text live variant="label">
             {formatBytes(size)}
           </Text>
           <Text variant="detail" tone="muted" numberOfLines={1}>
             {format}
           </Text>
-        </View>
+        </>
       }
       onPress={() => onOpen(file)}
     />
   );
 });
-
-const styles = StyleSheet.create({ figures: { maxWidth: '40%', alignItems: 'flex-end' } });

@@ -31,7 +31,7 @@ export default function LastBackup({ guest: { node, vmid, lock } }) {
     ? {
         title: formatTime(last.ctime),
         subtitle: joinFacts(last.storage, t('backups.guest.kept', { count: files.length })),
-        trailing: <Text variant="label">{formatBytes(last.size)}</Text>,
+        figures: <Text variant="label">{formatBytes(last.size)}</Text>,
       }
     : { tone: 'warning', title: absence('title'), subtitle: absence('message') };
 

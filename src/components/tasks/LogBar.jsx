@@ -1,7 +1,15 @@
 import Copy01Icon from '@hugeicons/core-free-icons/Copy01Icon';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, copyText, IconButton, Pill, Text, Touchable } from '@/src/components/kit';
+import {
+  Button,
+  copyText,
+  IconButton,
+  Pill,
+  Text,
+  Touchable,
+  useCrowded,
+} from '@/src/components/kit';
 import { formatPercent } from '@/src/domain/format';
 import { size, space, themedStyles } from '@/src/theme';
 import { outcomeLooks } from './outcomeLooks';
@@ -10,6 +18,7 @@ import { outcomeLooks } from './outcomeLooks';
 export default function LogBar({ log, earlier, onShowProblem }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const context = useCrowded() ? 'short' : undefined;
   const { length, missing, problem } = log;
   const whole = missing === 0;
   const stuck = earlier.isError && !earlier.isFetching;
@@ -31,9 +40,13 @@ export default function LogBar({ log, earlier, onShowProblem }) {
         <Button label={t('common.retry')} variant="plain" onPress={() => earlier.fetchNextPage()} />
       )}
       {whole && problem && (
-        <Touchable style={styles.jump} onPress={onShowProblem}>
+        <Touchable
+          aria-label={t(`tasks.log.first.${problem.outcome}`)}
+          style={styles.jump}
+          onPress={onShowProblem}
+        >
           <Pill
-            label={t(`tasks.log.first.${problem.outcome}`)}
+            label={t(`tasks.log.first.${problem.outcome}`, { context })}
             tone={outcomeLooks[problem.outcome].tone}
           />
         </Touchable>

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBodyProps } from '@/src/components/kit';
 import { useCramped } from '@/src/hooks/useCramped';
-import { space } from '@/src/theme';
+import { radius, space } from '@/src/theme';
 
 /** The summary stays in view while the log scrolls: above it, or beside it on a low screen. */
 export default function TaskPanes({ summary, children }) {
@@ -12,7 +12,7 @@ export default function TaskPanes({ summary, children }) {
       <ScrollView
         tabIndex={0}
         alwaysBounceVertical={false}
-        style={cramped ? styles.beside : styles.above}
+        style={[styles.summary, cramped ? styles.beside : styles.above]}
         contentContainerStyle={styles.stack}
       >
         {summary}
@@ -25,7 +25,8 @@ export default function TaskPanes({ summary, children }) {
 const styles = StyleSheet.create({
   panes: { flex: 1, gap: space.md },
   sideBySide: { flexDirection: 'row' },
-  above: { flexGrow: 0, maxHeight: '50%' },
-  beside: { flexGrow: 0, width: '38%' },
+  summary: { flexGrow: 0, borderRadius: radius.card },
+  above: { maxHeight: '50%' },
+  beside: { width: '38%' },
   stack: { gap: space.md },
 });

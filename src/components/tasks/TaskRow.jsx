@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Row, Text } from '@/src/components/kit';
+import { Row, Text, useCrowded } from '@/src/components/kit';
 import { formatTime, joinFacts } from '@/src/domain/format';
+import { space } from '@/src/theme';
 import { outcomeLooks } from './outcomeLooks';
 import TaskDuration from './TaskDuration';
 import { taskTitle } from './taskTitle';
@@ -11,6 +12,7 @@ import { taskTitle } from './taskTitle';
 export default function TaskRow({ task, subject }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const crowded = useCrowded();
   const { icon, tone } = outcomeLooks[task.outcome];
   return (
     <Row
@@ -19,8 +21,8 @@ export default function TaskRow({ task, subject }) {
       lines={3}
       title={taskTitle(task, subject)}
       subtitle={joinFacts(subject && task.vmid, formatTime(task.starttime), task.user)}
-      trailing={
-        <View style={styles.result}>
+      figures={
+        <View style={crowded ? styles.inLine : styles.stacked}>
           <TaskDuration task={task} unitCount={1} variant="detail" tone="muted" />
           <Text variant="detailStrong" tone={tone}>
             {t(`tasks.outcomes.${task.outcome}`)}
@@ -34,5 +36,12 @@ export default function TaskRow({ task, subject }) {
 
 // The outcome is seen first and spoken last.
 const styles = StyleSheet.create({
-  result: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+  inLine: {
+    flexShrink: 1,
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+  },
 });

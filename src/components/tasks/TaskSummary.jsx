@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, ButtonRow, Card, IconTile, Text } from '@/src/components/kit';
+import { Button, ButtonRow, Card, IconTile, Text, useCrowded } from '@/src/components/kit';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
 import { formatTime, joinFacts } from '@/src/domain/format';
 import { isRunning } from '@/src/domain/taskList';
@@ -16,6 +16,7 @@ import TaskDuration from './TaskDuration';
 export default function TaskSummary({ task, log, title, guestNames }) {
   const { t } = useTranslation();
   const openGuest = useOpenGuest();
+  const crowded = useCrowded();
   const endtime = useTaskEndTime(task);
   const stopping = useStopTask(task.upid);
   const running = isRunning(task);
@@ -26,7 +27,7 @@ export default function TaskSummary({ task, log, title, guestNames }) {
     <>
       <Card role="group" aria-label={t('tasks.detail.result')}>
         <View style={styles.headline}>
-          <IconTile icon={icon} tone={tone} />
+          {!crowded && <IconTile icon={icon} tone={tone} />}
           <View style={styles.words}>
             <View style={styles.outcome}>
               <Text aria-live="polite" variant="heading" tone={tone}>
