@@ -9,10 +9,19 @@ import { schemaFaults } from './schemaCheck.mjs';
 export { button, tap, text } from '../../dev/drive.mjs';
 export { demoConnection, expect };
 
+/** Runs in the page. A script taps faster than a person, and the app would take it for double taps. */
+function spaceOutClicks() {
+  let clicks = 0;
+  const stamp = (event) =>
+    Object.defineProperty(event, 'timeStamp', { value: 1000 * (clicks += 1) });
+  if (window === top) addEventListener('click', stamp, { capture: true });
+}
+
 export const test = base.extend({
   page: async ({ page }, provide) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack));
+    await page.addInitScript(spaceOutClicks);
     await provide(page);
     expect(errors, 'unhandled errors').toEqual([]);
   },

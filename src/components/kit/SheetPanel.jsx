@@ -57,7 +57,7 @@ export default function SheetPanel({ open, onClose, title, icon, tone, children 
         />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <View style={styles.column}>
+        <View style={[styles.column, !open && styles.leaving]}>
           <BottomSheet
             ref={sheet}
             enablePanDownToClose

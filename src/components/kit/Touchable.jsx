@@ -1,11 +1,17 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { isStrayTap } from './strayTaps';
 
 /** The one pressable: everything that can be tapped answers in the same way. */
-export default function Touchable({ role = 'button', disabled = false, style, ...props }) {
+export default function Touchable({ role = 'button', disabled = false, onPress, style, ...props }) {
+  const control = useId();
+  const screen = useContext(NavigationContext);
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPress={(event) => !isStrayTap({ screen, control }, event) && onPress?.(event)}
       style={({ hovered, pressed }) => [
         style,
         hovered && styles.hovered,
