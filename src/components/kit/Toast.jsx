@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { radius, space, themedStyles, useTheme } from '@/src/theme';
+import { size, space, themedStyles, useTheme } from '@/src/theme';
 import Text from './Text';
 
 const useToast = create(() => ({ toast: null }));
@@ -28,7 +28,7 @@ export default function Toast() {
 
   return (
     toast && (
-      <View style={[styles.lane, { top: insets.top + space.lg }]}>
+      <View style={[styles.lane, { top: insets.top, left: insets.left, right: insets.right }]}>
         <View role="status" style={[styles.toast, { backgroundColor: colors[toast.tone] }]}>
           <Text variant="label" tone="onFill" centered>
             {toast.message}
@@ -42,15 +42,20 @@ export default function Toast() {
 const useStyles = themedStyles(() => ({
   lane: {
     position: 'absolute',
-    left: space.xl,
-    right: space.xl,
+    paddingTop: 10,
+    paddingHorizontal: size.gutter,
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  // It takes the header's place, where it hides no content.
   toast: {
+    width: '100%',
+    maxWidth: size.page - 2 * size.gutter,
+    minHeight: size.bar,
+    justifyContent: 'center',
     paddingHorizontal: space.lg,
     paddingVertical: 10,
-    borderRadius: radius.card,
+    borderRadius: size.bar / 2,
     boxShadow: '0 6px 18px rgba(0, 0, 0, 0.3)',
   },
 }));
