@@ -1,9 +1,11 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import GuestDetail from '@/src/components/guests/GuestDetail';
 import GuestList from '@/src/components/guests/GuestList';
 import NoGuestChosen from '@/src/components/guests/NoGuestChosen';
+import { PaneWidth } from '@/src/components/kit';
 import { useOpenGuest } from '@/src/hooks/useOpenGuest';
 import { size, themedStyles } from '@/src/theme';
 
@@ -13,7 +15,8 @@ const LIST_WIDTH = 384;
 export default function GuestsSplitView({ route }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const wide = useWindowDimensions().width >= size.page;
+  const { width } = useWindowDimensions();
+  const wide = width >= size.page;
   const openGuest = useOpenGuest();
   const [vmid, setVmid] = useState(null);
   const choose = useCallback((chosen) => {
@@ -21,20 +24,33 @@ export default function GuestsSplitView({ route }) {
     setVmid(chosen);
   }, []);
 
+  // Turned upright, the phone goes on showing the guest that was open.
+  useFocusEffect(
+    useCallback(() => {
+      if (wide || !vmid) return;
+      setVmid(null);
+      openGuest(vmid);
+    }, [wide, vmid, openGuest]),
+  );
+
   return (
     <View style={styles.panes}>
       <SafeAreaInsetsContext value={wide ? { ...insets, right: 0 } : insets}>
         <View style={wide ? { width: LIST_WIDTH + insets.left } : styles.fill}>
-          <GuestList
-            focusSearch={route.params?.search}
-            selectedVmid={wide ? vmid : null}
-            onOpen={wide ? choose : openGuest}
-          />
+          <PaneWidth value={wide ? LIST_WIDTH : width}>
+            <GuestList
+              focusSearch={route.params?.search}
+              selectedVmid={wide ? vmid : null}
+              onOpen={wide ? choose : openGuest}
+            />
+          </PaneWidth>
         </View>
       </SafeAreaInsetsContext>
       {wide && (
         <SafeAreaInsetsContext value={{ ...insets, left: 0 }}>
-          {vmid ? <GuestDetail vmid={vmid} onBack={null} /> : <NoGuestChosen />}
+          <PaneWidth value={width - LIST_WIDTH}>
+            {vmid ? <GuestDetail vmid={vmid} onBack={null} /> : <NoGuestChosen />}
+          </PaneWidth>
         </SafeAreaInsetsContext>
       )}
     </View>

@@ -84,7 +84,9 @@ test('from 768 points the detail opens beside the list', async ({ page, startClu
   expect((await button(page, 'Start').boundingBox()).x).toBeGreaterThan(row.x + row.width);
 
   await page.setViewportSize({ width: 767, height: 1024 });
-  await expect(button(page, 'Start')).toHaveCount(0);
+  await expect(guestRow(page, 'pihole')).toHaveCount(0);
+  await expectStatus(page, 'Running');
+  await tap(page, 'Back');
   await expect(page.getByRole('searchbox')).toHaveValue('pihole');
 });
 

@@ -45,5 +45,5 @@ export { useBodyProps } from './useBodyProps';
 export { useOnSheetShown, useSheet } from './useSheet';
 export { copyText } from './copyText';
 export { reportSave } from './reportSave';
-export { useCrowded } from './useCrowded';
+export { PaneWidth, useCrowded } from './useCrowded';
 export { useAnnouncement } from './useAnnouncement';
