@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Row } from '@/src/components/kit';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
 import { size, space } from '@/src/theme';
+import { describeOutcome } from './describeOutcome';
 import { nodeActionPrivileges } from './nodeActionPrivileges';
 
 export default function NodeActionFailure({ order, error, onDismiss }) {
   const { t } = useTranslation();
-  const verdict = error.kind === 'unconfirmed' ? 'unconfirmed' : 'failed';
   return (
     <View>
       <Row
-        title={t(`nodeActions.${verdict}`, { action: t(`nodeActions.${order.action}.label`) })}
+        title={describeOutcome(order.action, error)}
         trailing={
           <IconButton
             icon={Cancel01Icon}

@@ -6,7 +6,7 @@ import { joinFacts } from '@/src/domain/format';
 import { useConnectionId } from '@/src/hooks/useConnection';
 import { useOnline } from '@/src/hooks/useOnline';
 import { runNodeAction } from '@/src/stores/runNodeAction';
-import { t } from '@/src/strings';
+import { describeOutcome } from './describeOutcome';
 
 /** Sends a node's actions, one at a time, and leads on to the task or the paywall. */
 export function useNodeActions({ name, status }) {
@@ -19,15 +19,16 @@ export function useNodeActions({ name, status }) {
   const { mutate, error, variables, reset } = useMutation({
     mutationKey,
     mutationFn: (order) => runNodeAction(connectionId, { ...order, node: name }),
-    onSuccess({ locked, task }) {
-      if (!navigation.isFocused()) return;
-      if (locked) navigation.navigate('Paywall');
-      if (task) navigation.navigate('Task', { upid: task.upid });
+    onSuccess({ locked, task }, { action }) {
+      if (!navigation.isFocused()) {
+        if (!locked) showToast(joinFacts(name, describeOutcome(action)));
+      } else if (locked) navigation.navigate('Paywall');
+      else if (task) navigation.navigate('Task', { upid: task.upid });
     },
     onError(failure, { action }) {
       if (navigation.isFocused()) return;
-      const label = t(`nodeActions.${action}.label`);
-      showToast(joinFacts(name, label, describeError(failure).title), 'danger');
+      const outcome = describeOutcome(action, failure);
+      showToast(joinFacts(name, outcome, describeError(failure).title), 'danger');
     },
   });
 
