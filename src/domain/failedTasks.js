@@ -3,6 +3,8 @@ const DAY = 24 * 3600;
 // These end with an error when they are merely closed.
 const CONSOLES = ['vncproxy', 'vncshell', 'termproxy', 'spiceproxy', 'spiceshell'];
 
+export const isConsole = ({ type }) => CONSOLES.includes(type);
+
 const CANCELLED = /received interrupt|interrupted by signal/;
 
 const failed = ({ outcome }) => outcome === 'failed';
@@ -11,7 +13,7 @@ export const endedOverADayAgo = ({ endtime }, now) => endtime !== null && endtim
 
 /** Whether a task of the last day tells if its work got done. Warnings count as success. */
 export const isVerdict = (task, now) =>
-  !CONSOLES.includes(task.type) &&
+  !isConsole(task) &&
   !endedOverADayAgo(task, now) &&
   (failed(task) ? !CANCELLED.test(task.status) : ['ok', 'warning'].includes(task.outcome));
 

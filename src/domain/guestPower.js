@@ -25,3 +25,11 @@ export function suitsStatus(action, status) {
 
 export const statusAfter = (action) =>
   action === 'shutdown' || action === 'stop' ? 'stopped' : 'running';
+
+/** Whether a guest's tasks, newest first, account for its being off. */
+export function showWhyStopped(tasks) {
+  const last = tasks.find(({ type }) => /start|stop|shutdown|reboot|suspend/.test(type));
+  return (
+    Boolean(last) && !(last.type.endsWith('start') && ['ok', 'warning'].includes(last.outcome))
+  );
+}

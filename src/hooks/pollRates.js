@@ -1,8 +1,10 @@
 export const SLOW_POLL_MS = 30_000;
 
-/** For what changes rarely. A refusal would only be repeated, so it ends the polling. */
+/** For what changes rarely. What has been refused from the start would only be refused again. */
 export const SLOW_POLL = {
   staleTime: SLOW_POLL_MS,
   refetchInterval: ({ state }) =>
-    ['forbidden', 'unsupported'].includes(state.error?.kind) ? false : SLOW_POLL_MS,
+    state.data === undefined && ['forbidden', 'unsupported'].includes(state.error?.kind)
+      ? false
+      : SLOW_POLL_MS,
 };

@@ -2,10 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useReducer, useRef } from 'react';
 import { usesToken } from '@/src/domain/connection';
 import { answerChallenge, offerPassword } from '@/src/proxmox/access';
+import { ProxmoxError } from '@/src/proxmox/errors';
 import { getConnection, patchConnection } from '@/src/stores/connections';
 import { noteResult } from '@/src/stores/lastResults';
-import { useSessions } from '@/src/stores/sessions';
+import { hasExpired, useSessions } from '@/src/stores/sessions';
 import { offerSavedSecret, openSession, settlePassword } from '@/src/stores/signIn';
+import { useOnline } from './useOnline';
 
 const AT_REST = { busy: false, typing: false, challenge: null, earned: null, error: undefined };
 
@@ -30,6 +32,7 @@ function stepOf(connection, { challenge, typing }) {
 export function useSignIn(connection, reportSave) {
   const { id } = connection;
   const [state, update] = useReducer(merge, connection, opening);
+  const online = useOnline();
   const running = useRef(false);
   const lastOffer = useRef(null);
   const typed = useRef(null);
@@ -44,7 +47,7 @@ export function useSignIn(connection, reportSave) {
         const target = getConnection(id);
         const { challenge, credentials } = await offer(target);
         if (challenge) {
-          update({ busy: false, challenge });
+          update({ busy: false, challenge: { ...challenge, issuedAt: Date.now() } });
           return;
         }
         await openSession(target, credentials);
@@ -72,6 +75,7 @@ export function useSignIn(connection, reportSave) {
 
   return {
     ...state,
+    ready: online && !state.busy,
     step: stepOf(connection, state),
     submitSaved: () => attempt(offerSavedSecret),
     typePassword: () => update({ ...AT_REST, typing: true }),
@@ -84,6 +88,11 @@ export function useSignIn(connection, reportSave) {
 
     submitFactor: (answer) =>
       attempt(async (target) => {
+        // The server would call a right answer wrong.
+        if (hasExpired(state.challenge)) {
+          update({ challenge: null });
+          throw new ProxmoxError('unauthorized', { expired: true });
+        }
         const credentials = await answerChallenge(target, state.challenge, answer);
         update({ earned: credentials });
         return { credentials };

@@ -38,7 +38,7 @@ export default function SignInScreen({ navigation }) {
       <ScrollBody form narrow news={failure}>
         {failure ? (
           <ConnectFailure error={error} connection={connection}>
-            {!error.expired && (
+            {!error.expired && !signIn.challenge && (
               <Button label={t('connections.editTitle')} variant="secondary" onPress={edit} />
             )}
           </ConnectFailure>

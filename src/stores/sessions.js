@@ -71,13 +71,15 @@ async function renew(connectionId, session) {
   }
 }
 
+export const hasExpired = ({ issuedAt }) => Date.now() - issuedAt >= EXPIRE_AT;
+
 /** Nothing waits for a renewal, since the old ticket stays valid beside the new one. */
 function checkTicket(connectionId) {
   const session = sessionOf(connectionId);
   // Offline, Sign-in could do nothing but take the last data off the screen.
   if (!session?.ticket || !onlineManager.isOnline()) return;
   const age = Date.now() - session.issuedAt;
-  if (age >= EXPIRE_AT)
+  if (hasExpired(session))
     endSession(connectionId, new ProxmoxError('unauthorized', { expired: true }));
   else if (age >= RENEW_AT && !renewing.has(session.serial)) renew(connectionId, session);
 }

@@ -1,11 +1,8 @@
 import { act } from '@testing-library/react-native';
-import { NetworkError } from '@/src/device/network';
 import { useLastResults } from '@/src/stores/lastResults';
 import { beginOutage } from '@/src/stores/nodeOutages';
-import { replyOf } from './demoServer';
+import { dropLink, replyOf } from './demoServer';
 import { connectToDemo, openScreen, readAgain, shown } from './screens';
-
-const dropLink = () => Promise.reject(new NetworkError('unreachable'));
 
 const tellToReboot = (node, carriesLink) =>
   act(() =>

@@ -2,12 +2,15 @@ import { createAccounts } from '../../dev/cluster/accounts.mjs';
 import { answerRequest } from '../../dev/cluster/api.mjs';
 import { ApiFailure } from '../../dev/cluster/ApiFailure.mjs';
 import { createWorld } from '../../dev/cluster/world.mjs';
+import { NetworkError } from '@/src/device/network';
 
 // The consoles need real sockets and processes.
 jest.mock('../../dev/cluster/routes/consoles.mjs', () => ({ consoleRoutes: [] }));
 jest.mock('../../dev/cluster/routes/vnc.mjs', () => ({ vncRoutes: [] }));
 
 export const replyOf = (status, body = '', reason = '') => ({ status, reason, headers: {}, body });
+
+export const dropLink = () => Promise.reject(new NetworkError('unreachable'));
 
 /** A fault that passes the reply's data through `edit(data, line)`. */
 export const editing = (edit) => (answer, line) => {

@@ -1,6 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { NetworkError } from '@/src/device/network';
 import { readSecret } from '@/src/device/secrets';
 import { connection, setUpDevice } from '../support/device';
 import { CODE, PASSWORD } from '../support/standIn';
@@ -49,7 +48,7 @@ test('a password that times out is kept in its field, and sent again only on a t
   expect(offers()).toHaveLength(1);
 
   release();
-  await press('Sign in');
+  await press('Retry');
   expect(shown()).toContain('Quorum OK');
 });
 
@@ -61,19 +60,27 @@ test('a code that times out is not called wrong, nor sent again', async () => {
   await press('Sign in');
   await settle(60_000);
   expect(shown()).toContain('no reply within 15 seconds');
+  expect(shown()).toContain('Wait for the next one');
   expect(shown()).not.toContain('Wrong code');
   expect(offers()).toHaveLength(2);
 });
 
-test('a password offered while offline is not sent when the network returns', async () => {
+test('a code is not sent to a challenge that has expired', async () => {
+  await typePassword({ username: 'oncall', realm: 'pve' });
+  await press('Sign in');
+  jest.setSystemTime(Date.now() + 3 * 3_600_000);
+  await type(/^Code/, CODE);
+  await press('Sign in');
+  expect(shown()).toMatch(/has expired[^]*Enter your password/);
+  expect(offers()).toHaveLength(1);
+});
+
+test('a password is sent neither while offline nor when the network returns', async () => {
   await typePassword();
-  const { request } = standIn.network;
-  standIn.network.request = () => Promise.reject(new NetworkError('unreachable'));
   act(() => onlineManager.setOnline(false));
   await press('Sign in');
   expect(shown()).toContain('You are offline');
 
-  standIn.network.request = request;
   act(() => onlineManager.setOnline(true));
   await settle(60_000);
   expect(offers()).toEqual([]);

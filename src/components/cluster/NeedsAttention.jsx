@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, RowGroup, Section } from '@/src/components/kit';
+import { AlreadyTold } from '@/src/components/server/QueryView';
 import { useAttention } from '@/src/hooks/useAttention';
 import CalmRow from './CalmRow';
 import CheckingRow from './CheckingRow';
@@ -15,9 +16,11 @@ export default function NeedsAttention({ resources, status }) {
   const { t } = useTranslation();
   const { problems, missed, clear, checking } = useAttention(resources, status);
   const [limit, setLimit] = useState(FIRST_ROWS);
+  const untold = useContext(AlreadyTold) ? missed.filter(({ error }) => !error) : missed;
   const hidden = problems.length - limit;
 
   if (clear) return <RowGroup>{checking ? <CheckingRow /> : <CalmRow />}</RowGroup>;
+  if (problems.length + untold.length === 0) return null;
   return (
     <Section title={t('cluster.attention.title')}>
       <RowGroup>
@@ -46,7 +49,7 @@ export default function NeedsAttention({ resources, status }) {
             )}
           </ButtonRow>
         )}
-        {missed.map((each) => (
+        {untold.map((each) => (
           <MissedCheckRow key={each.check} {...each} />
         ))}
         {checking && <CheckingRow />}

@@ -1,18 +1,17 @@
 import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import { useTranslation } from 'react-i18next';
 import HistoryCard from '@/src/components/charts/HistoryCard';
-import { EmptyState, Notice } from '@/src/components/kit';
-import { useClusterStatus } from '@/src/hooks/useClusterStatus';
+import { EmptyState } from '@/src/components/kit';
 import { useNodeOutage } from '@/src/hooks/useNodeOutage';
 import NodeFacts from './NodeFacts';
 import NodeUsageCard from './NodeUsageCard';
+import QuorumNotice from './QuorumNotice';
 import SilentNodeNotice from './SilentNodeNotice';
 
 /** `node` is missing when the cluster no longer lists that `name`. */
 export default function NodeSummary({ name, node }) {
   const { t } = useTranslation();
   const outage = useNodeOutage(name);
-  const quorate = useClusterStatus().data?.quorate;
   if (!node) {
     return (
       <EmptyState
@@ -28,13 +27,7 @@ export default function NodeSummary({ name, node }) {
   return (
     <>
       {!outage && status !== 'online' && <SilentNodeNotice name={name} status={status} />}
-      {quorate === false && status !== 'offline' && (
-        <Notice
-          tone="danger"
-          title={t('cluster.attention.noQuorum')}
-          message={t('cluster.node.noQuorum')}
-        />
-      )}
+      {status !== 'offline' && <QuorumNotice />}
       <NodeUsageCard node={node} />
       {status !== 'offline' && (
         <>

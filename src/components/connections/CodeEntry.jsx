@@ -1,19 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Text, useAnnouncement } from '@/src/components/kit';
+import { Text, useAnnouncement } from '@/src/components/kit';
 import { CODE_LENGTH } from '@/src/domain/secondFactor';
 import { space } from '@/src/theme';
 import CodeField from './CodeField';
+import SubmitButton from './SubmitButton';
 
 export default function CodeEntry({ signIn, mistake }) {
   const { t } = useTranslation();
   const [{ code, incomplete }, setEntry] = useState({ code: '' });
   const [tries, setTries] = useState(0);
-  const problem = incomplete ? t('signIn.code.incomplete') : !code && mistake;
+  const lastTry = mistake || (signIn.error && tries > 0 && t('signIn.code.maybeSpent'));
+  const problem = incomplete ? t('signIn.code.incomplete') : !code && lastTry;
   useAnnouncement(problem);
 
   async function submit() {
+    if (!signIn.ready) return;
     if (code.length < CODE_LENGTH) {
       setEntry({ code, incomplete: true });
       return;
@@ -38,12 +41,7 @@ export default function CodeEntry({ signIn, mistake }) {
           {problem}
         </Text>
       ) : null}
-      <Button
-        label={t('signIn.submit')}
-        busy={signIn.busy}
-        style={styles.submit}
-        onPress={submit}
-      />
+      <SubmitButton signIn={signIn} style={styles.submit} onPress={submit} />
     </>
   );
 }

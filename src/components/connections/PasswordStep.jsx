@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, SwitchRow } from '@/src/components/kit';
+import { Field, SwitchRow } from '@/src/components/kit';
 import { loginOf } from '@/src/domain/connection';
 import SignInCard from './SignInCard';
+import SubmitButton from './SubmitButton';
 
 export default function PasswordStep({ connection, signIn, mistake }) {
   const { t } = useTranslation();
@@ -12,6 +13,7 @@ export default function PasswordStep({ connection, signIn, mistake }) {
   const problem = password ? mistake : t('signIn.passwordMissing');
 
   function submit() {
+    if (!signIn.ready) return;
     setSent(password);
     if (password) signIn.submitPassword(password, remember);
   }
@@ -38,7 +40,7 @@ export default function PasswordStep({ connection, signIn, mistake }) {
         value={remember}
         onChange={setRemember}
       />
-      <Button label={t('signIn.submit')} busy={signIn.busy} onPress={submit} />
+      <SubmitButton signIn={signIn} onPress={submit} />
     </SignInCard>
   );
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Field } from '@/src/components/kit';
+import { Field } from '@/src/components/kit';
 import { tidyRecoveryKey } from '@/src/domain/secondFactor';
+import SubmitButton from './SubmitButton';
 
 export default function RecoveryKeyEntry({ signIn, mistake }) {
   const { t } = useTranslation();
@@ -11,6 +12,7 @@ export default function RecoveryKeyEntry({ signIn, mistake }) {
   const problem = value ? mistake : t('signIn.recoveryKey.malformed');
 
   function submit() {
+    if (!signIn.ready) return;
     setSent(text);
     if (value) signIn.submitFactor({ factor: 'recoveryKey', value });
   }
@@ -28,7 +30,7 @@ export default function RecoveryKeyEntry({ signIn, mistake }) {
         onChangeText={setText}
         onSubmitEditing={submit}
       />
-      <Button label={t('signIn.submit')} busy={signIn.busy} onPress={submit} />
+      <SubmitButton signIn={signIn} onPress={submit} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/kit';
 import { loginOf, usesToken } from '@/src/domain/connection';
 import SignInCard from './SignInCard';
+import SubmitButton from './SubmitButton';
 
 export default function SavedSecretStep({ connection, signIn }) {
   const { t } = useTranslation();
@@ -10,13 +11,7 @@ export default function SavedSecretStep({ connection, signIn }) {
       title={t(signIn.busy ? 'signIn.connecting' : 'signIn.title')}
       subtitle={t(`signIn.saved.${connection.authMethod}`, { login: loginOf(connection) })}
     >
-      <Button
-        label={t(
-          signIn.error && signIn.error.kind !== 'unauthorized' ? 'common.retry' : 'signIn.submit',
-        )}
-        busy={signIn.busy}
-        onPress={signIn.submitSaved}
-      />
+      <SubmitButton signIn={signIn} onPress={signIn.submitSaved} />
       {!usesToken(connection) && !signIn.busy && (
         <Button label={t('signIn.typePassword')} variant="plain" onPress={signIn.typePassword} />
       )}

@@ -5,6 +5,7 @@ import { loginOf } from '@/src/domain/connection';
 import CodeEntry from './CodeEntry';
 import RecoveryKeyEntry from './RecoveryKeyEntry';
 import SignInCard from './SignInCard';
+import SubmitButton from './SubmitButton';
 
 export default function SecondFactorStep({ connection, signIn, mistake, onEdit }) {
   const { t } = useTranslation();
@@ -19,11 +20,7 @@ export default function SecondFactorStep({ connection, signIn, mistake, onEdit }
         title={t(signIn.busy ? 'signIn.connecting' : 'signIn.title')}
         subtitle={t('signIn.factorAccepted')}
       >
-        <Button
-          label={t(signIn.busy ? 'signIn.submit' : 'common.retry')}
-          busy={signIn.busy}
-          onPress={signIn.finish}
-        />
+        <SubmitButton signIn={signIn} onPress={signIn.finish} />
       </SignInCard>
     );
   }

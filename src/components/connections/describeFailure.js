@@ -25,7 +25,14 @@ export function describeFailure(error, connection) {
     };
   }
   const { title, message } = describeError(error);
-  const mayLackPermission =
-    Platform.OS === 'ios' && ['unreachable', 'timeout'].includes(error.kind);
-  return { title, message: mayLackPermission ? `${message} ${t('signIn.localNetwork')}` : message };
+  if (!['unreachable', 'timeout'].includes(error.kind)) return { title, message };
+
+  const { lastSeenAt, port, pathPrefix } = connection;
+  const advice = [
+    error.kind === 'unreachable' && !lastSeenAt ? t('signIn.checkAddress') : message,
+    // A pasted "https://host" sets this port.
+    !lastSeenAt && Number(port) === 443 && !pathPrefix && t('signIn.usualPort'),
+    Platform.OS === 'ios' && t('signIn.localNetwork'),
+  ];
+  return { title, message: advice.filter(Boolean).join(' ') };
 }

@@ -7,6 +7,7 @@ import { useGuestList } from '@/src/hooks/useGuestList';
 import GuestFilter from './GuestFilter';
 import GuestRow from './GuestRow';
 import GuestSortButton from './GuestSortButton';
+import { tallyGuests } from './guestWords';
 import NoGuests from './NoGuests';
 
 const DRAW_AHEAD = 250;
@@ -18,10 +19,7 @@ export default function GuestList({ node, focusSearch = false, selectedVmid, onO
   const { t } = useTranslation();
   const { query, rows, view, changeView, refresh } = useGuestList(node);
   const { data: guests, isError } = query;
-  const running = useMemo(
-    () => guests?.filter(({ status }) => status === 'running').length,
-    [guests],
-  );
+  const tally = useMemo(() => guests?.length > 0 && tallyGuests(guests), [guests]);
 
   const [typing, setTyping] = useState(focusSearch);
   const list = useRef(null);
@@ -46,7 +44,7 @@ export default function GuestList({ node, focusSearch = false, selectedVmid, onO
   return (
     <ServerScreen
       title={node ?? t('guests.list.title')}
-      subtitle={guests?.length > 0 && t('guests.list.running', { running, count: guests.length })}
+      subtitle={tally}
       updatedAt={query.dataUpdatedAt}
       onRefresh={refresh}
       actions={<GuestSortButton sort={view.sort} onChangeView={changeView} />}

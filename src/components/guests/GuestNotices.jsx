@@ -2,6 +2,7 @@ import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import QuorumNotice from '@/src/components/cluster/QuorumNotice';
 import { Button, Notice } from '@/src/components/kit';
 import { isLocked, wordFor } from './guestWords';
 
@@ -28,6 +29,7 @@ export default function GuestNotices({ guest, nodeOnline }) {
           />
         </Notice>
       )}
+      {nodeOnline && <QuorumNotice />}
       {nodeOnline && status === 'unknown' && <Notice tone="warning" {...words('unreported')} />}
       {status === 'io-error' && <Notice tone="danger" {...words('ioError')} />}
       {haState === 'error' && <Notice tone="danger" {...words('haError')} />}

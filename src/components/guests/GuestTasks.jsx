@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Card, RowGroup, Section, Text } from '@/src/components/kit';
+import { Card, Notice, RowGroup, Section, Text } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
 import TaskRow from '@/src/components/tasks/TaskRow';
+import { showWhyStopped } from '@/src/domain/guestPower';
 import { useGuestTasks } from '@/src/hooks/useGuestTasks';
 
 export default function GuestTasks({ guest }) {
@@ -24,6 +25,9 @@ export default function GuestTasks({ guest }) {
           )
         }
       </QueryView>
+      {guest.status === 'stopped' && query.data && !showWhyStopped(query.data) && (
+        <Notice tone="muted" message={t('guests.detail.noStopTask', { node: guest.node })} />
+      )}
     </Section>
   );
 }

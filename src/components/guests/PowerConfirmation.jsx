@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/src/components/kit';
+import { ConfirmSheet, Notice } from '@/src/components/kit';
+import { useOnline } from '@/src/hooks/useOnline';
 import { actionLooks } from './guestLooks';
 
 export default function PowerConfirmation({ guest, power }) {
   const { t } = useTranslation();
+  const online = useOnline();
   const { subject: action, props } = power.confirmation;
   if (!action) return null;
 
   const { name, vmid, type } = guest;
   const words = (part) => t(`guests.actions.${action}.${part}`, { name, vmid, context: type });
+  const blocked = props.open && !power.allows(action);
   return (
     <ConfirmSheet
       {...props}
@@ -16,8 +19,15 @@ export default function PowerConfirmation({ guest, power }) {
       title={words('question')}
       message={words('effect')}
       confirmLabel={words('label')}
-      confirmDisabled={props.open && !power.allows(action)}
+      confirmDisabled={blocked}
       onConfirm={() => power.run(action)}
-    />
+    >
+      {blocked && (
+        <Notice
+          tone="warning"
+          message={t(online ? 'guests.detail.overtaken' : 'common.offline.banner')}
+        />
+      )}
+    </ConfirmSheet>
   );
 }

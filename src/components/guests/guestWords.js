@@ -8,6 +8,20 @@ export const wordFor = (group, term, otherwise = term) =>
 /** "VM 104" or "Container 101". */
 export const guestLabel = ({ type, vmid }) => t(`guests.labels.${type}`, { vmid });
 
+/** "6 of 8 guests running". The guests of a silent node may be running too, so they count apart. */
+export function tallyGuests(guests) {
+  const [running, unknown] = ['running', 'unknown'].map(
+    (wanted) => guests.filter(({ status }) => status === wanted).length,
+  );
+  const count = guests.length;
+  if (unknown === count) return t('guests.list.allUnknown', { count });
+  return t(unknown > 0 ? 'guests.list.someUnknown' : 'guests.list.running', {
+    running,
+    unknown,
+    count,
+  });
+}
+
 const statusTones = new Map([
   ['running', 'good'],
   ['stopped', 'muted'],

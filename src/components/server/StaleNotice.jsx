@@ -6,7 +6,6 @@ import { useNow } from '@/src/hooks/useNow';
 import { t } from '@/src/strings';
 import { describeError } from './describeError';
 
-/** This server has answered before, so its address is not what to check. */
 function describeLoss(error, outage) {
   if (outage && isSilence(error)) {
     const facts = { name: outage.node, context: outage.action };
@@ -15,8 +14,7 @@ function describeLoss(error, outage) {
       message: t('nodeActions.outage.link.message', facts),
     };
   }
-  const words = describeError(error);
-  return error.kind === 'unreachable' ? { ...words, message: t('errors.unreachable.lost') } : words;
+  return describeError(error);
 }
 
 /** Stands above data that could not be refreshed, and gives its age. */
