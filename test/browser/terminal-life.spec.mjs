@@ -85,7 +85,7 @@ test('a resumable shell counts on through cuts, and exit does not loop', async (
   await page.keyboard.press('Control+c');
   await terminal.keysReachedApp();
   restore();
-  await terminal.shows('Output from the gap is missing');
+  await terminal.shows('Output is missing here');
   await expect.poll(() => lastCount(terminal)).toBeGreaterThan(atCut + 3);
   await expect(terminal.screen).not.toContainText('dtach');
 
@@ -138,6 +138,22 @@ test('a shell left running is resumed after the app restarts', async ({
   await status(page, 'Connected · resumable');
 });
 
+test('a shell left on a node that has died can be forgotten', async ({
+  page,
+  startCluster,
+  enter,
+}) => {
+  const cluster = await startCluster();
+  await enter(cluster);
+  await openShell(page, 'Turn on');
+  await closeTab(page, 'go on running');
+  cluster.faults.add({ on: TERMPROXY, status: 595 });
+  await page.getByRole('button', { name: /^Resume on atlas/ }).tap();
+  await tap(page, 'Forget shell');
+  await expect(button(page, 'Search guests')).toBeVisible();
+  await expect(text(page, 'Left running')).toHaveCount(0);
+});
+
 test('behind a Linux login nothing is typed until the user says so', async ({
   page,
   startCluster,
@@ -170,7 +186,7 @@ test('behind a Linux login nothing is typed until the user says so', async ({
   await expect(text(page, 'Log in again to resume')).toBeVisible();
   await logIn('Resume');
   // The program still has the cursor mode that it asked for before the login.
-  await terminal.shows('Output from the gap is missing');
+  await terminal.shows('Output is missing here');
   await terminal.keys('Up');
   await page.keyboard.press('Enter');
   await terminal.shows(/\^\[OA\nroot@atlas:~#$/);

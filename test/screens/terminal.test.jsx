@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useConnections } from '@/src/stores/connections';
 import { signOut } from '@/src/stores/sessions';
 import { press, renderApp } from '../support/renderApp';
@@ -55,6 +56,22 @@ test('key-bar presses and pasted text enter the page as data, and its input reac
 test('the page puts its keyboard away when a sheet opens', async () => {
   await fromPage({ type: 'link', url: 'https://elsewhere.test/' });
   expect(toPage().at(-1)).toMatchObject({ type: 'keyboard', show: false });
+});
+
+test('a notice gives way to the prompt when the keyboard leaves little room', async () => {
+  expect(screen.getByText(/runs them inside dtach/)).toBeOnTheScreen();
+  const keyboardDown = useKeyboardState.getMockImplementation();
+  const height = Dimensions.get('window').height - 300;
+  useKeyboardState.mockImplementation((select) => select({ isVisible: true, height }));
+  await fromPage({
+    type: 'size',
+    id: toPage().find(({ type }) => type === 'open').id,
+    cols: 41,
+    rows: 2,
+  });
+  useKeyboardState.mockImplementation(keyboardDown);
+  expect(screen.getByText(/Keep shells alive/)).toBeOnTheScreen();
+  expect(screen.queryByText(/runs them inside dtach/)).toBeNull();
 });
 
 test('the web view goes nowhere but its own page', () => {

@@ -9,6 +9,7 @@ test('the terminal at work', async ({ page, startCluster, enter, shoot }) => {
   await terminal.atPrompt();
   await shoot('terminal-offer');
   await tap(page, 'Turn on');
+  await expect(text(page, 'Connected · resumable')).toBeVisible();
 
   await tap(page, 'New shell');
   await shoot('terminal-new-shell');

@@ -14,6 +14,7 @@ export default function InputBar({ label, onChangeText, onClose, children, ...in
       <Input
         autoFocus
         mono
+        maxFontSizeMultiplier={1.4}
         aria-label={label}
         placeholder={label}
         submitBehavior="submit"

@@ -12,7 +12,7 @@ export default function ShellStatusLine({ shell }) {
   const connection = useConnections(selectConnection(shell.connectionId));
   return (
     <View style={styles.line}>
-      <Text role="status" aria-live="polite" {...small}>
+      <Text role="status" aria-live="polite" style={styles.status} {...small}>
         {shellStatus(shell)}
       </Text>
       <Text role="heading" aria-level={1} ellipsizeMode="middle" style={styles.place} {...small}>
@@ -29,5 +29,6 @@ const styles = StyleSheet.create({
     gap: space.lg,
     paddingHorizontal: space.lg,
   },
+  status: { flexShrink: 0 },
   place: { flexShrink: 1, maxWidth: 200 },
 });
