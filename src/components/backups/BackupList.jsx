@@ -9,11 +9,10 @@ import BackupSheet from './BackupSheet';
 import { absenceOf, backupTitle } from './backupWords';
 import NoBackups from './NoBackups';
 
+// In points: enough for a fast fling to outlast a few slow frames.
 const DRAWN_AHEAD = 750;
 
 const keyOf = ({ volid }) => volid;
-// A row that is reused for its own kind of guest keeps its icon.
-const kindOf = ({ type }) => type ?? 'unknown';
 
 /** `backups` is what useBackups gives. */
 export default function BackupList({ node, storage, backups, search, onRefresh }) {
@@ -39,7 +38,6 @@ export default function BackupList({ node, storage, backups, search, onRefresh }
         tabIndex={0}
         data={rows}
         keyExtractor={keyOf}
-        getItemType={kindOf}
         drawDistance={DRAWN_AHEAD}
         renderRow={renderRow}
         onRefresh={onRefresh}
