@@ -1,7 +1,8 @@
 import { usesToken } from '@/src/domain/connection';
 import { clientWith, fetchRealms, refusal, tokenCredentials } from './access';
 import { ProxmoxError } from './errors';
-import { asRecord, expectRecord } from './fields';
+import { expectRecord } from './fields';
+import { privilegesIn } from './privileges';
 import { fetchVersion } from './version';
 
 /** The server's version, or a failure that tells a bad token from a gateway that wants a login. */
@@ -19,7 +20,7 @@ async function probeWithToken(connection, secret) {
   const credentials = tokenCredentials(connection, secret);
   const version = await checkCredentials(connection, credentials);
   const grants = expectRecord(await clientWith(connection, credentials).get('/access/permissions'));
-  const powerless = Object.values(grants).every((each) => Object.keys(asRecord(each)).length === 0);
+  const powerless = privilegesIn(grants).length === 0;
   return { finding: powerless ? 'powerlessToken' : 'tokenWorks', version };
 }
 

@@ -1,8 +1,7 @@
 import SourceCodeIcon from '@hugeicons/core-free-icons/SourceCodeIcon';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import LinkSheet from '@/src/components/console/LinkSheet';
-import { Button, ListBody, Notice, Screen, useSheet } from '@/src/components/kit';
+import { Button, LinkSheet, ListBody, Notice, Screen, useSheet } from '@/src/components/kit';
 import packages from '@/src/components/settings/licences.json';
 import PackageRow from '@/src/components/settings/PackageRow';
 

@@ -94,7 +94,7 @@ export function openShell(connectionId, target) {
     return showShell(same[0].id);
   }
   addShell(connectionId, target);
-  return same.filter(({ blank }) => blank === undefined).forEach(({ id }) => closeShell(id));
+  return same.filter(({ everConnected }) => !everConnected).forEach(({ id }) => closeShell(id));
 }
 
 /** A resumable shell goes on running on its node. */

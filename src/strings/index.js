@@ -45,3 +45,9 @@ i18next.use(initReactI18next).init({
 });
 
 export const { t } = i18next;
+
+/** Our words in `group` for one of the server's terms. A term that we do not know keeps its name. */
+export const wordFor = (group, term, otherwise = term) =>
+  Object.hasOwn(i18next.getResource('en', 'translation', group), term)
+    ? t(`${group}.${term}`)
+    : otherwise;

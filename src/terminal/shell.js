@@ -25,7 +25,7 @@ const isPassing = ({ kind, refusal }) => !refusal && PASSING_FAULTS.includes(kin
  *   resumeId    set while a dtach session on the node belongs to this tab
  *   attached    whether this link is inside that session
  *   ending      why it ended: closed, exited or gone
- *   error, blank, attachOffered, canAttach, atLogin, dtachFailed
+ *   error, everConnected, blank, attachOffered, canAttach, atLogin, dtachFailed
  *
  * `resumables` is `{ wanted(), begin(), forget(id) }`, and `output` takes items for the page.
  */
@@ -97,7 +97,7 @@ export function createShell({
       }
       everAttached = true;
       attachedAt = Date.now();
-      update({ status: 'connected', attached: true, blank: false });
+      update({ status: 'connected', everConnected: true, attached: true, blank: false });
     },
     exited() {
       forgetSession();
@@ -139,8 +139,8 @@ export function createShell({
   function adopt(link) {
     const facts = { resuming: Boolean(state.resumeId), user: link.user };
     if (size) link.resize(size);
-    if (!facts.resuming && state.blank !== undefined) note('reconnected', 'reset');
-    if (!facts.resuming) update({ status: 'connected', blank: true });
+    if (!facts.resuming && state.everConnected) note('reconnected', 'reset');
+    if (!facts.resuming) update({ status: 'connected', everConnected: true, blank: true });
 
     current = runLink({
       link,

@@ -68,7 +68,7 @@ test('signing in', async ({ page, openApp, startCluster, shoot }) => {
   await submitPassword(page, user.password);
   await expect(text(page, "Can't reach the server")).toBeInViewport();
   await shoot('sign-in-unreachable');
-  await tap(page, 'Sign in');
+  await tap(page, 'Retry');
   await submitCode(page, wrongCode(user));
   await text(page, /^Wrong code/).waitFor();
   await shoot('sign-in-wrong-code');

@@ -35,7 +35,6 @@ export default function BackupList({ node, storage, backups, search, onRefresh }
     <>
       <ListBody
         ref={list}
-        tabIndex={0}
         data={rows}
         keyExtractor={keyOf}
         drawDistance={DRAWN_AHEAD}

@@ -1,13 +1,14 @@
 import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { isLocked, wordFor } from '@/src/components/guests/guestWords';
+import { isLocked } from '@/src/components/guests/guestWords';
 import { ConfirmSheet, Notice, showToast, Text, useSheet } from '@/src/components/kit';
 import { describeError } from '@/src/components/server/describeError';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
 import { backupInterrupts } from '@/src/domain/backups';
 import { useOnline } from '@/src/hooks/useOnline';
 import { useStartBackup } from '@/src/hooks/useStartBackup';
+import { wordFor } from '@/src/strings';
 import BackUpNowButton from './BackUpNowButton';
 
 /** Sends the `plan`, after asking if it interrupts the guest, and goes on to its task. */
@@ -31,7 +32,7 @@ export default function StartBackup({ plan }) {
       {isLocked(guest) && (
         <Notice
           tone="warning"
-          title={t('backups.locked.title', { name, lock: wordFor('locks', guest.lock) })}
+          title={t('backups.locked.title', { name, lock: wordFor('guests.locks', guest.lock) })}
           message={words('locked.message')}
         />
       )}

@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, MenuSheet, reportSave, showToast, useSheet } from '@/src/components/kit';
 import { usesToken } from '@/src/domain/connection';
-import { useShellsLeftRunning } from '@/src/hooks/useShells';
+import { useShellsLeftRunning } from '@/src/hooks/useShellsOf';
 import { deleteConnection } from '@/src/stores/editConnections';
 import { signOut, useSessions } from '@/src/stores/sessions';
 import { forgetPassword } from '@/src/stores/signIn';

@@ -2,7 +2,7 @@ import PlusSignIcon from '@hugeicons/core-free-icons/PlusSignIcon';
 import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import { useTranslation } from 'react-i18next';
 import { IconButton, MenuSheet, useSheet } from '@/src/components/kit';
-import { useShellsOf } from '@/src/hooks/useShells';
+import { useShellsOf } from '@/src/hooks/useShellsOf';
 import { addShell, knownNodes, resumeShell } from '@/src/stores/shells';
 import { leftRunningRow } from './leftRunningRow';
 

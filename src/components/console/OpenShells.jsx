@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup, Section } from '@/src/components/kit';
 import { useConnectionId } from '@/src/hooks/useConnection';
-import { useShellsOf } from '@/src/hooks/useShells';
+import { useShellsOf } from '@/src/hooks/useShellsOf';
 import { resumeShell, showShell } from '@/src/stores/shells';
 import { leftRunningRow } from './leftRunningRow';
 import { shellStatus, shellTitle, shellTone } from './shellLooks';

@@ -1,8 +1,7 @@
 import ClipboardPasteIcon from '@hugeicons/core-free-icons/ClipboardPasteIcon';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/src/components/kit';
-import Excerpt from './Excerpt';
+import { ConfirmSheet, Excerpt } from '@/src/components/kit';
 
 const SHOWN_LINES = 8;
 const SHOWN_COLUMNS = 200;

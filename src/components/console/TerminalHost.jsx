@@ -5,6 +5,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import {
   copyText,
   JumpToBottom,
+  LinkSheet,
   reportSave,
   SheetHost,
   useOnSheetShown,
@@ -18,7 +19,6 @@ import { useTerminalOptions } from '@/src/stores/terminalOptions';
 import ComposeBar from './ComposeBar';
 import ConsoleFrame from './ConsoleFrame';
 import FindBar from './FindBar';
-import LinkSheet from './LinkSheet';
 import PasteSheet from './PasteSheet';
 import SelectionMenu from './SelectionMenu';
 import ShellNotice from './ShellNotice';

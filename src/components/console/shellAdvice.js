@@ -23,15 +23,12 @@ function failureAdvice({ error, target, resumeId }, { online, signedIn }) {
     return signedIn
       ? advice('signedIn', 'muted', failure.actions)
       : { ...failure, actions: ['signIn', 'close'] };
-  if (!online) return advice('failedOffline', 'warning', failure.actions);
-  return error.kind === 'unreachable'
-    ? { ...failure, message: t('errors.unreachable.lost') }
-    : failure;
+  return online ? failure : advice('failedOffline', 'warning', failure.actions);
 }
 
-function resumingAdvice({ error, blank }) {
+function resumingAdvice({ error, everConnected }) {
   // A shell left on a node that never returns would otherwise stay listed for good.
-  const mayBeLost = blank === undefined && ['nodeUnreachable', 'server'].includes(error.kind);
+  const mayBeLost = !everConnected && ['nodeUnreachable', 'server'].includes(error.kind);
   const reason = describeError(error).title;
   return {
     ...advice('resuming', 'warning', mayBeLost ? ['close', 'forget'] : [], { reason }),

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import QuorumNotice from '@/src/components/cluster/QuorumNotice';
 import { Button, Notice } from '@/src/components/kit';
-import { isLocked, wordFor } from './guestWords';
+import { wordFor } from '@/src/strings';
+import { isLocked } from './guestWords';
 
 /** Why a guest is as it is: its node, its storage, the HA manager, a lock or a migration. */
 export default function GuestNotices({ guest, nodeOnline }) {
@@ -12,7 +13,7 @@ export default function GuestNotices({ guest, nodeOnline }) {
   const navigation = useNavigation();
   const { vmid, type, node, status, haState, lock } = guest;
   const [firstNode] = useState(node);
-  const facts = { vmid, node, firstNode, lock: wordFor('locks', lock), context: type };
+  const facts = { vmid, node, firstNode, lock: wordFor('guests.locks', lock), context: type };
   const words = (name) => ({
     title: t(`guests.notices.${name}.title`, facts),
     message: t(`guests.notices.${name}.message`, facts),

@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { Row, Text } from '@/src/components/kit';
 import { formatBytes, formatPercent } from '@/src/domain/format';
 import { useGuestProgress } from '@/src/hooks/useGuestProgress';
-import { t } from '@/src/strings';
+import { t, wordFor } from '@/src/strings';
 import { radius, space, themedStyles } from '@/src/theme';
 import { describeEnding } from './describeEnding';
 import { typeLooks } from './guestLooks';
-import { describeStatus, guestLabel, isLocked, wordFor } from './guestWords';
+import { describeStatus, guestLabel, isLocked } from './guestWords';
 
 /** The guest's status, and the one thing besides that a row has room to say. */
 function describeRow(guest, progress, showNode) {
@@ -20,7 +20,7 @@ function describeRow(guest, progress, showNode) {
   }
   if (!isLocked(guest)) return showNode ? withRemark(guest.node, 'muted') : { status };
 
-  const activity = guest.status === 'running' && wordFor('activities', guest.lock, null);
+  const activity = guest.status === 'running' && wordFor('guests.activities', guest.lock, null);
   if (activity) return { status: { label: activity, tone: 'accent' } };
   return withRemark(t('guests.list.locked'), 'warning');
 }

@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Pill, Text } from '@/src/components/kit';
 import ConsoleButton from '@/src/components/vnc/ConsoleButton';
 import { formatDuration } from '@/src/domain/format';
+import { wordFor } from '@/src/strings';
 import { LARGE_TEXT, space } from '@/src/theme';
-import { describeStatus, wordFor } from './guestWords';
+import { describeStatus } from './guestWords';
 import PowerButton from './PowerButton';
 
 const haTones = new Map([
@@ -26,7 +27,11 @@ export default function PowerCard({ guest, power }) {
         {haState && (
           <Pill
             tone={haTones.get(haState)}
-            label={wordFor('haStates', haState, t('guests.detail.haState', { state: haState }))}
+            label={wordFor(
+              'guests.haStates',
+              haState,
+              t('guests.detail.haState', { state: haState }),
+            )}
           />
         )}
         {uptime > 0 && (

@@ -1,6 +1,5 @@
 import { formatBytes, joinFacts } from '@/src/domain/format';
-import { t } from '@/src/strings';
-import { wordFor } from './guestWords';
+import { t, wordFor } from '@/src/strings';
 
 const words = (name, facts) => t(`guests.config.${name}`, facts);
 
@@ -9,7 +8,7 @@ const yesOrNo = (flag) => flag !== null && words(flag ? 'yes' : 'no');
 /** A guest's settings as `[label, value]` pairs, without those that are not set. */
 export const configFacts = (config, tags) =>
   [
-    [words('system'), wordFor('systems', config.system)],
+    [words('system'), wordFor('guests.systems', config.system)],
     [words('cores'), String(config.cores ?? words('unlimited'))],
     [words('memory'), config.memory && formatBytes(config.memory)],
     ...config.disks.map(({ slot, size, source, mountPoint }) => [

@@ -1,9 +1,4 @@
-import { t } from '@/src/strings';
-import guests from '@/src/strings/en/guests.json';
-
-/** Our words for one of the server's terms. A term that we do not know keeps its name. */
-export const wordFor = (group, term, otherwise = term) =>
-  Object.hasOwn(guests[group], term) ? t(`guests.${group}.${term}`) : otherwise;
+import { t, wordFor } from '@/src/strings';
 
 /** "VM 104" or "Container 101". */
 export const guestLabel = ({ type, vmid }) => t(`guests.labels.${type}`, { vmid });
@@ -38,7 +33,7 @@ export function describeStatus({ status, lock }, progress) {
     return { label: t(`guests.actions.${progress.action}.pending`), tone: 'accent' };
   }
   const term = status === 'stopped' && lock === 'suspended' ? 'hibernated' : status;
-  return { label: wordFor('statuses', term), tone: statusTones.get(term) ?? 'warning' };
+  return { label: wordFor('guests.statuses', term), tone: statusTones.get(term) ?? 'warning' };
 }
 
 /** Hibernation is a lock too, but it shows as the status and Start lifts it. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import ConfirmSheet from './ConfirmSheet';
 import { useSheet } from './useSheet';
 
-/** Asks before a screen is left, by any means, while `when` it holds unsaved typing. */
-export default function DiscardGuard({ when }) {
+/** Asks before a screen is left, by any means, `when` work would be lost. Other props reword it. */
+export default function DiscardGuard({ when, ...words }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const question = useSheet();
@@ -19,6 +19,7 @@ export default function DiscardGuard({ when }) {
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
       onConfirm={() => navigation.dispatch(question.subject)}
+      {...words}
       {...question.props}
     />
   );

@@ -1,11 +1,10 @@
 import { isBackupJob } from '@/src/domain/failedTasks';
-import { t } from '@/src/strings';
-import tasks from '@/src/strings/en/tasks.json';
+import { t, wordFor } from '@/src/strings';
 
 /** "Backup", or "Backup of nextcloud". A type that we have no words for keeps the server's. */
 export function taskTitle({ type, subject: id }, subject) {
   if (isBackupJob({ type, subject: id })) return t('tasks.backupJob');
-  const task = Object.hasOwn(tasks.types, type) ? t(`tasks.types.${type}`) : type;
+  const task = wordFor('tasks.types', type);
   return subject ? t('tasks.ofSubject', { task, subject }) : task;
 }
 
@@ -14,5 +13,4 @@ export const taskSubject = ({ vmid, subject }, guestNames) =>
   vmid ? (guestNames[vmid] ?? t('tasks.unnamedGuest', { vmid })) : subject;
 
 /** A failed task's status, in plain words where the server's own say nothing. */
-export const describeTaskFailure = ({ status }) =>
-  Object.hasOwn(tasks.failures, status) ? t(`tasks.failures.${status}`) : status;
+export const describeTaskFailure = ({ status }) => wordFor('tasks.failures', status);

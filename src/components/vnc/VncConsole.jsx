@@ -1,3 +1,4 @@
+import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import { selectionAsync } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import ConsoleFrame from '@/src/components/console/ConsoleFrame';
 import ConsoleNotice from '@/src/components/console/ConsoleNotice';
 import PasteSheet from '@/src/components/console/PasteSheet';
 import { usePaste } from '@/src/components/console/usePaste';
-import { showToast, useOnSheetShown } from '@/src/components/kit';
+import { DiscardGuard, showToast, useOnSheetShown } from '@/src/components/kit';
 import WebPage from '@/src/device/WebPage';
 import { useCramped } from '@/src/hooks/useCramped';
 import { useGuestStatusWatch } from '@/src/hooks/useGuestStatusWatch';
@@ -16,10 +17,18 @@ import { useVncSession } from '@/src/hooks/useVncSession';
 import { useTerminalOptions } from '@/src/stores/terminalOptions';
 import { prepareTyping } from '@/src/terminal/typing';
 import LinkNotice from './LinkNotice';
-import ShellGuard from './ShellGuard';
 import StageOverlay from './StageOverlay';
 import VncHeader from './VncHeader';
 import VncKeys from './VncKeys';
+
+// A node's shell through VNC ends with its screen.
+const endShellWords = (t) => ({
+  icon: Cancel01Icon,
+  title: t('console.endShell.title'),
+  message: t('terminal.leaving.plain'),
+  confirmLabel: t('console.endShell.confirm'),
+  cancelLabel: t('common.cancel'),
+});
 
 /** A remote screen with its keys. Children are notices that apply while it is connected. */
 export default function VncConsole({ target, graphical = false, children }) {
@@ -88,7 +97,9 @@ export default function VncConsole({ target, graphical = false, children }) {
       )}
       <VncKeys name={target.name} graphical={graphical} keyboard={keyboard} paste={paste} />
       <PasteSheet paste={paste} />
-      {!target.vmid && <ShellGuard live={connected || status === 'stalled'} />}
+      {!target.vmid && (
+        <DiscardGuard when={connected || status === 'stalled'} {...endShellWords(t)} />
+      )}
     </ConsoleFrame>
   );
 }

@@ -5,7 +5,7 @@ import { formatBytes, formatTime } from '@/src/domain/format';
 import { fetchBackupFiles } from '@/src/proxmox/backupFiles';
 import { fetchSeesAllBackups } from '@/src/proxmox/backupPrivileges';
 import { offeredCompressions } from '@/src/proxmox/vzdump';
-import { replying } from '../monitoring/replying';
+import { replying } from '../../support/replying';
 
 const ARCHIVE = 'nas:backup/vzdump-qemu-104-2019_03_09-02_30_05.vma.lzo';
 

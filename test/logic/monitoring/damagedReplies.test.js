@@ -10,7 +10,7 @@ import { fetchNodeStatus } from '@/src/proxmox/nodeStatus';
 import { fetchResources } from '@/src/proxmox/resources';
 import { fetchNewestVerdicts } from '@/src/proxmox/verdicts';
 import { damaged } from '../../support/damaged';
-import { replying } from './replying';
+import { replying } from '../../support/replying';
 
 const usage = { node: 'a', cpu: 0.5, maxcpu: 4, mem: 99, maxmem: 100, disk: 99, maxdisk: 100 };
 const point = (time) => ({ ...usage, time, netin: 5, netout: 5, diskread: 5, loadavg: 1 });

@@ -5,7 +5,7 @@ import {
   fetchNewestVerdicts,
   fetchNodeVerdicts,
 } from '@/src/proxmox/verdicts';
-import { replying } from './replying';
+import { replying } from '../../support/replying';
 
 function row(work, minutesAgo, status, node = 'a') {
   const start = Math.floor(Date.now() / 1000) - minutesAgo * 60;

@@ -2,7 +2,7 @@ import { missedChecks, resourceProblems } from '@/src/domain/attention';
 import { clusterTotals, distinctStorages, showsNothing } from '@/src/domain/clusterTotals';
 import { fetchClusterStatus } from '@/src/proxmox/clusterStatus';
 import { fetchResources } from '@/src/proxmox/resources';
-import { replying } from './replying';
+import { replying } from '../../support/replying';
 
 const node = (name, more) => ({
   type: 'node',

@@ -1,7 +1,7 @@
 import { metrics } from '@/src/components/charts/metrics';
 import { nearestPoint, peakOf, timeLabels } from '@/src/domain/history';
 import { fetchHistory } from '@/src/proxmox/history';
-import { replying } from './replying';
+import { replying } from '../../support/replying';
 
 const END = 1_800_000_000;
 

@@ -4,7 +4,7 @@ import { storageProblems } from '@/src/domain/storageProblems';
 import { fetchNodeStorages } from '@/src/proxmox/nodeStorages';
 import { fetchPoolStatus } from '@/src/proxmox/zfs';
 import { readScan } from '@/src/proxmox/zfsScan';
-import { replying } from '../monitoring/replying';
+import { replying } from '../../support/replying';
 
 const WHEN = 'Sun Jan  3 00:24:01 2027';
 

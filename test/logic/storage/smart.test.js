@@ -2,7 +2,7 @@ import { diskConcerns, entryConcern } from '@/src/domain/diskHealth';
 import { fetchDisks } from '@/src/proxmox/disks';
 import { fetchSmart } from '@/src/proxmox/smart';
 import { readReference, referenceDir } from '../../support/reference.mjs';
-import { replying } from '../monitoring/replying';
+import { replying } from '../../support/replying';
 
 const read = (reply) => fetchSmart(replying({ health: 'PASSED', ...reply }), 'a', '/dev/sda');
 const attribute = (id, name, raw, more) => ({

@@ -113,7 +113,7 @@ test('after a drop it backs off, only attaches, and replays no key', async () =>
   await world.link.emit(ATTACHED);
   expect(world.link.written).toContain('dtach -a');
   expect(world.link.written).not.toMatch(/dtach -c|reboot/);
-  expect(world.screen).toMatch(/\x1b\[K\[Resumed[^\]]*missing\]$/);
+  expect(world.screen).toMatch(/\x1b\[K\[Resumed\. Output is missing here\]$/);
 });
 
 test.each([{ kind: 'unauthorized' }, { kind: 'server', refusal: 'token' }])(

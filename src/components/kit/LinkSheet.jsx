@@ -1,20 +1,20 @@
 import LinkSquare02Icon from '@hugeicons/core-free-icons/LinkSquare02Icon';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { ConfirmSheet, showToast } from '@/src/components/kit';
+import ConfirmSheet from './ConfirmSheet';
 import Excerpt from './Excerpt';
+import { showToast } from './Toast';
 
 /** A link's text can differ from where it leads, so the address is shown first. */
 export default function LinkSheet({ url, ...sheet }) {
   const { t } = useTranslation();
-  const open = () =>
-    Linking.openURL(url).catch(() => showToast(t('terminal.link.failed'), 'danger'));
+  const open = () => Linking.openURL(url).catch(() => showToast(t('common.link.failed'), 'danger'));
   return (
     <ConfirmSheet
       icon={LinkSquare02Icon}
       tone="accent"
-      title={t('terminal.link.title')}
-      confirmLabel={t('terminal.link.open')}
+      title={t('common.link.title')}
+      confirmLabel={t('common.link.open')}
       onConfirm={open}
       {...sheet}
     >

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Text } from '@/src/components/kit';
 import { radius, space, themedStyles } from '@/src/theme';
+import Text from './Text';
 
 /** Text shown exactly as it is, before the user lets it be used. */
 export default function Excerpt({ text }) {
