@@ -1,11 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { watchForeground } from '@/src/device/connectivity';
+import { loginOf } from '@/src/domain/connection';
 import { serverAnswers } from '@/src/proxmox/serverAnswers';
 import { openTermproxy } from '@/src/proxmox/termproxy';
 import { createDisplay } from '@/src/terminal/display';
 import { createShell } from '@/src/terminal/shell';
-import { getConnection, onServerLeft } from './connections';
+import { getConnection, onServerLeft, useConnections } from './connections';
 import { locateGuest, openConsoleLink } from './consoleLink';
 import { queryClient } from './queryClient';
 import {
@@ -128,6 +129,13 @@ onServerLeft((connectionId) => {
   // A new address may lead to the same cluster, where they still run.
   if (!getConnection(connectionId)) forgetResumablesOf(connectionId);
 });
+
+// One user's shell must not stay open under another's name.
+useConnections.subscribe((_, before) =>
+  before.connections.forEach((old) => {
+    if (loginOf(getConnection(old.id) ?? old) !== loginOf(old)) closeShellsOf(old.id);
+  }),
+);
 
 // A session that merely lapses leaves its shells open. Signing out must not.
 useSessions.subscribe(({ endings }) =>

@@ -25,7 +25,7 @@ const isPassing = ({ kind, refusal }) => !refusal && PASSING_FAULTS.includes(kin
  *   resumeId    set while a dtach session on the node belongs to this tab
  *   attached    whether this link is inside that session
  *   ending      why it ended: closed, exited or gone
- *   error, everConnected, blank, attachOffered, canAttach, atLogin, dtachFailed
+ *   error, everConnected, blank, silent, attachOffered, canAttach, atLogin, dtachFailed
  *
  * `resumables` is `{ wanted(), begin(), forget(id) }`, and `output` takes items for the page.
  */
@@ -66,6 +66,7 @@ export function createShell({
       attachOffered: false,
       canAttach: false,
       atLogin: false,
+      silent: false,
       error: null,
       ending: null,
       ...change,
@@ -147,7 +148,10 @@ export function createShell({
       node,
       resumable,
       probe,
-      output: (chunk) => (state.blank === false ? output(chunk) : showOpening(chunk)),
+      output(chunk) {
+        if (state.silent) update({ silent: false });
+        return state.blank === false ? output(chunk) : showOpening(chunk);
+      },
       on: {
         prompt: update,
         outcome: (name) => outcomes[name](facts),
@@ -157,7 +161,7 @@ export function createShell({
           if (!heardFromShell && current.resumesItself()) resumeSoon();
           else if (state.status === 'stalled') update({ status: 'connected' });
         },
-        doubt: () => current.resumesItself() && resumeSoon(),
+        doubt: () => (current.resumesItself() ? resumeSoon() : update({ silent: true })),
         handOver() {
           note('outerShell', 'setAside');
           update({ status: 'connected' });

@@ -6,9 +6,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, MenuSheet, reportSave, showToast, useSheet } from '@/src/components/kit';
 import { usesToken } from '@/src/domain/connection';
-import { useShellsLeftRunning } from '@/src/hooks/useShellsOf';
+import { useShellsLeftRunning, useShellsOf } from '@/src/hooks/useShellsOf';
 import { deleteConnection } from '@/src/stores/editConnections';
 import { signOut, useSessions } from '@/src/stores/sessions';
+import { isLive } from '@/src/stores/shells';
 import { forgetPassword } from '@/src/stores/signIn';
 import ShellsLeftNotice from './ShellsLeftNotice';
 
@@ -18,6 +19,7 @@ export default function ConnectionMenu({ connection, ...sheet }) {
   const { id, name } = connection;
   const signedIn = useSessions(({ sessions }) => Boolean(sessions[id]));
   const shells = useShellsLeftRunning(id);
+  const hasLiveShell = useShellsOf(id).tabs.some(isLive);
   const deletion = useSheet();
 
   const items = [
@@ -26,7 +28,11 @@ export default function ConnectionMenu({ connection, ...sheet }) {
       label: t('connections.edit'),
       onPress: () => navigation.navigate('ConnectionForm', { connectionId: id }),
     },
-    signedIn && { icon: Logout01Icon, label: t('connections.signOut'), onPress: () => signOut(id) },
+    (signedIn || hasLiveShell) && {
+      icon: Logout01Icon,
+      label: t('connections.signOut'),
+      onPress: () => signOut(id),
+    },
     connection.hasSecret &&
       !usesToken(connection) && {
         icon: Key01Icon,

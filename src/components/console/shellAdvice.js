@@ -37,6 +37,7 @@ function resumingAdvice({ error, everConnected }) {
 }
 
 function connectedAdvice(shell, resumableChoice) {
+  if (shell.silent) return advice('silent', 'warning', []);
   if (shell.target.vmid) return shell.blank && advice('blank', 'accent', []);
   if (shell.atLogin) return advice(shell.resumeId ? 'loginToResume' : 'login', 'accent', []);
   if (shell.fullScreen) return null;

@@ -88,7 +88,7 @@ export function usePreferenceGroups() {
       link('snippets', FlashIcon, 'Snippets'),
     ],
     signedIn: connections
-      .filter(({ id }) => sessions[id])
+      .filter(({ id }) => sessions[id] || withShells.includes(id))
       .map((each) => signOutRow(each, withShells.includes(each.id))),
     about: [
       {

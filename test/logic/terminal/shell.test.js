@@ -236,11 +236,14 @@ test('a password typed without echo costs no link', async () => {
   expect(world.openLink).toHaveBeenCalledTimes(1);
 });
 
-test('a plain shell keeps its link whatever goes unanswered', async () => {
-  const { link, shell } = await start({ wanted: false });
+test('a plain shell keeps its link whatever goes unanswered, and says that it is silent', async () => {
+  const { link, shell, state } = await start({ wanted: false });
   shell.write('\r', true);
   await pass(60_000);
   expect(link.close).not.toHaveBeenCalled();
+  expect(state.silent).toBe(true);
+  await link.emit(PROMPT);
+  expect(state.silent).toBe(false);
 });
 
 test.each([10_000, 60_000])(
