@@ -5,7 +5,7 @@ const CONSOLES = ['vncproxy', 'vncshell', 'termproxy', 'spiceproxy', 'spiceshell
 
 export const isConsole = ({ type }) => CONSOLES.includes(type);
 
-const CANCELLED = /received interrupt|interrupted by signal/;
+export const wasCancelled = ({ status }) => /received interrupt|interrupted by signal/.test(status);
 
 const failed = ({ outcome }) => outcome === 'failed';
 
@@ -15,7 +15,7 @@ export const endedOverADayAgo = ({ endtime }, now) => endtime !== null && endtim
 export const isVerdict = (task, now) =>
   !isConsole(task) &&
   !endedOverADayAgo(task, now) &&
-  (failed(task) ? !CANCELLED.test(task.status) : ['ok', 'warning'].includes(task.outcome));
+  (failed(task) ? !wasCancelled(task) : ['ok', 'warning'].includes(task.outcome));
 
 /** A backup of several guests names none of them, and only its log tells which job it was. */
 export const isBackupJob = ({ type, subject }) => type === 'vzdump' && !subject;

@@ -16,11 +16,12 @@ const full = (kind, subjects) =>
 
 /** What is wrong with a node's storage, worst first, as `{ kind, tone, subject }`. */
 export function storageProblems({ disks, pools, storages = [], thinPools = [] }) {
+  const fullStorages = full('fullStorage', storages).map(({ subject }) => subject);
   // A pool that is also a storage is reported once, by the name that the Dashboard uses.
   const isThinStorage = (pool) =>
-    storages.some(({ type, size }) => type === 'lvmthin' && size === pool.size);
+    fullStorages.some(({ type, size }) => type === 'lvmthin' && size === pool.size);
   const isZfsStorage = (pool) =>
-    storages.some(({ type, name }) => type === 'zfspool' && name === pool.name);
+    fullStorages.some(({ type, name }) => type === 'zfspool' && name === pool.name);
 
   return dangerFirst([
     ...unhealthy('pool', pools),

@@ -1,6 +1,6 @@
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
 import { useEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 
 /**
  * Lets a console turn on request, even under the phone's rotation lock, until it is left.
@@ -10,7 +10,9 @@ export function useRotation() {
   const { width, height } = useWindowDimensions();
   useEffect(() => () => void unlockAsync().catch(() => {}), []);
 
-  return () =>
+  // An iPad refuses without saying so.
+  return async () =>
+    !Platform.isPad &&
     lockAsync(width > height ? OrientationLock.PORTRAIT_UP : OrientationLock.LANDSCAPE).then(
       () => true,
       () => false,

@@ -1,3 +1,4 @@
+import { isSilence } from '@/src/domain/nodeOutage';
 import { isRunning } from '@/src/domain/taskList';
 import { markProblems } from '@/src/domain/taskLog';
 import { fetchTaskEndTime } from '@/src/proxmox/taskHistory';
@@ -18,15 +19,19 @@ async function read(client, { queryKey }) {
   return { task, tail: markProblems(tail) };
 }
 
-const stillRuns = ({ state }) => Boolean(state.data) && isRunning(state.data.task);
+// A first read that the link lost tells nothing, so it is tried again.
+const mayStillRun = ({ state: { data, error } }) =>
+  data
+    ? isRunning(data.task)
+    : Boolean(error) && (isSilence(error) || error.kind === 'nodeUnreachable');
 
 /** Data is `{ task, tail }`: a task and the end of its log, followed for as long as it runs. */
 export const useTask = (upid) =>
   useServerQuery({
     key: ['task', upid],
     read,
-    refetchInterval: (query) => stillRuns(query) && POLL_MS,
-    staleTime: (query) => (stillRuns(query) ? 0 : Infinity),
+    refetchInterval: (query) => mayStillRun(query) && POLL_MS,
+    staleTime: (query) => (mayStillRun(query) ? 0 : Infinity),
   });
 
 export const useTaskEndTime = (task) =>

@@ -4,11 +4,12 @@ import { asRecord, asText } from './fields';
 const MOST_CHARACTERS = 1000;
 const GENERIC_REASON = /^(Bad Request|Forbidden|Internal Server Error|Not Implemented|Not Found)$/i;
 
-function kindOf(status, method) {
+function kindOf(status, method, body) {
   if (status < 400) return 'redirected';
   if (status === 400) return 'badRequest';
   if (status === 401) return 'unauthorized';
-  if (status === 403) return 'forbidden';
+  if (status === 403)
+    return typeof body === 'string' && /^\s*</.test(body) ? 'blocked' : 'forbidden';
   // On a write these can come from a proxy, and must not pass for a feature that is merely absent.
   if ((status === 404 || status === 501) && method === 'get') return 'unsupported';
   if (status >= 502 && status <= 504) return 'gateway';
@@ -28,7 +29,7 @@ export function errorFromReply({ status, statusText, data, config }) {
   const words = asText(data?.message) ?? reason.trim();
   const complaints = refused.map((entry) => entry.map(asText).filter(Boolean).join(': '));
   const detail = (complaints.join('; ') || words).slice(0, MOST_CHARACTERS);
-  return new ProxmoxError(kindOf(status, config.method), {
+  return new ProxmoxError(kindOf(status, config.method, data), {
     status,
     detail,
     parameters: refused.map(([name]) => name),

@@ -42,10 +42,10 @@ export const probeServer = (connection, tokenSecret) =>
  * Before a session exists only endpoints of every version are asked, none of which needs a
  * privilege. So "not found" and "forbidden" have other causes there than elsewhere.
  */
-export function causeBeforeSession({ kind, status, detail, refused }) {
+export function causeBeforeSession({ status, detail, refused }) {
   if (refused) return refused;
   // pveproxy takes a path outside its API for a file, and iPhones lose the words that say so.
   const noSuchFile = status === 500 && (!detail || detail.startsWith('no such file'));
   if (noSuchFile || [404, 405, 501].includes(status)) return 'prefix';
-  return kind === 'forbidden' ? 'gateway' : undefined;
+  return status === 403 ? 'gateway' : undefined;
 }

@@ -7,9 +7,9 @@ import { TIMEOUT_MS } from './transport';
 // A busy server can start the task some seconds after the link gave out.
 const LOOK_AFTER_MS = [0, 2000, 4000];
 
-/** Statuses above 501 come from a proxy or a forwarding node, not from the node that acts. */
+/** Statuses above 501 come from a proxy or a forwarding node. With 595, it could not even connect. */
 const answerWasLost = ({ kind, status }) =>
-  ['timeout', 'unreachable', 'notProxmox'].includes(kind) || status > 501;
+  ['timeout', 'unreachable', 'notProxmox'].includes(kind) || (status > 501 && status !== 595);
 
 /** A node that will not list its tasks may still act. Over a dead link, nothing is sent. */
 function tolerateRefusal(error) {

@@ -5,7 +5,7 @@ import { useSessions } from './sessions';
 
 const SAVE_EVERY_MS = 60_000;
 // Other failures, and those of any query but the cluster's list, concern one node or feature.
-const LINK_FAILURES = ['unreachable', 'timeout', 'gateway', 'redirected', 'notProxmox'];
+const LINK_FAILURES = ['unreachable', 'timeout', 'gateway', 'blocked', 'redirected', 'notProxmox'];
 
 /** By connection id, since launch: 'ok', or the kind of error that the last contact met. */
 export const useLastResults = create(() => ({}));

@@ -9,6 +9,7 @@ const PASSING_FAULTS = [
   'unreachable',
   'timeout',
   'gateway',
+  'blocked',
   'nodeUnreachable',
   'consoleRefused',
   'notProxmox',

@@ -66,3 +66,25 @@ test.each([
   expect(shown().includes('journalctl')).toBe(hinted);
   expect(shown()).not.toContain('Failed');
 });
+
+test('a task whose first read was lost loads by itself', async () => {
+  server.fault = dropLink;
+  await openScreen('Task', server);
+  server.fault = null;
+  await settle(2000);
+  expect(shown()).toContain('TASK OK');
+});
+
+test("a gateway's own 403 is not blamed on the user's privileges", async () => {
+  server.fault = () => replyOf(403, '<html><h1>403 Forbidden</h1></html>', 'Forbidden');
+  await openScreen('Dashboard', server);
+  expect(shown()).toContain('A gateway refused the request');
+});
+
+test("a guest's tasks give a failure's reason, and do not call a cancelled one failed", async () => {
+  server.world.tasks.find(({ id, type }) => id === '115' && type === 'qmshutdown').status =
+    'received interrupt';
+  await openScreen('Guests', { world: { nodes: [server.world.node('borealis')] } });
+  await press(/^gpu-render/);
+  expect(shown()).toMatch(/no PCI device found[^]*Failed[^]*Interrupted/);
+});

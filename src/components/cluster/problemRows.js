@@ -5,8 +5,7 @@ import RamMemoryIcon from '@hugeicons/core-free-icons/RamMemoryIcon';
 import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import Unlink02Icon from '@hugeicons/core-free-icons/Unlink02Icon';
 import { guestLabel } from '@/src/components/guests/guestWords';
-import { taskTitle } from '@/src/components/tasks/taskTitle';
-import { isBackupJob } from '@/src/domain/failedTasks';
+import { describeTaskFailure, taskTitle } from '@/src/components/tasks/taskTitle';
 import { formatBytes, formatPercent, formatTime, joinFacts } from '@/src/domain/format';
 import { t } from '@/src/strings';
 import { nameNodes, nodeTones } from './nodeLooks';
@@ -19,7 +18,7 @@ const storageTab = (node) => ['Node', { node, screen: 'NodeStorage' }];
 function nameTask(task, guest) {
   if (task.vmid)
     return taskTitle(task, guest?.name ?? t('tasks.unnamedGuest', { vmid: task.vmid }));
-  const name = isBackupJob(task) ? t('cluster.attention.backupJob') : taskTitle(task, task.subject);
+  const name = taskTitle(task, task.subject);
   return t('cluster.attention.nameOnNode', { name, node: task.node });
 }
 
@@ -68,7 +67,7 @@ export const problemRows = {
   failedTask: ({ task, guest }) => ({
     icon: Alert02Icon,
     title: t('cluster.attention.taskFailed', { task: nameTask(task, guest) }),
-    subtitle: joinFacts(formatTime(task.starttime), task.status),
+    subtitle: joinFacts(formatTime(task.starttime), describeTaskFailure(task)),
     route: ['Task', { upid: task.upid }],
   }),
 };

@@ -1,6 +1,6 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Button, Spinner, Text } from '@/src/components/kit';
+import { Button, Spinner, Text, useAnnouncement } from '@/src/components/kit';
 import { size, space, themedStyles } from '@/src/theme';
 
 const LEAST_WIDTH_FOR_A_ROW = 660;
@@ -17,6 +17,7 @@ export default function ConsoleNotice({ tone, title, message, busy = false, acti
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const terse = keyboardHeight > 0 && height - keyboardHeight < LEAST_HEIGHT_FOR_A_MESSAGE;
   const inRow = width >= LEAST_WIDTH_FOR_A_ROW;
+  useAnnouncement(title);
 
   return (
     <View style={[styles.card, inRow && styles.row, terse && styles.terse]}>
@@ -26,12 +27,7 @@ export default function ConsoleNotice({ tone, title, message, busy = false, acti
         style={!inRow && styles.hugging}
         contentContainerStyle={styles.content}
       >
-        <View
-          accessible
-          role={tone === 'danger' ? 'alert' : 'status'}
-          aria-live="polite"
-          style={styles.summary}
-        >
+        <View accessible role={tone === 'danger' ? 'alert' : 'status'} style={styles.summary}>
           {busy && <Spinner tone={tone} />}
           <View style={styles.words}>
             <Text

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/src/components/kit';
+import { Text, useAnnouncement } from '@/src/components/kit';
 import { joinFacts } from '@/src/domain/format';
 import { selectConnection, useConnections } from '@/src/stores/connections';
 import { space } from '@/src/theme';
@@ -10,9 +10,10 @@ const small = { variant: 'detail', tone: 'muted', numberOfLines: 1, maxFontSizeM
 /** Names the connection too, since nodes of different clusters are often both called "pve". */
 export default function ShellStatusLine({ shell }) {
   const connection = useConnections(selectConnection(shell.connectionId));
+  useAnnouncement(shellStatus(shell));
   return (
     <View style={styles.line}>
-      <Text role="status" aria-live="polite" style={styles.status} {...small}>
+      <Text role="status" style={styles.status} {...small}>
         {shellStatus(shell)}
       </Text>
       <Text role="heading" aria-level={1} ellipsizeMode="middle" style={styles.place} {...small}>

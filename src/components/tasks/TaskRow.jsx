@@ -1,31 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text, useCrowded } from '@/src/components/kit';
 import { formatTime, joinFacts } from '@/src/domain/format';
 import { space } from '@/src/theme';
-import { outcomeLooks } from './outcomeLooks';
+import { outcomeLook } from './outcomeLooks';
 import TaskDuration from './TaskDuration';
-import { taskTitle } from './taskTitle';
+import { describeTaskFailure, taskTitle } from './taskTitle';
 
 /** Without a `subject`, the screen around the row already says which guest it is about. */
 export default function TaskRow({ task, subject }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const crowded = useCrowded();
-  const { icon, tone } = outcomeLooks[task.outcome];
+  const { icon, tone, label } = outcomeLook(task);
+  const reason = tone === 'danger' && describeTaskFailure(task);
   return (
     <Row
       icon={icon}
       tone={tone}
       lines={3}
       title={taskTitle(task, subject)}
-      subtitle={joinFacts(subject && task.vmid, formatTime(task.starttime), task.user)}
+      subtitle={joinFacts(subject && task.vmid, formatTime(task.starttime), task.user, reason)}
       figures={
         <View style={crowded ? styles.inLine : styles.stacked}>
           <TaskDuration task={task} unitCount={1} variant="detail" tone="muted" />
           <Text variant="detailStrong" tone={tone}>
-            {t(`tasks.outcomes.${task.outcome}`)}
+            {label}
           </Text>
         </View>
       }

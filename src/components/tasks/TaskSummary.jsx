@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, ButtonRow, Card, IconTile, Text, useCrowded } from '@/src/components/kit';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  IconTile,
+  Text,
+  useAnnouncement,
+  useCrowded,
+} from '@/src/components/kit';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
 import { formatTime, joinFacts } from '@/src/domain/format';
 import { isRunning } from '@/src/domain/taskList';
@@ -9,7 +17,7 @@ import { useStopTask } from '@/src/hooks/useStopTask';
 import { useTaskEndTime } from '@/src/hooks/useTask';
 import { space } from '@/src/theme';
 import FailureReason from './FailureReason';
-import { outcomeLooks } from './outcomeLooks';
+import { outcomeLook } from './outcomeLooks';
 import StopTaskButton from './StopTaskButton';
 import TaskDuration from './TaskDuration';
 
@@ -21,7 +29,8 @@ export default function TaskSummary({ task, log, title, guestNames }) {
   const stopping = useStopTask(task.upid);
   const running = isRunning(task);
   const hasGuest = task.vmid in guestNames;
-  const { icon, tone } = outcomeLooks[task.outcome];
+  const { icon, tone, label } = outcomeLook(task);
+  useAnnouncement(label);
 
   return (
     <>
@@ -30,8 +39,8 @@ export default function TaskSummary({ task, log, title, guestNames }) {
           {!crowded && <IconTile icon={icon} tone={tone} />}
           <View style={styles.words}>
             <View style={styles.outcome}>
-              <Text aria-live="polite" variant="heading" tone={tone}>
-                {t(`tasks.outcomes.${task.outcome}`)}
+              <Text role="status" variant="heading" tone={tone}>
+                {label}
               </Text>
               <TaskDuration task={{ ...task, endtime }} variant="label" />
             </View>

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRotateItem } from '@/src/components/console/useRotateItem';
-import { Dot, FloatingBar, Header, IconButton, Text } from '@/src/components/kit';
+import { Dot, FloatingBar, Header, IconButton, Text, useAnnouncement } from '@/src/components/kit';
 import { joinFacts } from '@/src/domain/format';
 import { space } from '@/src/theme';
 import { describeLink } from './describeLink';
@@ -16,6 +16,7 @@ export default function VncHeader({ name, status, view, upright, onFit, onReconn
   const navigation = useNavigation();
   const goBack = () => navigation.goBack();
   const { label, tone } = describeLink(status);
+  useAnnouncement(label);
   const menuItems = [
     useRotateItem(),
     onReconnect && { icon: RefreshIcon, label: t('terminal.reconnect'), onPress: onReconnect },
@@ -42,13 +43,7 @@ export default function VncHeader({ name, status, view, upright, onFit, onReconn
 
   const showsSize = status === 'connected' && view && !view.zoomed;
   const subtitle = (
-    <Text
-      role="status"
-      aria-live="polite"
-      variant="detail"
-      tone="muted"
-      maxFontSizeMultiplier={1.4}
-    >
+    <Text role="status" variant="detail" tone="muted" maxFontSizeMultiplier={1.4}>
       {joinFacts(label, showsSize && `${view.width}×${view.height}`)}
     </Text>
   );

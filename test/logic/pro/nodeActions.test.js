@@ -99,9 +99,11 @@ describe('with Pro', () => {
   test('a refused reboot, or one over a dead link, leaves no doubt', async () => {
     standIn.replies[POWER] = refuse(403);
     await expect(run('reboot')).rejects.toMatchObject({ kind: 'forbidden' });
+    standIn.replies[POWER] = refuse(595);
+    await expect(run('reboot')).rejects.toMatchObject({ kind: 'nodeUnreachable' });
     standIn.replies['GET /nodes/pve1/tasks'] = refuse(595);
     await expect(run('reboot')).rejects.toMatchObject({ kind: 'nodeUnreachable' });
-    expect([writes().length, outage()]).toEqual([1, undefined]);
+    expect([writes().length, outage()]).toEqual([2, undefined]);
   });
 
   test('a node is followed down and up again', async () => {

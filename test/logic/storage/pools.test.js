@@ -86,3 +86,11 @@ test('a full thin pool is reported once, and a storage that is switched off not 
     'fullMetadata pve/data',
   ]);
 });
+
+test('a full thin pool is not hidden by a storage of the same size', () => {
+  const storages = [{ name: 'local-lvm', type: 'lvmthin', active: true, size: 100, used: 10 }];
+  const thinPools = [{ name: 'spare/data', size: 100, used: 99, metadata: { size: 10, used: 1 } }];
+  expect(storageProblems({ disks: [], pools: [], storages, thinPools })).toMatchObject([
+    { kind: 'fullStorage', subject: { name: 'spare/data' } },
+  ]);
+});
