@@ -1,15 +1,17 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, tint, useTheme } from '@/src/theme';
 import Icon from './Icon';
 
-export default function IconTile({ icon, tone = 'accent', large = false }) {
+// A recycled row mostly keeps its icon.
+export default memo(function IconTile({ icon, tone = 'accent', large = false }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.tile, large && styles.large, { backgroundColor: tint(colors[tone]) }]}>
       <Icon icon={icon} tone={tone} size={large ? 30 : 20} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -28,8 +28,8 @@ export default function ListBody({
   const renderItem = useCallback(
     ({ item, index }) => (
       <View style={[styles.slice, index === 0 && styles.first, index === lastIndex && styles.last]}>
-        {index > 0 && <Divider />}
         {renderRow(item)}
+        {index < lastIndex && <Divider />}
       </View>
     ),
     [lastIndex, renderRow, styles],
