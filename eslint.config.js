@@ -37,10 +37,14 @@ module.exports = defineConfig([
   { ignores: ['dist', 'android', 'ios', '.expo', 'webviews/built', 'test-results'] },
   expo,
   {
-    settings: { 'import/resolver': { typescript: { project: 'jsconfig.json' } } },
+    settings: {
+      'import/resolver': { typescript: { project: 'jsconfig.json' } },
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/no-unresolved': ['error', { ignore: ['^@/webviews/built/'] }],
+      'import/named': 'error',
       'prefer-const': 'error',
       // Playwright reads a fixture's dependencies from this pattern.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],

@@ -13,7 +13,7 @@ function useSteadyRows(guests, view) {
   const found = useMemo(() => findGuests(index, view), [index, view]);
   const [shown, setShown] = useState({ view, focused, found, rows: found });
 
-  const rearrange = shown.view !== view || (focused && !shown.focused);
+  const rearrange = guests === NONE || shown.view !== view || (focused && !shown.focused);
   if (shown.found === found && shown.focused === focused) return shown.rows;
   const rows = rearrange ? found : renewInPlace(shown.rows, guests, found);
   setShown({ view, focused, found, rows });

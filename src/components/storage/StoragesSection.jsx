@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup, Section, Skeleton } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
 import { joinFacts } from '@/src/domain/format';
+import { wordFor } from '@/src/strings';
 import NothingHere from './NothingHere';
 import SpaceRow from './SpaceRow';
 
@@ -10,7 +11,6 @@ const sectionOf = ({ type }) => (type === 'dir' ? 'directories' : 'others');
 /** The node's storages that belong in one `section`: "directories" or "others". */
 export default function StoragesSection({ section, query }) {
   const { t } = useTranslation();
-  const typeNames = new Map(Object.entries(t('storage.types', { returnObjects: true })));
 
   function rows(storages) {
     if (storages.length === 0) return <NothingHere message={t('storage.hidden')} />;
@@ -22,7 +22,7 @@ export default function StoragesSection({ section, query }) {
           <SpaceRow
             key={storage.name}
             volume={storage}
-            kind={joinFacts(typeNames.get(type) ?? type, shared && t('storage.shared'))}
+            kind={joinFacts(wordFor('storage.types', type), shared && t('storage.shared'))}
           />
         ))}
       </RowGroup>

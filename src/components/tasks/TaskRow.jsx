@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row, Text, useCrowded } from '@/src/components/kit';
 import { formatTime, joinFacts } from '@/src/domain/format';
 import { space } from '@/src/theme';
-import { outcomeLook } from './outcomeLooks';
+import { describeOutcome } from './outcomeLooks';
 import TaskDuration from './TaskDuration';
 import { describeTaskFailure, taskTitle } from './taskTitle';
 
@@ -11,7 +11,7 @@ import { describeTaskFailure, taskTitle } from './taskTitle';
 export default function TaskRow({ task, subject }) {
   const navigation = useNavigation();
   const crowded = useCrowded();
-  const { icon, tone, label } = outcomeLook(task);
+  const { icon, tone, label } = describeOutcome(task);
   const reason = tone === 'danger' && describeTaskFailure(task);
   return (
     <Row

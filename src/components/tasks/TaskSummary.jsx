@@ -17,7 +17,7 @@ import { useStopTask } from '@/src/hooks/useStopTask';
 import { useTaskEndTime } from '@/src/hooks/useTask';
 import { space } from '@/src/theme';
 import FailureReason from './FailureReason';
-import { outcomeLook } from './outcomeLooks';
+import { describeOutcome } from './outcomeLooks';
 import StopTaskButton from './StopTaskButton';
 import TaskDuration from './TaskDuration';
 
@@ -29,7 +29,7 @@ export default function TaskSummary({ task, log, title, guestNames }) {
   const stopping = useStopTask(task.upid);
   const running = isRunning(task);
   const hasGuest = task.vmid in guestNames;
-  const { icon, tone, label } = outcomeLook(task);
+  const { icon, tone, label } = describeOutcome(task);
   useAnnouncement(label);
 
   return (

@@ -6,7 +6,7 @@ import Loading03Icon from '@hugeicons/core-free-icons/Loading03Icon';
 import { wasCancelled } from '@/src/domain/failedTasks';
 import { t } from '@/src/strings';
 
-const looks = {
+export const outcomeLooks = {
   running: { icon: Loading03Icon, tone: 'accent' },
   ok: { icon: CheckmarkCircle02Icon, tone: 'good' },
   warning: { icon: Alert02Icon, tone: 'warning' },
@@ -16,7 +16,7 @@ const looks = {
 };
 
 /** How a task stands, as an `icon`, a `tone` and a `label`. */
-export function outcomeLook(task) {
+export function describeOutcome(task) {
   const outcome = wasCancelled(task) ? 'cancelled' : task.outcome;
-  return { ...looks[outcome], label: t(`tasks.outcomes.${outcome}`) };
+  return { ...outcomeLooks[outcome], label: t(`tasks.outcomes.${outcome}`) };
 }

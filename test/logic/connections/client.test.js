@@ -30,7 +30,7 @@ test.each([
   [200, 'notProxmox', undefined],
   [302, 'redirected', undefined],
   [401, 'unauthorized', 'gateway'],
-  [403, 'forbidden', 'gateway'],
+  [403, 'blocked', 'gateway'],
   [404, 'unsupported', 'prefix'],
   [500, 'server', 'prefix'],
   [502, 'gateway', undefined],

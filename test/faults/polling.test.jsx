@@ -1,0 +1,57 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+import { useSettings } from '@/src/stores/settings';
+import { connectToDemo, launch, press, settle, shown } from './screens';
+
+let server;
+
+async function openRestingDashboard(options) {
+  server = await connectToDemo(options);
+  delete server.world.node('borealis').sensors;
+  await launch();
+  await press(/^Lab/);
+  await settle(1000);
+}
+
+async function requestsIn(seconds, reply = (answer) => answer()) {
+  const lines = [];
+  server.fault = (answer, line) => lines.push(line) && reply(answer);
+  for (let passed = 0; passed < seconds; passed += 2) await settle(2000);
+  return lines;
+}
+
+afterEach(() =>
+  act(() => {
+    focusManager.setFocused(undefined);
+    onlineManager.setOnline(true);
+  }),
+);
+
+test('a resting Dashboard asks for little, at 50 nodes too', async () => {
+  await openRestingDashboard({ nodes: 50, guests: 200 });
+  const counts = {};
+  for (const line of await requestsIn(60)) counts[line] = (counts[line] ?? 0) + 1;
+  expect(counts).toEqual({
+    'GET /cluster/resources': 6,
+    'GET /cluster/status': 2,
+    'GET /cluster/tasks': 2,
+    'GET /nodes/atlas/status': 2,
+  });
+});
+
+test.each([
+  ['in the background', () => act(() => focusManager.setFocused(false))],
+  ['offline', () => act(() => onlineManager.setOnline(false))],
+  ['behind another screen', () => press('Settings')],
+])('nothing is asked %s', async (_, leave) => {
+  await openRestingDashboard();
+  await leave();
+  expect(await requestsIn(60)).toEqual([]);
+});
+
+test('requests do not stack on a slow link, and a timeout offers Retry', async () => {
+  await openRestingDashboard();
+  await act(() => useSettings.save({ refreshSec: 5 }));
+  expect(await requestsIn(22, () => new Promise(() => {}))).toEqual(['GET /cluster/resources']);
+  expect(shown()).toMatch(/There was no reply within 15 seconds[^]*Retry/);
+});
