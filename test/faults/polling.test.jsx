@@ -1,5 +1,6 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { useSettings } from '@/src/stores/settings';
 import { connectToDemo, launch, press, settle, shown } from './screens';
 
@@ -20,9 +21,12 @@ async function requestsIn(seconds, reply = (answer) => answer()) {
   return lines;
 }
 
+const setAppState = (state) =>
+  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
+
 afterEach(() =>
   act(() => {
-    focusManager.setFocused(undefined);
+    setAppState('active');
     onlineManager.setOnline(true);
   }),
 );
@@ -40,7 +44,7 @@ test('a resting Dashboard asks for little, at 50 nodes too', async () => {
 });
 
 test.each([
-  ['in the background', () => act(() => focusManager.setFocused(false))],
+  ['in the background', () => act(() => setAppState('background'))],
   ['offline', () => act(() => onlineManager.setOnline(false))],
   ['behind another screen', () => press('Settings')],
 ])('nothing is asked %s', async (_, leave) => {
