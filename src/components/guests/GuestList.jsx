@@ -13,6 +13,8 @@ import NoGuests from './NoGuests';
 const DRAW_AHEAD = 250;
 
 const keyOf = ({ vmid }) => String(vmid);
+// A row that is reused for the same type of guest keeps its icon.
+const typeOf = ({ type }) => type;
 
 /** The guests of `node`, or of the whole cluster without one. Keep `onOpen(vmid)` stable. */
 export default function GuestList({ node, focusSearch = false, selectedVmid, onOpen }) {
@@ -63,6 +65,7 @@ export default function GuestList({ node, focusSearch = false, selectedVmid, onO
         ref={list}
         data={rows}
         keyExtractor={keyOf}
+        getItemType={typeOf}
         // A keystroke replaces every drawn row, so none is drawn ahead until a drag ends the typing.
         drawDistance={typing ? 0 : DRAW_AHEAD}
         renderRow={renderRow}

@@ -18,7 +18,7 @@ function describeRow(guest, progress, showNode) {
     const { title, tone } = describeEnding({ action: progress.action, ending: progress.ending });
     return withRemark(title, tone);
   }
-  if (!isLocked(guest)) return showNode ? withRemark(guest.node, 'muted') : { status };
+  if (!isLocked(guest)) return { status, place: showNode && guest.node };
 
   const activity = guest.status === 'running' && wordFor('guests.activities', guest.lock, null);
   if (activity) return { status: { label: activity, tone: 'accent' } };
@@ -28,11 +28,11 @@ function describeRow(guest, progress, showNode) {
 function GuestRow({ guest, showNode, selected, onOpen }) {
   const styles = useStyles();
   const progress = useGuestProgress(guest.vmid);
-  const { status, remark } = describeRow(guest, progress, showNode);
+  const { status, remark, place } = describeRow(guest, progress, showNode);
   const cpu = formatPercent(guest.cpu);
   const ram = guest.mem !== null && formatBytes(guest.mem);
   const usage = ram && t('guests.list.usage', { cpu, ram });
-  const spoken = [guest.name, guestLabel(guest), status.label, remark?.label, usage];
+  const spoken = [guest.name, guestLabel(guest), status.label, remark?.label, place, usage];
 
   return (
     <Row
@@ -44,6 +44,7 @@ function GuestRow({ guest, showNode, selected, onOpen }) {
           <Text variant="detail" tone={status.tone}>
             {status.label}
           </Text>
+          {place && ` · ${place}`}
           {remark && ' · '}
           {remark && (
             <Text variant="detail" tone={remark.tone}>

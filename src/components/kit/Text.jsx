@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { textVariants, themedStyles } from '@/src/theme';
 
@@ -5,7 +6,7 @@ import { textVariants, themedStyles } from '@/src/theme';
 const LARGE_TYPE = 20;
 
 /** `tone` is a palette colour. `live` gives digits equal widths, so changing figures stay still. */
-export default function Text({
+export default memo(function Text({
   variant = 'body',
   tone = 'text',
   live = false,
@@ -28,7 +29,7 @@ export default function Text({
       {...props}
     />
   );
-}
+});
 
 const useTones = themedStyles(({ colors }) =>
   Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
