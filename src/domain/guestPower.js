@@ -26,10 +26,8 @@ export function suitsStatus(action, status) {
 export const statusAfter = (action) =>
   action === 'shutdown' || action === 'stop' ? 'stopped' : 'running';
 
-/** Whether a guest's tasks, newest first, account for its being off. */
-export function showWhyStopped(tasks) {
+/** Whether the last of a guest's tasks to change its power was a start. They come newest first. */
+export function wasLastStarted(tasks) {
   const last = tasks.find(({ type }) => /start|stop|shutdown|reboot|suspend/.test(type));
-  return (
-    Boolean(last) && !(last.type.endsWith('start') && ['ok', 'warning'].includes(last.outcome))
-  );
+  return Boolean(last?.type.endsWith('start')) && ['ok', 'warning'].includes(last.outcome);
 }

@@ -8,3 +8,7 @@ export const SLOW_POLL = {
       ? false
       : SLOW_POLL_MS,
 };
+
+/** A `refetchInterval` for what is read once, and must not stay unread. */
+export const untilAnswered = (query) =>
+  query.state.data === undefined && SLOW_POLL.refetchInterval(query);

@@ -71,10 +71,11 @@ export function useConnectionForm({ connectionId, twinOf }, onInvalid) {
 
   function tidy(names = PASTE_TARGETS) {
     // What is left of "jo@corp@ldap" would lose a second realm if it were split again.
-    const isSplit = form.getValues('username') === splitUsername.current;
+    const typed = form.getValues('username');
+    const isSplit = typed === splitUsername.current;
     const untidy = names.filter((name) => name !== 'username' || !isSplit);
     change(spreadPasted(form.getValues(), untidy));
-    if (untidy.includes('username')) splitUsername.current = form.getValues('username');
+    if (form.getValues('username') !== typed) splitUsername.current = form.getValues('username');
   }
 
   async function runTest() {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { distinctStorages } from '@/src/domain/clusterTotals';
 import { fetchUnmarkedSharedStorages } from '@/src/proxmox/resources';
-import { SLOW_POLL } from './pollRates';
+import { untilAnswered } from './pollRates';
 import { useServerQuery } from './useServerQuery';
 
 /** The resources plus `distinctStorages`, which lists a shared storage once. */
@@ -13,7 +13,7 @@ export function useDistinctStorages(resources) {
     enabled: Boolean(node),
     staleTime: Infinity,
     // Until this is answered, a shared storage counts once for each node.
-    refetchInterval: (query) => !query.state.data && SLOW_POLL.refetchInterval(query),
+    refetchInterval: untilAnswered,
   });
   return useMemo(
     () => ({ ...resources, distinctStorages: distinctStorages(resources.storages, alsoShared) }),

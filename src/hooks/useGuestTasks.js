@@ -3,7 +3,7 @@ import { fetchLatestTasks } from '@/src/proxmox/latestTasks';
 import { useServerQuery } from './useServerQuery';
 
 // Each look at a console is a task, and a few would crowd out those that tell what happened.
-const telling = (tasks) => tasks.filter((task) => !isConsole(task)).slice(0, 5);
+const telling = (tasks) => tasks.filter((task) => !isConsole(task));
 
 export const useGuestTasks = ({ node, vmid }) =>
   useServerQuery({

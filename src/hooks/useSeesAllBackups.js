@@ -1,5 +1,6 @@
 import { loginOf } from '@/src/domain/connection';
 import { fetchSeesAllBackups } from '@/src/proxmox/backupPrivileges';
+import { untilAnswered } from './pollRates';
 import { useConnection } from './useConnection';
 import { useServerQuery } from './useServerQuery';
 
@@ -10,5 +11,6 @@ export function useSeesAllBackups(storages, vmid) {
     key: ['backupPrivileges', storages, vmid],
     read: (client) => fetchSeesAllBackups(client, { user, storages, vmid }),
     enabled: storages.length > 0,
+    refetchInterval: untilAnswered,
   });
 }

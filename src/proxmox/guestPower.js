@@ -15,7 +15,7 @@ export function sequelOf({ type }) {
   return type === 'qmreboot' ? 'restart' : null;
 }
 
-/** Resolves with the action's task. `recovery` is sendOnce's `onLost` and `reread`. */
+/** Resolves with the action's task. `recovery` is sendOnce's `askedAt`, `onLost` and `reread`. */
 export function sendGuestAction(client, guest, action, recovery) {
   const { node, vmid, type, haState } = guest;
   // A shutdown that hangs holds the guest's lock, and would make Stop fail.

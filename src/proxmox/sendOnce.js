@@ -27,13 +27,13 @@ const readOrGiveUp = (client) => (read) =>
  * (`{ node, vmid, types }`) that was not there before the write. The server's clock plays no part.
  * A rejection therefore means that no task was begun, unless its kind is `unconfirmed`: the look
  * failed too. To outlast such failures, pass `reread(read)`, which runs `read(client)`.
+ * `askedAt` is when the user gave the order, if that was before this call.
  */
 export async function sendOnce(
   client,
-  { path, params, expected, onLost, reread = readOrGiveUp(client) },
+  { path, params, expected, askedAt = Date.now(), onLost, reread = readOrGiveUp(client) },
 ) {
   const listTasks = (reader) => fetchLatestTasks(reader, expected);
-  const askedAt = Date.now();
   const earlier = await listTasks(client).catch(tolerateRefusal);
   // A phone can suspend the app here, and an order must not go out long after it was given.
   if (Date.now() - askedAt > TIMEOUT_MS) throw new ProxmoxError('timeout');

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/src/components/kit';
+import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import StorageOverview from '@/src/components/storage/StorageOverview';
 import { joinFacts } from '@/src/domain/format';
 import { useRefresh } from '@/src/hooks/useRefresh';
+import { useResources } from '@/src/hooks/useResources';
 import { useStorageOverview } from '@/src/hooks/useStorageOverview';
 
 export default function NodeStorageScreen({ route }) {
@@ -11,6 +13,8 @@ export default function NodeStorageScreen({ route }) {
   const { node } = route.params;
   const refresh = useRefresh();
   const overview = useStorageOverview(node);
+  // Only its state is wanted: a lost link is then told once, above all the sections.
+  const link = useResources(Boolean);
   const counted = (key, { length }) => length > 0 && t(key, { count: length });
   const counts = joinFacts(
     counted('storage.diskCount', overview.disks),
@@ -25,7 +29,7 @@ export default function NodeStorageScreen({ route }) {
       onRefresh={refresh}
     >
       <ScrollBody onRefresh={refresh}>
-        <StorageOverview node={node} {...overview} />
+        <QueryView query={link}>{() => <StorageOverview node={node} {...overview} />}</QueryView>
       </ScrollBody>
     </ServerScreen>
   );

@@ -69,9 +69,11 @@ async function awaitStatus(run, { phase, patienceMs, overdue }) {
 async function carryOut(run, supersedes) {
   const { connectionId, guest, action, signal } = run;
   const client = clientFor(connectionId, signal);
+  const askedAt = Date.now();
   // If that task lives on, this action's own result says what stood in its way.
   if (supersedes) await stopTask(client, supersedes).catch(() => {});
   const task = await sendGuestAction(client, guest, action, {
+    askedAt,
     onLost: () => run.update({ phase: 'searching' }),
     reread: run.read,
   });
@@ -101,14 +103,18 @@ function resultOfError({ progress }, error) {
  * Resolves with the ending, or with nothing if another action was pending or this one was forgotten.
  * `supersedes` names a task to stop first.
  */
-export async function runGuestAction(connectionId, guest, action, { supersedes } = {}) {
-  if (getGuestAction(connectionId, guest.vmid)?.phase) return undefined;
+export async function runGuestAction(connectionId, guest, action, options) {
+  const last = getGuestAction(connectionId, guest.vmid);
+  if (last?.phase) return undefined;
+  // A Force stop that was never sent still has its task to end when it is tried again.
+  const { supersedes } = options ?? (last?.action === action ? last : {});
   const run = beginRun(connectionId, guest, action);
   const result = await carryOut(run, supersedes).catch((error) => resultOfError(run, error));
   if (run.signal.aborted) return undefined;
 
+  const { upid } = run.progress();
   if (result.ending === 'ok') forgetGuestAction(connectionId, guest.vmid);
-  else putGuestAction(connectionId, guest.vmid, { action, upid: run.progress().upid, ...result });
+  else putGuestAction(connectionId, guest.vmid, { action, upid, supersedes, ...result });
   renewWhatChanged(connectionId, { vmid: guest.vmid });
   return result.ending;
 }

@@ -162,7 +162,11 @@ export function createShell({
           if (!heardFromShell && current.resumesItself()) resumeSoon();
           else if (state.status === 'stalled') update({ status: 'connected' });
         },
-        doubt: () => (current.resumesItself() ? resumeSoon() : update({ silent: true })),
+        // Behind a Linux login, a new link would log the user out.
+        doubt: () =>
+          current.resumesItself() && facts.user === 'root@pam'
+            ? resumeSoon()
+            : update({ silent: true }),
         handOver() {
           note('outerShell', 'setAside');
           update({ status: 'connected' });

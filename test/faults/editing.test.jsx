@@ -37,3 +37,12 @@ test('a token keeps its secret when its address is changed and changed back', as
     'kept',
   ]);
 });
+
+test('a realm with a dot is taken off the username once it is named', async () => {
+  await launch();
+  await edit();
+  await type('Username', 'jo@corp.lan');
+  await type('Realm', 'corp.lan');
+  await press('Save');
+  expect(getConnection('lab')).toMatchObject({ username: 'jo', realm: 'corp.lan' });
+});

@@ -88,3 +88,10 @@ test("a guest's tasks give a failure's reason, and do not call a cancelled one f
   await press(/^gpu-render/);
   expect(shown()).toMatch(/no PCI device found[^]*Failed[^]*Interrupted/);
 });
+
+test.each(['Storage', 'Backups', 'VM'])('%s tells of a lost link once', async (title) => {
+  await openScreen(title, server);
+  server.fault = dropLink;
+  await readAgain();
+  expect(shown().match(/Can't reach/g)).toHaveLength(1);
+});

@@ -5,6 +5,7 @@ import { Button, Notice, RowGroup } from '@/src/components/kit';
 import StaleNotice from '@/src/components/server/StaleNotice';
 import TaskRow from '@/src/components/tasks/TaskRow';
 import { taskSubject } from '@/src/components/tasks/taskTitle';
+import { isSilence } from '@/src/domain/nodeOutage';
 import { useResources } from '@/src/hooks/useResources';
 import { useRunningBackups } from '@/src/hooks/useRunningBackups';
 import BackUpNowButton from './BackUpNowButton';
@@ -22,7 +23,9 @@ export default function BackupListHeader({ node, storage, backups, guestNames })
   const running = sideReads.running.data ?? [];
   const { storagesQuery, storages, unread } = backups;
   // A link that is down fails every read, and one notice says it for all.
-  const told = !storagesQuery.isSuccess || unread.some(({ error }) => error);
+  const linkLost = sideReads.names.isRefetchError && isSilence(sideReads.names.error);
+  const stale = linkLost ? sideReads.names : storagesQuery.isRefetchError && storagesQuery;
+  const told = stale || !storagesQuery.isSuccess || unread.some(({ error }) => error);
   const missed = !told && Object.keys(sideReads).find((name) => lastFailed(sideReads[name]));
 
   return (
@@ -51,8 +54,8 @@ export default function BackupListHeader({ node, storage, backups, guestNames })
           ))}
         </RowGroup>
       )}
-      {storagesQuery.isRefetchError ? (
-        <StaleNotice query={storagesQuery} />
+      {stale && storagesQuery.data ? (
+        <StaleNotice query={stale} />
       ) : (
         <UnreadStorages unread={unread} />
       )}

@@ -1,9 +1,10 @@
 import FolderLibraryIcon from '@hugeicons/core-free-icons/FolderLibraryIcon';
 import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Row, Section, Skeleton, Text } from '@/src/components/kit';
-import QueryView from '@/src/components/server/QueryView';
+import QueryView, { AlreadyTold } from '@/src/components/server/QueryView';
 import { formatBytes, formatTime, joinFacts } from '@/src/domain/format';
 import { useBackups } from '@/src/hooks/useBackups';
 import { useRunningBackups } from '@/src/hooks/useRunningBackups';
@@ -22,6 +23,7 @@ export default function LastBackup({ guest: { node, vmid, lock } }) {
     task.vmid ? task.vmid === vmid : lock === 'backup',
   );
   const { files, storages, unread, loading, paused } = backups;
+  const told = useContext(AlreadyTold) || backups.storagesQuery.isError;
   const [last] = files;
   const waiting = t(paused ? 'common.offline.title' : 'backups.guest.looking');
   const absence = (part) =>
@@ -60,7 +62,7 @@ export default function LastBackup({ guest: { node, vmid, lock } }) {
                 />
               )}
             </Card>
-            {!backups.storagesQuery.isError && <UnreadStorages unread={unread} />}
+            {!told && <UnreadStorages unread={unread} />}
             <SomeHidden backups={backups} />
           </>
         )}

@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Card, Notice, RowGroup, Section, Text } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
 import TaskRow from '@/src/components/tasks/TaskRow';
-import { showWhyStopped } from '@/src/domain/guestPower';
+import { wasLastStarted } from '@/src/domain/guestPower';
 import { useGuestTasks } from '@/src/hooks/useGuestTasks';
+
+const SHOWN = 5;
 
 export default function GuestTasks({ guest }) {
   const { t } = useTranslation();
@@ -18,14 +20,14 @@ export default function GuestTasks({ guest }) {
             </Card>
           ) : (
             <RowGroup>
-              {tasks.map((task) => (
+              {tasks.slice(0, SHOWN).map((task) => (
                 <TaskRow key={task.upid} task={task} />
               ))}
             </RowGroup>
           )
         }
       </QueryView>
-      {guest.status === 'stopped' && query.data && !showWhyStopped(query.data) && (
+      {guest.status === 'stopped' && query.data && wasLastStarted(query.data) && (
         <Notice tone="muted" message={t('guests.detail.noStopTask', { node: guest.node })} />
       )}
     </Section>

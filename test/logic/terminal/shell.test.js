@@ -224,6 +224,18 @@ test.each([
   expect(world.link.written).toBe('');
 });
 
+test('behind a Linux login, an unanswered key does not cost the login', async () => {
+  const world = await start({ user: 'oncall@pve' });
+  await world.link.emit(PROMPT);
+  await pass(5000);
+  world.shell.attach();
+  await world.link.emit(ATTACHED);
+  world.shell.write('\r', true);
+  await pass(60_000);
+  expect(world.state).toMatchObject({ attached: true, silent: true });
+  expect(world.openLink).toHaveBeenCalledTimes(1);
+});
+
 test('a password typed without echo costs no link', async () => {
   const world = await startAttached();
   world.shell.write('s', true);
