@@ -62,3 +62,19 @@ test('a sheet that is reopened while it slides out stays open', async ({
   await tap(page.getByRole('dialog'), 'Stop');
   await expectStatus(page, 'Stopped');
 });
+
+test('a menu that is sliding out takes no second choice', async ({ page, startCluster, enter }) => {
+  await enter(await startCluster());
+  await tap(page, 'Back');
+  await tap(page, 'Options for Home lab');
+  await button(page, 'Sign out').tap({ trial: true });
+  await button(page, 'Sign out').evaluate(async (row) => {
+    row.click();
+    await new Promise(requestAnimationFrame);
+    const { x, y, width, height } = row.getBoundingClientRect();
+    const underFinger = document.elementFromPoint(x + width / 2, y + height / 2);
+    if (row.contains(underFinger)) row.click();
+  });
+  await tap(page, 'Options for Home lab');
+  await expect(button(page, 'Forget password')).toBeVisible();
+});

@@ -57,7 +57,7 @@ export default function SheetPanel({ open, onClose, title, icon, tone, children 
         />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <View style={[styles.column, !open && styles.leaving]}>
+        <View style={styles.column}>
           <BottomSheet
             ref={sheet}
             enablePanDownToClose
@@ -73,7 +73,13 @@ export default function SheetPanel({ open, onClose, title, icon, tone, children 
             onClose={() => !leaving.current && onClose()}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}>
+              <View
+                style={[
+                  styles.content,
+                  !open && styles.leaving,
+                  { paddingBottom: insets.bottom + space.xl },
+                ]}
+              >
                 <View style={styles.handle} />
                 <View style={styles.heading}>
                   {icon && <IconTile icon={icon} tone={tone} />}
@@ -94,6 +100,7 @@ export default function SheetPanel({ open, onClose, title, icon, tone, children 
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  // In a browser this must be set again inside the library's views, which undo it.
   leaving: { pointerEvents: 'none' },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   column: {
