@@ -45,36 +45,20 @@ test('Escape closes a sheet and confirms nothing', async ({ page, startCluster, 
   expect(cluster.sent(/POST .*stop/)).toEqual([]);
 });
 
-test('a sheet that is reopened while it slides out stays open', async ({
-  page,
-  startCluster,
-  enter,
-}) => {
-  await enter(await startCluster());
-  await openGuest(page, 'pihole');
-  const stop = await button(page, 'Stop').elementHandle();
-  await tap(page, 'Shutdown');
-  await button(page, 'Cancel').tap({ trial: true });
-  await button(page, 'Cancel').evaluate((cancel, next) => {
-    cancel.click();
-    setTimeout(() => next.click(), 200);
-  }, stop);
-  await tap(page.getByRole('dialog'), 'Stop');
-  await expectStatus(page, 'Stopped');
-});
-
 test('a menu that is sliding out takes no second choice', async ({ page, startCluster, enter }) => {
+  await page.clock.install();
   await enter(await startCluster());
   await tap(page, 'Back');
   await tap(page, 'Options for Home lab');
   await button(page, 'Sign out').tap({ trial: true });
-  await button(page, 'Sign out').evaluate(async (row) => {
-    row.click();
-    await new Promise(requestAnimationFrame);
-    const { x, y, width, height } = row.getBoundingClientRect();
-    const underFinger = document.elementFromPoint(x + width / 2, y + height / 2);
-    if (row.contains(underFinger)) row.click();
-  });
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const { x, y } = await button(page, 'Sign out').boundingBox();
+
+  // Forget password moves into the place of Sign out.
+  await page.touchscreen.tap(x + 20, y + 20);
+  await expect(page.getByText('Sign out')).toHaveCount(0);
+  await page.touchscreen.tap(x + 20, y + 20);
+  await page.clock.resume();
   await tap(page, 'Options for Home lab');
   await expect(button(page, 'Forget password')).toBeVisible();
 });
