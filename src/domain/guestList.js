@@ -40,9 +40,10 @@ export const searchWords = (search) =>
 
 /** The guests that pass the filter and have every word of the search in their name, ID or tags. */
 export function findGuests(index, { filter, search }) {
-  const words = searchWords(search);
+  const words = searchWords(search).filter(Boolean);
+  const passes = filters[filter];
   return index
-    .filter(({ guest, text }) => filters[filter](guest) && words.every((w) => text.includes(w)))
+    .filter(({ guest, text }) => passes(guest) && words.every((w) => text.includes(w)))
     .map(({ guest }) => guest);
 }
 

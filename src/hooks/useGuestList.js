@@ -29,6 +29,9 @@ export function useGuestList(node) {
   const changeView = useCallback((change) => setView((last) => ({ ...last, ...change })), []);
   const rows = useSteadyRows(query.data ?? NONE, view);
   const readAgain = useRefresh();
-  const refresh = () => readAgain().then(() => changeView({}));
+  const refresh = useCallback(
+    () => readAgain().then(() => changeView({})),
+    [readAgain, changeView],
+  );
   return { query, rows, view, changeView, refresh };
 }

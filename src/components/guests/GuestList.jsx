@@ -29,6 +29,10 @@ export default function GuestList({ node, focusSearch = false, selectedVmid, onO
     list.current.scrollToTop();
   }, [view.search, view.sort]);
 
+  const sortButton = useMemo(
+    () => <GuestSortButton sort={view.sort} onChangeView={changeView} />,
+    [view.sort, changeView],
+  );
   const renderRow = useCallback(
     (guest) => (
       <Greyed when={isError}>
@@ -49,7 +53,7 @@ export default function GuestList({ node, focusSearch = false, selectedVmid, onO
       subtitle={tally}
       updatedAt={query.dataUpdatedAt}
       onRefresh={refresh}
-      actions={<GuestSortButton sort={view.sort} onChangeView={changeView} />}
+      actions={sortButton}
       pinned={
         <SearchField
           label={t('guests.list.search')}

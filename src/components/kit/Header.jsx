@@ -1,4 +1,5 @@
 import ArrowLeft02Icon from '@hugeicons/core-free-icons/ArrowLeft02Icon';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/src/theme';
@@ -6,7 +7,7 @@ import FloatingBar from './FloatingBar';
 import IconButton from './IconButton';
 import Text from './Text';
 
-export default function Header({ title, subtitle, onBack, leading, actions }) {
+export default memo(function Header({ title, subtitle, onBack, leading, actions }) {
   const { t } = useTranslation();
   return (
     <FloatingBar>
@@ -36,7 +37,7 @@ export default function Header({ title, subtitle, onBack, leading, actions }) {
       {actions}
     </FloatingBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   leading: { paddingLeft: space.sm, paddingRight: space.xs },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import { Greyed, Screen } from '@/src/components/kit';
 import { useOnline } from '@/src/hooks/useOnline';
 import OfflineBanner from './OfflineBanner';
@@ -15,15 +16,22 @@ export default function ServerScreen({
 }) {
   const navigation = useNavigation();
   const online = useOnline();
+  // Kept steady, so that typing in a search field does not redraw the header.
+  const goBack = useCallback(() => navigation.goBack(), [navigation]);
+  const allActions = useMemo(
+    () => (
+      <>
+        {onRefresh && <RefreshButton onRefresh={onRefresh} />}
+        {actions}
+      </>
+    ),
+    [onRefresh, actions],
+  );
+
   return (
     <Screen
-      onBack={() => navigation.goBack()}
-      actions={
-        <>
-          {onRefresh && <RefreshButton onRefresh={onRefresh} />}
-          {actions}
-        </>
-      }
+      onBack={goBack}
+      actions={allActions}
       pinned={
         <>
           {!online && <OfflineBanner updatedAt={updatedAt} />}
