@@ -8,8 +8,9 @@ const layers = [
   'screens',
   'components',
   'hooks',
+  'actions',
   'stores',
-  'terminal',
+  'console',
   'proxmox',
   'device',
   'domain',
@@ -62,11 +63,27 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', 'Buffer', 'crypto'],
     },
   },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'Property[key.name=/^(key|queryKey)$/] > ArrayExpression',
+          'CallExpression[callee.name=/^(invalidate|cachedData|fullKey)$/] > ArrayExpression',
+        ].map((selector) => ({ selector, message: 'Take query keys from proxmox/queryKeys.js.' })),
+        {
+          selector: 'Program > ExpressionStatement > CallExpression[callee.property.name!="init"]',
+          message: 'Importing a file starts nothing. Add a step to actions/lifecycle.js.',
+        },
+      ],
+    },
+  },
   banImports(['src/**', 'index.js'], ...sourceBans),
   ...['screens', 'components', 'hooks', 'stores', 'device'].map((layer) =>
     banImports([`src/${layer}/**`], ...sourceBans, layersAbove(layer)),
   ),
-  ...['terminal', 'proxmox', 'domain'].map((layer) =>
+  ...['actions', 'console', 'proxmox', 'domain'].map((layer) =>
     banImports([`src/${layer}/**`], ...sourceBans, layersAbove(layer), withoutReact),
   ),
   banImports(['src/components/kit/**', 'src/theme/**', 'src/strings/**'], ...sourceBans, {

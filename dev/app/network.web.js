@@ -8,6 +8,7 @@ let lastId = 0;
 function settle({ id, failure, ...answer }) {
   const call = waiting.get(id);
   waiting.delete(id);
+  call?.unlisten();
   if (failure) call?.reject(new NetworkError(failure.kind, failure));
   else call?.resolve({ id, ...answer });
 }
@@ -32,10 +33,15 @@ function tell(message, payload) {
 const ask = (message, signal) =>
   new Promise((resolve, reject) => {
     const id = tell(message);
-    waiting.set(id, { resolve, reject });
-    signal?.addEventListener('abort', () => {
+    function abort() {
       tell({ call: 'abort', target: id });
       settle({ id, failure: { kind: 'cancelled' } });
+    }
+    signal?.addEventListener('abort', abort);
+    waiting.set(id, {
+      resolve,
+      reject,
+      unlisten: () => signal?.removeEventListener('abort', abort),
     });
   });
 

@@ -7,7 +7,12 @@ const INDEX = 'secret.index';
 const INSTALL_MARKER = 'quorate.installed';
 const KINDS = ['password', 'tokenSecret'];
 
-const keyOf = (connectionId, kind) => `secret.${connectionId}.${kind}`;
+function keyOf(connectionId, kind) {
+  // A kind that is not listed would outlive its connection.
+  if (!KINDS.includes(kind)) throw new Error('Unknown kind of secret');
+  return `secret.${connectionId}.${kind}`;
+}
+
 const readIndex = async () => (await secureStore.get(INDEX))?.split(' ') ?? [];
 const writeIndex = (ids) =>
   ids.length > 0 ? secureStore.set(INDEX, ids.join(' ')) : secureStore.remove(INDEX);
@@ -41,6 +46,9 @@ export const saveSecret = (connectionId, kind, value) =>
     await secureStore.set(keyOf(connectionId, kind), value);
   });
 
-export const deleteSecrets = (connectionId) => access(() => remove([connectionId]));
+export const deleteSecret = (connectionId, kind) =>
+  access(() => secureStore.remove(keyOf(connectionId, kind)));
+
+export const deleteSecretsOf = (connectionId) => access(() => remove([connectionId]));
 
 export const deleteAllSecrets = () => access(removeAll);

@@ -17,6 +17,15 @@ export const originOf = (address) =>
 export const apiBaseUrl = (connection) =>
   `${originOf(connection)}${connection.pathPrefix}/api2/json`;
 
+/** Where a connection's own requests go, and the certificate expected there. */
+export const addressOf = ({ https, host, port, pathPrefix, certFingerprint }) => ({
+  https,
+  host,
+  port,
+  pathPrefix,
+  certFingerprint,
+});
+
 export const shortAddress = (connection) => hostAndPort(connection) + connection.pathPrefix;
 
 export function isHost(text) {

@@ -36,3 +36,11 @@ export const sameAccess = (one, other) =>
   apiBaseUrl(one) === apiBaseUrl(other) &&
   loginOf(one) === loginOf(other) &&
   one.certFingerprint === other.certFingerprint;
+
+/** What an edit or a deletion means for all that the app holds of a connection, if anything. */
+export function changeOf(before, after) {
+  if (before === after) return null;
+  if (!after) return 'removal';
+  if (apiBaseUrl(before) !== apiBaseUrl(after)) return 'serverChange';
+  return loginOf(before) === loginOf(after) ? null : 'loginChange';
+}

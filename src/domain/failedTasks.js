@@ -12,7 +12,7 @@ const failed = ({ outcome }) => outcome === 'failed';
 export const endedOverADayAgo = ({ endtime }, now) => endtime !== null && endtime < now - DAY;
 
 /** Whether a task of the last day tells if its work got done. Warnings count as success. */
-export const isVerdict = (task, now) =>
+export const hasRecentResult = (task, now) =>
   !isConsole(task) &&
   !endedOverADayAgo(task, now) &&
   (failed(task) ? !wasCancelled(task) : ['ok', 'warning'].includes(task.outcome));
@@ -29,14 +29,12 @@ function workOf(task, jobs) {
 const endOf = ({ endtime, starttime }) => endtime ?? starttime;
 
 /**
- * Of these verdicts, the failures that nothing has since put right, newest first.
+ * Of these results, the failures that nothing has since put right, newest first.
  * `jobs` says by task id what each backup job was asked to do.
  */
-export function openFailures(verdicts, jobs = {}) {
+export function openFailures(results, jobs = {}) {
   const latest = new Map();
-  const newestFirst = [...verdicts].sort(
-    (a, b) => endOf(b) - endOf(a) || b.starttime - a.starttime,
-  );
+  const newestFirst = [...results].sort((a, b) => endOf(b) - endOf(a) || b.starttime - a.starttime);
   for (const task of newestFirst) {
     const work = workOf(task, jobs);
     if (!latest.has(work)) latest.set(work, task);
@@ -45,8 +43,8 @@ export function openFailures(verdicts, jobs = {}) {
 }
 
 /** The backup jobs that must be told apart: a failed one and any that followed it on its node. */
-export function jobsToCompare(verdicts) {
-  const jobs = [...new Map(verdicts.filter(isBackupJob).map((job) => [job.upid, job])).values()];
+export function jobsToCompare(results) {
+  const jobs = [...new Map(results.filter(isBackupJob).map((job) => [job.upid, job])).values()];
   const follows = (later, earlier) =>
     failed(earlier) && later.node === earlier.node && endOf(later) > endOf(earlier);
   return jobs.filter((job) => jobs.some((other) => follows(job, other) || follows(other, job)));

@@ -6,15 +6,12 @@ const GOES_DOWN_WITHIN_MS = 15 * 60_000;
 
 const NO_FIGURES = { cpu: null, mem: null, disk: null, uptime: null };
 
-/** Whether an error means that no node answered at all. */
-export const isSilence = ({ kind }) => ['unreachable', 'timeout', 'gateway'].includes(kind);
-
 export const namesNode = (typed, name) => plainText(typed).toLowerCase() === name.toLowerCase();
 
 /**
  * What taking a node down would cost. `cluster` is the cluster's status, where the user may read
  * it, and `leaving` names the nodes already on their way down.
- * `carriesLink` tells whether the app is connected through the node, and is null when not known.
+ * `isEntryNode` tells whether the app is connected through the node, and is null when not known.
  */
 export function outageImpact(name, { nodes, guests }, cluster, leaving) {
   const residents = guests.filter(({ node, status }) => node === name && status !== 'stopped');
@@ -31,13 +28,13 @@ export function outageImpact(name, { nodes, guests }, cluster, leaving) {
     nodesLeft,
     nodeCount: nodes.length,
     losesQuorum: !alone && cluster?.quorate !== false && nodesLeft <= nodes.length / 2,
-    carriesLink: alone || (cluster?.localNode ? cluster.localNode === name : null),
+    isEntryNode: alone || (cluster?.localNode ? cluster.localNode === name : null),
   };
 }
 
 /**
  * An outage after a new reading of its node, or undefined once the node is back.
- * Its `phase` is leaving, silent (the link through it has failed), down or overdue.
+ * Its `phase` is leaving, silent (the app reached the cluster through it), down or overdue.
  */
 export function advanceOutage(outage, node, now) {
   if (!node) return undefined;

@@ -7,15 +7,15 @@ const CHALLENGE_MARK = 'PVE:!tfa!';
 
 /** The API of a connection that has no session yet. */
 export const clientWith = (connection, credentials) =>
-  createClient({ connection, getCredentials: () => credentials });
+  createClient({ address: connection, getCredentials: () => credentials });
 
 export const tokenCredentials = ({ tokenId }, secret) => ({ token: `${tokenId}=${secret}` });
 
-/** Every 401 reads the same, so `refused` records what it was that the server turned down. */
-export const refusal = (refused) => new ProxmoxError('unauthorized', { refused });
+/** Every 401 reads the same, so `signInCause` records what it was that the server turned down. */
+export const signInFailure = (signInCause) => new ProxmoxError('unauthorized', { signInCause });
 
-const blame = (refused) => (error) => {
-  throw error.kind === 'unauthorized' ? refusal(refused) : error;
+const blame = (signInCause) => (error) => {
+  throw error.kind === 'unauthorized' ? signInFailure(signInCause) : error;
 };
 
 /** Proxmox lists its realms to anyone, so a 401 here comes from something in front of it. */
@@ -65,14 +65,14 @@ function outcomeOf(reply) {
 
 async function afterRefusal(connection, password, { oldServer }) {
   const realms = await fetchRealms(connection).catch((error) => {
-    if (error.refused) throw error;
+    if (error.signInCause) throw error;
     return [];
   });
   const realm = realms.find(({ name }) => name === connection.realm);
   // Before 5.4 a missing code is a plain 401, and only the realm hints that one is wanted.
   if (oldServer && realm?.needsCode)
     return { challenge: { flow: 'otp', password, factors: ['code'] } };
-  throw refusal(realms.length > 0 && !realm ? 'realm' : 'password');
+  throw signInFailure(realms.length > 0 && !realm ? 'realm' : 'password');
 }
 
 /**

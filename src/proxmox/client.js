@@ -26,14 +26,14 @@ function credentialHeaders({ token, ticket, csrfToken } = {}, method) {
 }
 
 /**
- * The API of one connection. Calls resolve with the reply's `data` and reject with a ProxmoxError.
+ * The API at one address. Calls resolve with the reply's `data` and reject with a ProxmoxError.
  *
  * `getCredentials` gives `{ token }` or `{ ticket, csrfToken }`, and is awaited before each call.
  * `onError` sees every failure before the caller does.
  */
-export function createClient({ connection, getCredentials, onError, signal }) {
-  const baseURL = apiBaseUrl(connection);
-  const pin = connection.certFingerprint ?? null;
+export function createClient({ address, serverVersion, getCredentials, onError, signal }) {
+  const baseURL = apiBaseUrl(address);
+  const pin = address.certFingerprint ?? null;
   const http = axios.create({ baseURL, pin, signal, adapter: pinnedAdapter, timeout: TIMEOUT_MS });
 
   async function authorized(method, call) {
@@ -71,6 +71,6 @@ export function createClient({ connection, getCredentials, onError, signal }) {
         openPinnedSocket({ url: baseURL + withQuery(path, params), headers, pin, signal }),
       ),
     /** Whether the server is this version or later: `since('6.2')`. */
-    since: (version) => versionAtLeast(connection.serverVersion, version),
+    since: (version) => versionAtLeast(serverVersion, version),
   };
 }

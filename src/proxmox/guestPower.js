@@ -10,7 +10,7 @@ export const canRebootGuests = ({ serverVersion }) => versionAtLeast(serverVersi
  * What is still to happen once this task has succeeded, if anything.
  * An HA task only queues the request. A VM's reboot ends when the VM is off; another task starts it.
  */
-export function sequelOf({ type }) {
+export function nextStepAfter({ type }) {
   if (Object.values(HA_TASKS).flat().includes(type)) return 'ha';
   return type === 'qmreboot' ? 'restart' : null;
 }

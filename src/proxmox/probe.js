@@ -1,5 +1,5 @@
 import { usesToken } from '@/src/domain/connection';
-import { clientWith, fetchRealms, refusal, tokenCredentials } from './access';
+import { clientWith, fetchRealms, signInFailure, tokenCredentials } from './access';
 import { ProxmoxError } from './errors';
 import { expectRecord } from './fields';
 import { privilegesIn } from './privileges';
@@ -12,7 +12,7 @@ export async function checkCredentials(connection, credentials) {
   } catch (error) {
     if (error.kind !== 'unauthorized') throw error;
     await fetchRealms(connection);
-    throw refusal(credentials.token ? 'token' : 'ticket');
+    throw signInFailure(credentials.token ? 'token' : 'ticket');
   }
 }
 
@@ -42,8 +42,8 @@ export const probeServer = (connection, tokenSecret) =>
  * Before a session exists only endpoints of every version are asked, none of which needs a
  * privilege. So "not found" and "forbidden" have other causes there than elsewhere.
  */
-export function causeBeforeSession({ status, detail, refused }) {
-  if (refused) return refused;
+export function causeBeforeSession({ status, detail, signInCause }) {
+  if (signInCause) return signInCause;
   // pveproxy takes a path outside its API for a file, and iPhones lose the words that say so.
   const noSuchFile = status === 500 && (!detail || detail.startsWith('no such file'));
   if (noSuchFile || [404, 405, 501].includes(status)) return 'prefix';

@@ -1,19 +1,18 @@
 import { pause } from '@/src/domain/pause';
-import { ProxmoxError } from './errors';
+import { isFromNode, mayHaveRun, ProxmoxError } from './errors';
 import { fetchLatestTasks } from './latestTasks';
 import { parseUpid } from './tasks';
 import { TIMEOUT_MS } from './transport';
 
-// A busy server can start the task some seconds after the link gave out.
+// A busy server can start the task some seconds after the answer was lost.
 const LOOK_AFTER_MS = [0, 2000, 4000];
 
 /** Statuses above 501 come from a proxy or a forwarding node. With 595, it could not even connect. */
-const answerWasLost = ({ kind, status }) =>
-  ['timeout', 'unreachable', 'notProxmox'].includes(kind) || (status > 501 && status !== 595);
+const answerWasLost = (error) => mayHaveRun(error) || (error.status > 501 && error.status !== 595);
 
-/** A node that will not list its tasks may still act. Over a dead link, nothing is sent. */
+/** A node that will not list its tasks may still act. To a silent one, nothing is sent. */
 function tolerateRefusal(error) {
-  if (!['forbidden', 'unsupported', 'server'].includes(error.kind)) throw error;
+  if (!isFromNode(error)) throw error;
   return null;
 }
 

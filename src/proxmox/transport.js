@@ -7,20 +7,13 @@ const MAX_REPLY_BYTES = 32 * 1024 * 1024;
 
 async function withDeadline({ timeout, signal }, call) {
   if (signal?.aborted) throw new ProxmoxError('cancelled');
-  const controller = new AbortController();
-  const abort = () => controller.abort();
-  const timer = setTimeout(abort, timeout);
-  signal?.addEventListener('abort', abort);
+  const deadline = AbortSignal.any([signal, AbortSignal.timeout(timeout)].filter(Boolean));
   try {
-    return await call(controller.signal);
+    return await call(deadline);
   } catch (error) {
-    if (controller.signal.aborted)
-      throw new ProxmoxError(signal?.aborted ? 'cancelled' : 'timeout');
+    if (deadline.aborted) throw new ProxmoxError(signal?.aborted ? 'cancelled' : 'timeout');
     if (!(error instanceof NetworkError)) throw error;
     throw new ProxmoxError(error.kind, { fingerprint: error.fingerprint, status: error.status });
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abort);
   }
 }
 

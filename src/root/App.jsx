@@ -2,9 +2,9 @@ import '@/src/strings';
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { openSavedData, startLifecycle } from '@/src/actions/lifecycle';
 import { Toast } from '@/src/components/kit';
-import { loadSavedData, useSavedData } from '@/src/stores/savedData';
-import { keepTicketsFresh } from '@/src/stores/sessions';
+import { useSavedData } from '@/src/stores/savedData';
 import { fontFiles } from '@/src/theme/fontFiles';
 import ErrorBoundary from './ErrorBoundary';
 import Providers from './Providers';
@@ -16,8 +16,8 @@ export default function App() {
   const ready = useSavedData(({ loaded }) => loaded) && (fontsLoaded || Boolean(fontError));
 
   useEffect(() => {
-    loadSavedData();
-    return keepTicketsFresh();
+    openSavedData();
+    return startLifecycle();
   }, []);
 
   useEffect(() => {

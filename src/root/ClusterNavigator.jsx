@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { ConnectionScope } from '@/src/hooks/useConnection';
+import { ConnectionScope } from '@/src/hooks/connections/useConnection';
 import BackUpNowScreen from '@/src/screens/BackUpNowScreen';
 import ConsoleScreen from '@/src/screens/ConsoleScreen';
 import DashboardScreen from '@/src/screens/DashboardScreen';

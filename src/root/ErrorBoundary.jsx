@@ -1,7 +1,7 @@
 import { Component } from 'react';
 import { services } from '@/src/device/services';
+import { queryClient } from '@/src/proxmox/queryClient';
 import CrashScreen from '@/src/screens/CrashScreen';
-import { queryClient } from '@/src/stores/queryClient';
 
 /** Uncaught, a render error would end the app and put its raw message in the crash report. */
 export default class ErrorBoundary extends Component {

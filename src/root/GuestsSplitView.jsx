@@ -6,7 +6,7 @@ import GuestDetail from '@/src/components/guests/GuestDetail';
 import GuestList from '@/src/components/guests/GuestList';
 import NoGuestChosen from '@/src/components/guests/NoGuestChosen';
 import { PaneWidth } from '@/src/components/kit';
-import { useOpenGuest } from '@/src/hooks/useOpenGuest';
+import { useOpenGuest } from '@/src/hooks/guests/useOpenGuest';
 import { size, themedStyles } from '@/src/theme';
 
 const LIST_WIDTH = 384;

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { queryClient } from '@/src/stores/queryClient';
+import { queryClient } from '@/src/proxmox/queryClient';
 import { useSettings } from '@/src/stores/settings';
 import { ActiveTheme, themes } from '@/src/theme';
 

@@ -6,7 +6,7 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import TerminalLayer from '@/src/components/console/TerminalLayer';
+import TerminalLayer from '@/src/components/terminal/TerminalLayer';
 import ConnectionFormScreen from '@/src/screens/ConnectionFormScreen';
 import ConnectionsScreen from '@/src/screens/ConnectionsScreen';
 import LicencesScreen from '@/src/screens/LicencesScreen';

@@ -5,7 +5,7 @@ import GuestPicker from '@/src/components/backups/GuestPicker';
 import { ScrollBody } from '@/src/components/kit';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import StaleNotice from '@/src/components/server/StaleNotice';
-import { useGuest } from '@/src/hooks/useGuest';
+import { useGuest } from '@/src/hooks/guests/useGuest';
 
 /** Takes the `node` whose guests are on offer, and optionally a `vmid` and `storage` to begin with. */
 export default function BackUpNowScreen({ route }) {

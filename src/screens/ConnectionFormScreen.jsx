@@ -5,8 +5,8 @@ import LoginFields from '@/src/components/connections/LoginFields';
 import SecurityFields from '@/src/components/connections/SecurityFields';
 import ServerFields from '@/src/components/connections/ServerFields';
 import { DiscardGuard, Screen, ScrollBody } from '@/src/components/kit';
-import { useConnectionForm } from '@/src/hooks/useConnectionForm';
-import { useSwitchConnection } from '@/src/hooks/useSwitchConnection';
+import { useConnectionForm } from '@/src/hooks/connections/useConnectionForm';
+import { useSwitchConnection } from '@/src/hooks/connections/useSwitchConnection';
 
 export default function ConnectionFormScreen({ navigation, route }) {
   const { t } = useTranslation();

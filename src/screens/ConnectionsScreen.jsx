@@ -2,6 +2,7 @@ import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import { useTranslation } from 'react-i18next';
+import { dismissUnreadable } from '@/src/actions/settings/savedData';
 import ConnectionCard from '@/src/components/connections/ConnectionCard';
 import ConnectionMenu from '@/src/components/connections/ConnectionMenu';
 import Wordmark from '@/src/components/connections/Wordmark';
@@ -17,14 +18,14 @@ import {
   useSheet,
 } from '@/src/components/kit';
 import OfflineBanner from '@/src/components/server/OfflineBanner';
-import { useOnline } from '@/src/hooks/useOnline';
+import { useOnline } from '@/src/hooks/server/useOnline';
 import { useConnections } from '@/src/stores/connections';
-import { dismissUnreadable, useSavedData } from '@/src/stores/savedData';
+import { useSavedData } from '@/src/stores/savedData';
 
 export default function ConnectionsScreen({ navigation }) {
   const { t } = useTranslation();
   const { connections } = useConnections();
-  const { unreadable } = useSavedData();
+  const { unreadable, newer } = useSavedData();
   const online = useOnline();
   const menu = useSheet();
   const add = {
@@ -59,7 +60,14 @@ export default function ConnectionsScreen({ navigation }) {
             <Button label={t('common.dismiss')} variant="secondary" onPress={dismissUnreadable} />
           </Notice>
         )}
-        {connections.length === 0 ? (
+        {newer.length > 0 && (
+          <Notice
+            tone="warning"
+            title={t('common.newerData.title')}
+            message={t('common.newerData.message')}
+          />
+        )}
+        {connections.length === 0 && !newer.includes('connections') && (
           <>
             <Wordmark />
             <EmptyState
@@ -70,7 +78,8 @@ export default function ConnectionsScreen({ navigation }) {
               <Button {...add} />
             </EmptyState>
           </>
-        ) : (
+        )}
+        {connections.length > 0 && (
           <Section title={t('connections.servers')}>
             {connections.map((connection) => (
               <ConnectionCard

@@ -2,17 +2,17 @@ import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import { useTranslation } from 'react-i18next';
 import ClusterOverview from '@/src/components/cluster/ClusterOverview';
-import NodeList from '@/src/components/cluster/NodeList';
 import NoPrivileges from '@/src/components/cluster/NoPrivileges';
 import UpdatedAge from '@/src/components/cluster/UpdatedAge';
 import { IconButton, ScrollBody, Skeleton } from '@/src/components/kit';
+import NodeList from '@/src/components/nodes/NodeList';
 import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import { showsNothing } from '@/src/domain/clusterTotals';
-import { useClusterStatus } from '@/src/hooks/useClusterStatus';
-import { useConnection } from '@/src/hooks/useConnection';
-import { useRefresh } from '@/src/hooks/useRefresh';
-import { useResources } from '@/src/hooks/useResources';
+import { useClusterStatus } from '@/src/hooks/cluster/useClusterStatus';
+import { useResources } from '@/src/hooks/cluster/useResources';
+import { useConnection } from '@/src/hooks/connections/useConnection';
+import { useRefresh } from '@/src/hooks/server/useRefresh';
 
 const skeleton = (
   <>

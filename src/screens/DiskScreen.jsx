@@ -6,8 +6,8 @@ import ServerScreen from '@/src/components/server/ServerScreen';
 import DiskFacts from '@/src/components/storage/DiskFacts';
 import DiskVerdict from '@/src/components/storage/DiskVerdict';
 import SmartEntries from '@/src/components/storage/SmartEntries';
-import { useDisks, useSmart } from '@/src/hooks/useDisks';
-import { useRefresh } from '@/src/hooks/useRefresh';
+import { useRefresh } from '@/src/hooks/server/useRefresh';
+import { useDisks, useSmart } from '@/src/hooks/storage/useDisks';
 
 export default function DiskScreen({ route }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import SourceCodeIcon from '@hugeicons/core-free-icons/SourceCodeIcon';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, LinkSheet, ListBody, Notice, Screen, useSheet } from '@/src/components/kit';
+import { Button, OpenUrlSheet, ListBody, Notice, Screen, useSheet } from '@/src/components/kit';
 import packages from '@/src/components/settings/licences.json';
 import PackageRow from '@/src/components/settings/PackageRow';
 
@@ -37,7 +37,7 @@ export default function LicencesScreen({ navigation }) {
           </Notice>
         }
       />
-      <LinkSheet url={url} {...sheet} />
+      <OpenUrlSheet url={url} {...sheet} />
     </Screen>
   );
 }

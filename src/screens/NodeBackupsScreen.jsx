@@ -4,8 +4,8 @@ import BackupList from '@/src/components/backups/BackupList';
 import { SearchField } from '@/src/components/kit';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import { joinFacts } from '@/src/domain/format';
-import { useBackups } from '@/src/hooks/useBackups';
-import { useRefresh } from '@/src/hooks/useRefresh';
+import { useBackups } from '@/src/hooks/backups/useBackups';
+import { useRefresh } from '@/src/hooks/server/useRefresh';
 
 /** With a `storage` beside its `node`, it lists only that one's backups. */
 export default function NodeBackupsScreen({ route }) {

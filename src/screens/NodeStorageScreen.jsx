@@ -4,9 +4,9 @@ import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import StorageOverview from '@/src/components/storage/StorageOverview';
 import { joinFacts } from '@/src/domain/format';
-import { useRefresh } from '@/src/hooks/useRefresh';
-import { useResources } from '@/src/hooks/useResources';
-import { useStorageOverview } from '@/src/hooks/useStorageOverview';
+import { useResources } from '@/src/hooks/cluster/useResources';
+import { useRefresh } from '@/src/hooks/server/useRefresh';
+import { useStorageOverview } from '@/src/hooks/storage/useStorageOverview';
 
 export default function NodeStorageScreen({ route }) {
   const { t } = useTranslation();

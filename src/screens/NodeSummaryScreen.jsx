@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import NodeSummary from '@/src/components/cluster/NodeSummary';
 import { ScrollBody } from '@/src/components/kit';
-import OutageNotice from '@/src/components/nodeActions/OutageNotice';
+import NodeSummary from '@/src/components/nodes/NodeSummary';
+import OutageNotice from '@/src/components/nodes/OutageNotice';
 import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import { formatDuration } from '@/src/domain/format';
-import { useNodeOutage } from '@/src/hooks/useNodeOutage';
-import { useRefresh } from '@/src/hooks/useRefresh';
-import { useResources } from '@/src/hooks/useResources';
+import { useResources } from '@/src/hooks/cluster/useResources';
+import { useNodeOutage } from '@/src/hooks/nodes/useNodeOutage';
+import { useRefresh } from '@/src/hooks/server/useRefresh';
 
 export default function NodeSummaryScreen({ route }) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export default function NodeSummaryScreen({ route }) {
       updatedAt={resources.dataUpdatedAt}
       onRefresh={refresh}
     >
-      <ScrollBody news={outage?.sentAt} onRefresh={refresh}>
+      <ScrollBody topNotice={outage?.sentAt} onRefresh={refresh}>
         {outage && <OutageNotice outage={outage} />}
         <QueryView query={resources}>{() => <NodeSummary name={name} node={node} />}</QueryView>
       </ScrollBody>

@@ -4,8 +4,8 @@ import { Segments } from '@/src/components/kit';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import TaskList from '@/src/components/tasks/TaskList';
 import { isRunning, TASK_FILTERS } from '@/src/domain/taskList';
-import { useNodeTasks } from '@/src/hooks/useNodeTasks';
-import { useRefresh } from '@/src/hooks/useRefresh';
+import { useRefresh } from '@/src/hooks/server/useRefresh';
+import { useNodeTasks } from '@/src/hooks/tasks/useNodeTasks';
 
 export default function NodeTasksScreen({ route }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Row, RowGroup, Screen, ScrollBody, Text } from '@/src/components/kit';
-import { nodeActionLooks } from '@/src/components/nodeActions/nodeActionLooks';
+import { nodeActionLooks } from '@/src/components/nodes/nodeActionLooks';
 import ProHero from '@/src/components/pro/ProHero';
 import PurchaseControls from '@/src/components/pro/PurchaseControls';
-import { useProStanding } from '@/src/hooks/useProStanding';
+import { useProStanding } from '@/src/hooks/pro/useProStanding';
 
 export default function PaywallScreen({ navigation }) {
   const { t } = useTranslation();

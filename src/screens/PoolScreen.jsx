@@ -3,8 +3,8 @@ import { ScrollBody } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import PoolDetail from '@/src/components/storage/PoolDetail';
-import { usePoolStatus } from '@/src/hooks/usePools';
-import { useRefresh } from '@/src/hooks/useRefresh';
+import { useRefresh } from '@/src/hooks/server/useRefresh';
+import { usePoolStatus } from '@/src/hooks/storage/usePools';
 
 export default function PoolScreen({ route }) {
   const { t } = useTranslation();

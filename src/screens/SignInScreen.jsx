@@ -9,9 +9,9 @@ import Wordmark from '@/src/components/connections/Wordmark';
 import { Button, reportSave, Screen, ScrollBody } from '@/src/components/kit';
 import OfflineBanner from '@/src/components/server/OfflineBanner';
 import { shortAddress } from '@/src/domain/address';
-import { useConnection } from '@/src/hooks/useConnection';
-import { useOnline } from '@/src/hooks/useOnline';
-import { useSignIn } from '@/src/hooks/useSignIn';
+import { useConnection } from '@/src/hooks/connections/useConnection';
+import { useSignIn } from '@/src/hooks/connections/useSignIn';
+import { useOnline } from '@/src/hooks/server/useOnline';
 
 const STEPS = { saved: SavedSecretStep, password: PasswordStep, secondFactor: SecondFactorStep };
 // These are shown beside the field that was mistyped.
@@ -24,7 +24,7 @@ export default function SignInScreen({ navigation }) {
   const signIn = useSignIn(connection, reportSave);
   const { error } = signIn;
   const Step = STEPS[signIn.step];
-  const mistake = MISTAKES.includes(error?.refused) ? describeFailure(error, connection) : null;
+  const mistake = MISTAKES.includes(error?.signInCause) ? describeFailure(error, connection) : null;
   const failure = !mistake && error;
   const edit = () => navigation.navigate('ConnectionForm', { connectionId: connection.id });
 
@@ -35,10 +35,10 @@ export default function SignInScreen({ navigation }) {
       pinned={!online && <OfflineBanner />}
       onBack={() => navigation.goBack()}
     >
-      <ScrollBody form narrow news={failure}>
+      <ScrollBody form narrow topNotice={failure}>
         {failure ? (
           <ConnectFailure error={error} connection={connection}>
-            {!error.expired && !signIn.challenge && (
+            {error.signInCause !== 'expired' && !signIn.challenge && (
               <Button label={t('connections.editTitle')} variant="secondary" onPress={edit} />
             )}
           </ConnectFailure>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import SnippetForm from '@/src/components/console/SnippetForm';
 import { Screen, ScrollBody } from '@/src/components/kit';
+import SnippetForm from '@/src/components/terminal/SnippetForm';
 
 export default function SnippetFormScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import SnippetManager from '@/src/components/console/SnippetManager';
 import { Screen, ScrollBody } from '@/src/components/kit';
+import SnippetManager from '@/src/components/terminal/SnippetManager';
 
 export default function SnippetsScreen({ navigation }) {
   const { t } = useTranslation();

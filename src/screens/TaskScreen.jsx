@@ -5,9 +5,9 @@ import QueryFallback from '@/src/components/server/QueryFallback';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import TaskDetail from '@/src/components/tasks/TaskDetail';
 import { taskSubject, taskTitle } from '@/src/components/tasks/taskTitle';
-import { useGuest } from '@/src/hooks/useGuest';
-import { useGuestNames } from '@/src/hooks/useGuestNames';
-import { useTask } from '@/src/hooks/useTask';
+import { useGuest } from '@/src/hooks/guests/useGuest';
+import { useGuestNames } from '@/src/hooks/guests/useGuestNames';
+import { useTask } from '@/src/hooks/tasks/useTask';
 import { parseUpid } from '@/src/proxmox/tasks';
 
 export default function TaskScreen({ route }) {

@@ -1,40 +1,23 @@
-import { onServerLeft } from './connections';
-import { queryClient } from './queryClient';
+import { create } from 'zustand';
+import { LIST_LAG_SECONDS } from '@/src/domain/freshGuestStates';
 
-// Nodes report to the cluster's list every 10 seconds, and a round can itself take seconds.
-const LIST_LAG_SECONDS = 20;
+/** What guests' own nodes last said, by connection id and then vmid: `{ state, readAt }`. */
+export const useFreshGuestStates = create(() => ({}));
 
-let readings = [];
+/** Shows a guest's state on every screen at once, until the cluster's list has caught up. */
+export const noteGuestState = (connectionId, vmid, state) =>
+  useFreshGuestStates.setState((all) => ({
+    [connectionId]: { ...all[connectionId], [vmid]: { state, readAt: Date.now() } },
+  }));
 
-const stillAhead = ({ readAt }) => Math.abs(Date.now() - readAt) < LIST_LAG_SECONDS * 1000;
+const stillAhead = ([, { readAt }]) => Math.abs(Date.now() - readAt) < LIST_LAG_SECONDS * 1000;
 
-/** After a restart the status is the same, and only the uptime gives the old row away. */
-const isBehind = (listed, state) =>
-  listed.status !== state.status || listed.uptime > state.uptime + LIST_LAG_SECONDS;
-
-/** Corrects the guests whose row in the cluster's list is older than what their node has said. */
-export function withFreshGuestStates(connectionId, resources) {
-  readings = readings.filter(stillAhead);
-  const ours = readings.filter((reading) => reading.connectionId === connectionId);
-  if (ours.length === 0) return resources;
-
-  const states = new Map(ours.map(({ vmid, state }) => [vmid, state]));
-  const guests = resources.guests.map((guest) => {
-    const state = guest.status !== 'unknown' && states.get(guest.vmid);
-    return state && isBehind(guest, state) ? { ...guest, ...state } : guest;
-  });
-  return { ...resources, guests };
+/** For when a new list has arrived. */
+export function dropOldGuestStates(connectionId) {
+  const readings = Object.entries(useFreshGuestStates.getState()[connectionId] ?? {});
+  if (readings.every(stillAhead)) return;
+  useFreshGuestStates.setState({ [connectionId]: Object.fromEntries(readings.filter(stillAhead)) });
 }
 
-/** Shows a guest's state on every screen at once, and holds it until the list has caught up. */
-export function publishGuestState(connectionId, vmid, state) {
-  readings.push({ connectionId, vmid, state, readAt: Date.now() });
-  const query = queryClient.getQueryCache().find({ queryKey: [connectionId, 'resources'] });
-  const listed = query?.state.data;
-  // Unlike setQueryData, this leaves the list's age and its last error as they are.
-  if (listed) query.setState({ data: withFreshGuestStates(connectionId, listed) });
-}
-
-onServerLeft((connectionId) => {
-  readings = readings.filter((reading) => reading.connectionId !== connectionId);
-});
+export const forgetGuestStates = (connectionId) =>
+  useFreshGuestStates.setState(({ [connectionId]: readings, ...others }) => others, true);

@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { onServerLeft } from './connections';
 
 /**
  * The latest power action of each guest, by connection id and then vmid, in memory only.
@@ -27,8 +26,8 @@ export function forgetGuestAction(connectionId, vmid) {
   putGuestAction(connectionId, vmid, undefined);
 }
 
-onServerLeft((connectionId) => {
+export function forgetGuestActions(connectionId) {
   const { [connectionId]: dropped = {}, ...kept } = useGuestActions.getState();
   Object.values(dropped).forEach((progress) => progress?.controller?.abort());
   useGuestActions.setState(kept, true);
-});
+}

@@ -1,11 +1,9 @@
 import { create } from 'zustand';
-import { advanceOutage, isSilence, withNodeOffline } from '@/src/domain/nodeOutage';
-import { onServerLeft } from './connections';
-import { queryClient } from './queryClient';
+import { advanceOutage } from '@/src/domain/nodeOutage';
 
 /**
  * The nodes that were told to go down and are not back yet, in memory only. Each outage is
- * `{ connectionId, node, action, phase, sentAt, answered, uptime, carriesLink }`.
+ * `{ connectionId, node, action, phase, sentAt, answered, uptime, isEntryNode }`.
  */
 export const useNodeOutages = create(() => ({ outages: [] }));
 
@@ -14,6 +12,11 @@ const isOf = (connectionId, node) => (outage) =>
 
 export const selectOutage = (connectionId, node) => (state) =>
   state.outages.find(isOf(connectionId, node));
+
+export const selectSilentNodes = (connectionId) => (state) =>
+  state.outages
+    .filter((outage) => outage.connectionId === connectionId && outage.phase === 'silent')
+    .map(({ node }) => node);
 
 /** Passes each of a connection's outages through `revise`, which ends one by giving nothing. */
 function reviseOutages(connectionId, revise) {
@@ -35,24 +38,18 @@ export function beginOutage(facts) {
   useNodeOutages.setState(({ outages }) => ({ outages: [...outages, outage] }));
 }
 
-/** The node that carried the link cannot report its own absence, so its silence has to. */
-function noteSilence(query, outage) {
-  const mayCarryLink = outage.carriesLink !== false && outage.phase === 'leaving';
-  if (!mayCarryLink || !isSilence(query.state.error)) return outage;
-  query.setState({ data: withNodeOffline(query.state.data, outage.node) });
-  return { ...outage, phase: 'silent' };
-}
+/** The node that the app talks to cannot report its own absence, so its silence has to. */
+export const noteClusterSilent = (connectionId) =>
+  reviseOutages(connectionId, (outage) =>
+    outage.isEntryNode !== false && outage.phase === 'leaving'
+      ? { ...outage, phase: 'silent' }
+      : outage,
+  );
 
-function noteReading({ state }, outage) {
-  const node = state.data.nodes.find(({ name }) => name === outage.node);
-  return advanceOutage(outage, node, Date.now());
-}
+export const advanceOutages = (connectionId, nodes) =>
+  reviseOutages(connectionId, (outage) => {
+    const node = nodes.find(({ name }) => name === outage.node);
+    return advanceOutage(outage, node, Date.now());
+  });
 
-queryClient.getQueryCache().subscribe(({ action, query }) => {
-  const [connectionId, subject] = query.queryKey;
-  if (subject !== 'resources' || !query.state.data || action?.manual) return;
-  const note = { success: noteReading, error: noteSilence }[action?.type];
-  if (note) reviseOutages(connectionId, (outage) => note(query, outage));
-});
-
-onServerLeft((connectionId) => reviseOutages(connectionId, () => undefined));
+export const forgetOutages = (connectionId) => reviseOutages(connectionId, () => undefined);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
-import { RESUME_ID } from '@/src/terminal/dtach';
-import { createSavedStore } from './savedStore';
+import { RESUME_ID } from '@/src/console/terminal/dtach';
+import { createSavedStore } from '@/src/device/savedStore';
 
 /** `choices` holds each connection's answer to "Turn on?". `sessions` are the shells inside dtach. */
 export const useResumableShells = createSavedStore({
@@ -20,7 +20,7 @@ export const useResumableShells = createSavedStore({
   initial: { choices: {}, sessions: [] },
 });
 
-export const chooseResumable = (connectionId, wanted) =>
+export const saveResumableChoice = (connectionId, wanted) =>
   useResumableShells.save(({ choices }) => ({ choices: { ...choices, [connectionId]: wanted } }));
 
 // A shell works without its record, so a full phone must not stand in its way.

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createSavedStore } from './savedStore';
+import { createSavedStore } from '@/src/device/savedStore';
 
 export const SETTING_CHOICES = {
   refreshSec: [5, 10, 30, 60],

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
+import { createSavedStore } from '@/src/device/savedStore';
 import { snippetFields } from '@/src/domain/snippet';
-import { createSavedStore } from './savedStore';
 
 export const useSnippets = createSavedStore({
   name: 'snippets',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createSavedStore } from './savedStore';
+import { createSavedStore } from '@/src/device/savedStore';
 
 export const FONT_SIZE_RANGE = [7, 28];
 

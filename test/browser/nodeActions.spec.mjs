@@ -46,7 +46,7 @@ test('each end of a purchase has its message, and buying runs nothing', async ({
   await enter(cluster);
   await goToNode(page, 'atlas');
   await chooseNodeAction(page, 'Reboot');
-  for (const [played, errand, message] of [
+  for (const [played, storeCall, message] of [
     ['purchased', 'Restore', 'Nothing to restore'],
     ['failed', 'Restore', 'Could not check your purchases'],
     ['failed', 'Buy', 'The purchase did not go through'],
@@ -55,7 +55,7 @@ test('each end of a purchase has its message, and buying runs nothing', async ({
     ['purchased', 'Buy', 'Thank you for buying Pro'],
   ]) {
     await playAtStore(page, played);
-    await tap(page, errand);
+    await tap(page, storeCall);
     await expectText(page, message);
   }
   await tap(page, 'Continue');

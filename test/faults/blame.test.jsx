@@ -1,12 +1,12 @@
 import { act } from '@testing-library/react-native';
-import { useLastResults } from '@/src/stores/lastResults';
+import { useConnectionStatuses } from '@/src/stores/connectionStatuses';
 import { beginOutage } from '@/src/stores/nodeOutages';
 import { dropLink, replyOf } from './demoServer';
 import { connectToDemo, openScreen, readAgain, shown } from './screens';
 
-const tellToReboot = (node, carriesLink) =>
+const tellToReboot = (node, isEntryNode) =>
   act(() =>
-    beginOutage({ connectionId: 'lab', node, action: 'reboot', answered: true, carriesLink }),
+    beginOutage({ connectionId: 'lab', node, action: 'reboot', answered: true, isEntryNode }),
   );
 
 let server;
@@ -41,5 +41,5 @@ test('one slow disk does not mark its connection as unreachable', async () => {
   server.fault = (answer, line) => (line.endsWith('/smart') ? new Promise(() => {}) : answer());
   await readAgain(15_000);
   expect(shown()).toContain('no reply within 15 seconds');
-  expect(useLastResults.getState().lab).toBe('ok');
+  expect(useConnectionStatuses.getState().lab).toBe('ok');
 });

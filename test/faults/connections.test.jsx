@@ -2,12 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { getConnection, patchConnection, useConnections } from '@/src/stores/connections';
 import { beginResumable, useResumableShells } from '@/src/stores/resumableShells';
-import { startSession } from '@/src/stores/sessions';
-import { connection } from '../support/device';
+import { connection, signIn } from '../support/device';
 import { keychain, setItemAsync } from '../support/secureStore';
 import { connectToDemo, launch, press, settle, shown, type } from './screens';
-
-const signIn = (id) => startSession(id, { ticket: 'ticket', csrfToken: 'csrf' });
 
 let server;
 beforeEach(async () => {

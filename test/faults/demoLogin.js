@@ -1,8 +1,8 @@
-import { clientFor } from '@/src/stores/sessions';
+import { clientFor } from '@/src/actions/server/clientFor';
 import { fetchVersion } from '@/src/proxmox/version';
 import { useConnections } from '@/src/stores/connections';
 import * as demoAccounts from '../../dev/cluster/accounts.mjs';
-import { connection } from '../support/device';
+import { connection, signIn } from '../support/device';
 import { connectToDemo } from './screens';
 
 const createAccounts = jest.spyOn(demoAccounts, 'createAccounts');
@@ -17,5 +17,6 @@ export async function connectAs(login, options) {
   const [username, realm] = account.id.split('@');
   const serverVersion = await fetchVersion(clientFor(connection.id));
   await useConnections.save({ connections: [{ ...connection, username, realm, serverVersion }] });
+  signIn();
   return Object.assign(server, { account });
 }

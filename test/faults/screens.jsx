@@ -2,10 +2,10 @@ import '@/src/strings';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import { queryClient } from '@/src/proxmox/queryClient';
 import App from '@/src/root/App';
 import ClusterNavigator from '@/src/root/ClusterNavigator';
 import Providers from '@/src/root/Providers';
-import { queryClient } from '@/src/stores/queryClient';
 import { connection, setUpDevice } from '../support/device';
 import { createDemoServer } from './demoServer';
 

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NetworkError } from '@/src/device/network';
-import { queryClient } from '@/src/stores/queryClient';
+import { queryClient } from '@/src/proxmox/queryClient';
 import { editing, replyOf } from './demoServer';
 import {
   connectToDemo,

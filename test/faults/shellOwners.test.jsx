@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
-import { ProxmoxError } from '@/src/proxmox/errors';
+import { openShell } from '@/src/actions/terminal/shells';
 import { patchConnection } from '@/src/stores/connections';
 import { endSession } from '@/src/stores/sessions';
-import { openShell, useShells } from '@/src/stores/shells';
+import { useShells } from '@/src/stores/shells';
 import { setUpDevice } from '../support/device';
 import { launch, press, settle } from './screens';
 
@@ -29,7 +29,7 @@ test.each([
 });
 
 test('a shell that has outlived its sign-in can still be signed out', async () => {
-  act(() => endSession('lab', new ProxmoxError('unauthorized', { expired: true })));
+  act(() => endSession('lab', 'expired'));
   expect(statuses()).toEqual(['connected']);
   await press(/^Options for/);
   await press('Sign out');

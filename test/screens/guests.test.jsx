@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import Row from '@/src/components/kit/Row';
-import { queryClient } from '@/src/stores/queryClient';
+import { queryClient } from '@/src/proxmox/queryClient';
 import { press, renderApp } from '../support/renderApp';
 
 jest.mock('@/src/components/kit/Row', () => ({

@@ -2,13 +2,13 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { createRef } from 'react';
 import { AccessibilityInfo, Appearance, BackHandler, Platform, TextInput } from 'react-native';
 import * as ConnectionCard from '@/src/components/connections/ConnectionCard';
-import InputBar from '@/src/components/console/InputBar';
 import { Field, Notice } from '@/src/components/kit';
+import InputBar from '@/src/components/terminal/InputBar';
 import { services } from '@/src/device/services';
 import WebPage from '@/src/device/WebPage';
-import { queryClient } from '@/src/stores/queryClient';
-import { useSettings } from '@/src/stores/settings';
+import { queryClient } from '@/src/proxmox/queryClient';
 import { useConnections } from '@/src/stores/connections';
+import { useSettings } from '@/src/stores/settings';
 import { FONT_SIZE_RANGE } from '@/src/stores/terminalOptions';
 import { connection } from '../support/device';
 import { press, renderApp } from '../support/renderApp';

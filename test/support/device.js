@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openSavedData, startLifecycle } from '@/src/actions/lifecycle';
 import { installServices } from '@/src/device/services';
-import { useConnections } from '@/src/stores/connections';
-import { queryClient } from '@/src/stores/queryClient';
-import { loadSavedData } from '@/src/stores/savedData';
+import { addressOf } from '@/src/domain/address';
+import { queryClient } from '@/src/proxmox/queryClient';
+import { getConnection, useConnections } from '@/src/stores/connections';
 import { startSession, useSessions } from '@/src/stores/sessions';
 import { keychain } from './secureStore';
 import { createStandIn } from './standIn';
@@ -27,15 +28,26 @@ export const connection = {
 
 const reportError = () => {};
 
+let stopLifecycle;
+
+export const signIn = (id = 'lab', credentials = { ticket: 'ticket', csrfToken: 'csrf' }) =>
+  startSession(id, { ...credentials, address: addressOf(getConnection(id)) });
+
 /** A phone with these connections saved, whose network is the stand-in. Returns the stand-in. */
 export async function setUpDevice({
   connections = [connection],
   signedIn = true,
   replies,
   billing,
+  lifecycle = true,
 } = {}) {
   const standIn = createStandIn(replies);
   installServices({ network: standIn.network, billing, reportError });
+  // Removing the last test's connections ends all that it left running.
+  stopLifecycle ??= startLifecycle();
+  useConnections.setState({ connections: [] });
+  stopLifecycle();
+  stopLifecycle = lifecycle ? startLifecycle() : undefined;
   queryClient.clear();
   // Its clean-up timers would keep Jest running.
   queryClient.setQueryDefaults([], { gcTime: Infinity });
@@ -43,9 +55,8 @@ export async function setUpDevice({
   useSessions.setState(useSessions.getInitialState());
   keychain.clear();
   await AsyncStorage.clear();
-  await loadSavedData();
+  await openSavedData();
   await useConnections.save({ connections });
-  if (signedIn)
-    connections.forEach(({ id }) => startSession(id, { ticket: 'ticket', csrfToken: 'csrf' }));
+  if (signedIn) connections.forEach(({ id }) => signIn(id));
   return standIn;
 }

@@ -6,7 +6,7 @@ configure({ asyncUtilTimeout: 15_000 });
 
 /** The whole app on its first screen. Takes setUpDevice's options and returns the stand-in. */
 export async function renderApp(options) {
-  const standIn = await setUpDevice(options);
+  const standIn = await setUpDevice({ ...options, lifecycle: false });
   render(<App />);
   await screen.findAllByRole('heading');
   return standIn;

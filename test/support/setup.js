@@ -22,6 +22,13 @@ jest.mock('react-native-webview', () => require('./webView'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => require('./secureStore'));
 
+// Expo's, which phones run, is made of setTimeout. Node's ignores a fake clock.
+AbortSignal.timeout = (ms) => {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), ms).unref();
+  return controller.signal;
+};
+
 // Nothing is laid out under Jest, and FlashList draws no row until it has a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measure = (height) => () => ({ x: 0, y: 0, width: 390, height });

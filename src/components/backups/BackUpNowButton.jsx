@@ -1,15 +1,15 @@
 import FolderAddIcon from '@hugeicons/core-free-icons/FolderAddIcon';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/kit';
-import { useLacks } from '@/src/hooks/useLacks';
-import { useOnline } from '@/src/hooks/useOnline';
+import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
+import { useOnline } from '@/src/hooks/server/useOnline';
 
 const PRIVILEGES = ['VM.Backup', 'Datastore.AllocateSpace'];
 
 export default function BackUpNowButton(props) {
   const { t } = useTranslation();
   const online = useOnline();
-  const lacks = useLacks();
+  const lacks = useLacksPrivilege();
   const privilege = PRIVILEGES.find((each) => lacks(each));
   return (
     <Button

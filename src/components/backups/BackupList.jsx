@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { ListBody, Skeleton, useSheet } from '@/src/components/kit';
 import QueryFallback from '@/src/components/server/QueryFallback';
 import { findBackups } from '@/src/domain/backups';
-import { useGuestNames } from '@/src/hooks/useGuestNames';
+import { useGuestNames } from '@/src/hooks/guests/useGuestNames';
 import BackupListHeader from './BackupListHeader';
 import BackupRow from './BackupRow';
 import BackupSheet from './BackupSheet';

@@ -5,9 +5,9 @@ import { Button, Notice, RowGroup } from '@/src/components/kit';
 import StaleNotice from '@/src/components/server/StaleNotice';
 import TaskRow from '@/src/components/tasks/TaskRow';
 import { taskSubject } from '@/src/components/tasks/taskTitle';
-import { isSilence } from '@/src/domain/nodeOutage';
-import { useResources } from '@/src/hooks/useResources';
-import { useRunningBackups } from '@/src/hooks/useRunningBackups';
+import { useRunningBackups } from '@/src/hooks/backups/useRunningBackups';
+import { useResources } from '@/src/hooks/cluster/useResources';
+import { isSilence } from '@/src/proxmox/errors';
 import BackUpNowButton from './BackUpNowButton';
 import MissedRead from './MissedRead';
 import SomeHidden from './SomeHidden';
@@ -23,10 +23,10 @@ export default function BackupListHeader({ node, storage, backups, guestNames })
   const running = sideReads.running.data ?? [];
   const { storagesQuery, storages, unread } = backups;
   // A link that is down fails every read, and one notice says it for all.
-  const linkLost = sideReads.names.isRefetchError && isSilence(sideReads.names.error);
-  const stale = linkLost ? sideReads.names : storagesQuery.isRefetchError && storagesQuery;
-  const told = stale || !storagesQuery.isSuccess || unread.some(({ error }) => error);
-  const missed = !told && Object.keys(sideReads).find((name) => lastFailed(sideReads[name]));
+  const serverSilent = sideReads.names.isRefetchError && isSilence(sideReads.names.error);
+  const stale = serverSilent ? sideReads.names : storagesQuery.isRefetchError && storagesQuery;
+  const errorShown = stale || !storagesQuery.isSuccess || unread.some(({ error }) => error);
+  const missed = !errorShown && Object.keys(sideReads).find((name) => lastFailed(sideReads[name]));
 
   return (
     <>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, copyText, Divider, Sheet, ValueRow } from '@/src/components/kit';
 import { formatBytes, formatTime } from '@/src/domain/format';
-import { useOpenGuest } from '@/src/hooks/useOpenGuest';
+import { useOpenGuest } from '@/src/hooks/guests/useOpenGuest';
 import { backupTitle, looksOf } from './backupWords';
 
 /** All that is known of one backup. */

@@ -4,7 +4,7 @@ import GuestRow from '@/src/components/guests/GuestRow';
 import NoGuests from '@/src/components/guests/NoGuests';
 import { ListBody, SearchField } from '@/src/components/kit';
 import ServerScreen from '@/src/components/server/ServerScreen';
-import { useGuestList } from '@/src/hooks/useGuestList';
+import { useGuestList } from '@/src/hooks/guests/useGuestList';
 
 const keyOf = ({ vmid }) => String(vmid);
 

@@ -4,10 +4,10 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Row, Section, Skeleton, Text } from '@/src/components/kit';
-import QueryView, { AlreadyTold } from '@/src/components/server/QueryView';
+import QueryView, { ErrorShownAbove } from '@/src/components/server/QueryView';
 import { formatBytes, formatTime, joinFacts } from '@/src/domain/format';
-import { useBackups } from '@/src/hooks/useBackups';
-import { useRunningBackups } from '@/src/hooks/useRunningBackups';
+import { useBackups } from '@/src/hooks/backups/useBackups';
+import { useRunningBackups } from '@/src/hooks/backups/useRunningBackups';
 import { space } from '@/src/theme';
 import BackUpNowButton from './BackUpNowButton';
 import { absenceOf } from './backupWords';
@@ -23,7 +23,7 @@ export default function LastBackup({ guest: { node, vmid, lock } }) {
     task.vmid ? task.vmid === vmid : lock === 'backup',
   );
   const { files, storages, unread, loading, paused } = backups;
-  const told = useContext(AlreadyTold) || backups.storagesQuery.isError;
+  const errorShown = useContext(ErrorShownAbove) || backups.storagesQuery.isError;
   const [last] = files;
   const waiting = t(paused ? 'common.offline.title' : 'backups.guest.looking');
   const absence = (part) =>
@@ -62,7 +62,7 @@ export default function LastBackup({ guest: { node, vmid, lock } }) {
                 />
               )}
             </Card>
-            {!told && <UnreadStorages unread={unread} />}
+            {!errorShown && <UnreadStorages unread={unread} />}
             <SomeHidden backups={backups} />
           </>
         )}

@@ -6,8 +6,8 @@ import { ConfirmSheet, Notice, showToast, Text, useSheet } from '@/src/component
 import { describeError } from '@/src/components/server/describeError';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
 import { backupInterrupts } from '@/src/domain/backups';
-import { useOnline } from '@/src/hooks/useOnline';
-import { useStartBackup } from '@/src/hooks/useStartBackup';
+import { useStartBackup } from '@/src/hooks/backups/useStartBackup';
+import { useOnline } from '@/src/hooks/server/useOnline';
 import { wordFor } from '@/src/strings';
 import BackUpNowButton from './BackUpNowButton';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Segments, Text } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
-import { useHistory } from '@/src/hooks/useHistory';
+import { useHistory } from '@/src/hooks/charts/useHistory';
 import { space } from '@/src/theme';
 import ChartPlaceholder from './ChartPlaceholder';
 import CpuHeadline from './CpuHeadline';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { nearestPoint, peakOf, TIMEFRAME_SECONDS, timeLabels } from '@/src/domain/history';
-import { useNow } from '@/src/hooks/useNow';
+import { useNow } from '@/src/hooks/server/useNow';
 import { space } from '@/src/theme';
 import AxisLabels from './AxisLabels';
 import ChartPlaceholder from './ChartPlaceholder';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import OpenShells from '@/src/components/console/OpenShells';
+import NeedsAttention from '@/src/components/health/NeedsAttention';
 import { Section } from '@/src/components/kit';
-import { useDistinctStorages } from '@/src/hooks/useDistinctStorages';
+import OpenShells from '@/src/components/terminal/OpenShells';
+import { useDistinctStorages } from '@/src/hooks/cluster/useDistinctStorages';
 import ClusterCard from './ClusterCard';
-import NeedsAttention from './NeedsAttention';
 
 /** All of the Dashboard above its node cards. */
 export default function ClusterOverview({ resources: listed, status }) {

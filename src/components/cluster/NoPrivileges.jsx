@@ -2,7 +2,7 @@ import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon';
 import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '@/src/components/kit';
-import { useConnection } from '@/src/hooks/useConnection';
+import { useConnection } from '@/src/hooks/connections/useConnection';
 
 export default function NoPrivileges({ onCheck }) {
   const { t } = useTranslation();

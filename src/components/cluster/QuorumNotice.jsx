@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/src/components/kit';
-import { useClusterStatus } from '@/src/hooks/useClusterStatus';
+import { useClusterStatus } from '@/src/hooks/cluster/useClusterStatus';
 
 /** Shows only while the cluster is known to have lost quorum. */
 export default function QuorumNotice() {

@@ -13,7 +13,7 @@ export default function ConnectFailure({ error, connection, children }) {
 
   if (error.kind !== 'certificateChanged') {
     return (
-      <Notice tone={error.expired ? 'warning' : 'danger'} {...words}>
+      <Notice tone={error.signInCause === 'expired' ? 'warning' : 'danger'} {...words}>
         {children}
       </Notice>
     );

@@ -10,13 +10,13 @@ import {
   Pill,
   Text,
   Touchable,
-  useCrowded,
+  useShouldStack,
 } from '@/src/components/kit';
 import { shortAddress } from '@/src/domain/address';
 import { loginOf } from '@/src/domain/connection';
 import { formatAge } from '@/src/domain/format';
-import { useNow } from '@/src/hooks/useNow';
-import { useLastResults } from '@/src/stores/lastResults';
+import { useNow } from '@/src/hooks/server/useNow';
+import { useConnectionStatuses } from '@/src/stores/connectionStatuses';
 import { useSessions } from '@/src/stores/sessions';
 import { size, space } from '@/src/theme';
 
@@ -30,7 +30,7 @@ const STATUS_BY_RESULT = {
 
 function useStatus(id) {
   const signedIn = useSessions(({ sessions }) => Boolean(sessions[id]));
-  const result = useLastResults((results) => results[id]);
+  const result = useConnectionStatuses((results) => results[id]);
   if (signedIn && (result ?? 'ok') === 'ok') return ['connected', 'good'];
   if (!result) return ['idle', 'muted'];
   return STATUS_BY_RESULT[result] ?? ['unreachable', 'danger'];
@@ -40,7 +40,7 @@ export default function ConnectionCard({ connection, onOpen, onMenu }) {
   const { t } = useTranslation();
   const { id, name, lastSeenAt } = connection;
   const [status, tone] = useStatus(id);
-  const crowded = useCrowded();
+  const stacked = useShouldStack();
   const age = formatAge(Date.parse(lastSeenAt), useNow(15_000));
 
   return (
@@ -48,7 +48,7 @@ export default function ConnectionCard({ connection, onOpen, onMenu }) {
       <Touchable onPress={onOpen} onLongPress={onMenu}>
         <Card>
           <View style={styles.top}>
-            {!crowded && <IconTile icon={ServerStack01Icon} />}
+            {!stacked && <IconTile icon={ServerStack01Icon} />}
             <View style={styles.words}>
               <Text variant="heading">{name}</Text>
               <Text variant="detail" tone="muted" numberOfLines={2}>

@@ -4,13 +4,13 @@ import Key01Icon from '@hugeicons/core-free-icons/Key01Icon';
 import Logout01Icon from '@hugeicons/core-free-icons/Logout01Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { deleteConnection } from '@/src/actions/connections/editConnections';
+import { forgetPassword } from '@/src/actions/connections/signIn';
 import { ConfirmSheet, MenuSheet, reportSave, showToast, useSheet } from '@/src/components/kit';
 import { usesToken } from '@/src/domain/connection';
-import { useShellsLeftRunning, useShellsOf } from '@/src/hooks/useShellsOf';
-import { deleteConnection } from '@/src/stores/editConnections';
+import { useShellsLeftRunning, useShellsOf } from '@/src/hooks/terminal/useShellsOf';
 import { signOut, useSessions } from '@/src/stores/sessions';
 import { isLive } from '@/src/stores/shells';
-import { forgetPassword } from '@/src/stores/signIn';
 import ShellsLeftNotice from './ShellsLeftNotice';
 
 export default function ConnectionMenu({ connection, ...sheet }) {
@@ -56,7 +56,10 @@ export default function ConnectionMenu({ connection, ...sheet }) {
         message={t('connections.delete.message')}
         confirmLabel={t('connections.delete.confirm')}
         onConfirm={() =>
-          deleteConnection(id).catch(() => showToast(t('connections.delete.failed'), 'danger'))
+          deleteConnection(id).then(
+            (complete) => complete || showToast(t('connections.delete.secretLeft'), 'warning'),
+            () => showToast(t('connections.delete.failed'), 'danger'),
+          )
         }
         {...deletion.props}
       >

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, Card, Notice } from '@/src/components/kit';
+import { Button, ButtonRow, Card, Notice, whyNotSaved } from '@/src/components/kit';
 import CertificatePrompt from './CertificatePrompt';
 import ConnectFailure from './ConnectFailure';
 
@@ -28,7 +28,11 @@ export default function FormActions({ form }) {
       )}
       {error && <ConnectFailure error={error} connection={form.values} />}
       {form.outcome === 'failed' && (
-        <Notice tone="danger" title={t('connections.notSaved')} message={t('common.saveFailed')} />
+        <Notice
+          tone="danger"
+          title={t('connections.notSaved')}
+          message={whyNotSaved(form.saveError)}
+        />
       )}
       <Card>
         <ButtonRow>

@@ -42,7 +42,7 @@ export default function SecondFactorStep({ connection, signIn, mistake, onEdit }
       title={t(`signIn.${factor}.title`)}
       subtitle={t(`signIn.${factor}.subtitle`, { login })}
     >
-      <Entry signIn={signIn} mistake={signIn.error?.refused === other ? undefined : mistake} />
+      <Entry signIn={signIn} mistake={signIn.error?.signInCause === other ? undefined : mistake} />
       {other && (
         <Button
           label={t(`signIn.${other}.choose`)}
@@ -50,7 +50,7 @@ export default function SecondFactorStep({ connection, signIn, mistake, onEdit }
           onPress={() => setFactor(other)}
         />
       )}
-      {signIn.error?.refused === 'passwordOrCode' && (
+      {signIn.error?.signInCause === 'passwordOrCode' && (
         <Button label={t('signIn.typePassword')} variant="plain" onPress={signIn.typePassword} />
       )}
     </SignInCard>

@@ -7,7 +7,6 @@ import { t } from '@/src/strings';
 function causeOf(error, connection) {
   const cause = causeBeforeSession(error);
   if (cause) return cause;
-  if (error.expired) return 'expired';
   if (error.kind === 'unauthorized' && usesToken(connection)) return 'token';
   if (error.kind === 'redirected') return connection.https ? 'gateway' : 'wantsHttps';
   if (error.kind === 'certificateUntrusted')

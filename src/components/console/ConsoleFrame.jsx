@@ -1,12 +1,22 @@
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CoveredBySheet } from '@/src/components/kit';
 import { themedStyles } from '@/src/theme';
 
 /** A console's full-screen ground. Its content stays clear of the notch and above the keyboard. */
-export default function ConsoleFrame({ children }) {
+export default function ConsoleFrame({ keyboard, children }) {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
+
+  // On Android a web view must put away its own keyboard.
+  const covered = useContext(CoveredBySheet);
+  const hideKeyboard = useEffectEvent(() => keyboard.setShown(false));
+  useEffect(() => {
+    if (covered) hideKeyboard();
+  }, [covered]);
+
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.ground}>
       <View

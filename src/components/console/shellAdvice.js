@@ -13,11 +13,16 @@ const REMEDIES = { token: ['usePassword'], guestStopped: ['startGuest'], privile
 
 function failureAdvice({ error, target, resumeId }, { online, signedIn }) {
   const giveUp = resumeId ? 'forget' : 'close';
-  if (error.refusal)
-    return advice(error.refusal, 'warning', [...(REMEDIES[error.refusal] ?? []), giveUp], {
-      name: target.name,
-      privilege: target.vmid ? 'VM.Console' : 'Sys.Console',
-    });
+  if (error.consoleBlocker)
+    return advice(
+      error.consoleBlocker,
+      'warning',
+      [...(REMEDIES[error.consoleBlocker] ?? []), giveUp],
+      {
+        name: target.name,
+        privilege: target.vmid ? 'VM.Console' : 'Sys.Console',
+      },
+    );
   const failure = { ...describeError(error), tone: 'danger', actions: ['retry', giveUp] };
   if (/^(unauthorized|certificate)/.test(error.kind))
     return signedIn

@@ -1,7 +1,7 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { showToast, useSheet } from '@/src/components/kit';
-import { preparePaste } from '@/src/terminal/paste';
+import { preparePaste } from '@/src/console/shared/paste';
 
 /** The one way that text reaches a console in bulk. Render a PasteSheet with the result. */
 export function usePaste(deliver, prepare = preparePaste) {

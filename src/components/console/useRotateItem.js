@@ -1,7 +1,7 @@
 import ScreenRotationIcon from '@hugeicons/core-free-icons/ScreenRotationIcon';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/src/components/kit';
-import { useRotation } from '@/src/hooks/useRotation';
+import { useRotation } from '@/src/hooks/console/useRotation';
 
 /** "Rotate", as an item of a console's menu. */
 export function useRotateItem() {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import LastBackup from '@/src/components/backups/LastBackup';
 import HistoryCard from '@/src/components/charts/HistoryCard';
-import { useGuestConfig } from '@/src/hooks/useGuestConfig';
+import { useGuestConfig } from '@/src/hooks/guests/useGuestConfig';
 import EndingNotice from './EndingNotice';
 import GuestConfig from './GuestConfig';
 import GuestNotices from './GuestNotices';

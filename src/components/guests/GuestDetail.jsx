@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, ScrollBody, Skeleton } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
-import { useGuest } from '@/src/hooks/useGuest';
-import { useRefresh } from '@/src/hooks/useRefresh';
+import { useGuest } from '@/src/hooks/guests/useGuest';
+import { useRefresh } from '@/src/hooks/server/useRefresh';
 import GuestCards from './GuestCards';
 import { guestLabel } from './guestWords';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Greyed, ListBody, SearchField } from '@/src/components/kit';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import StaleNotice from '@/src/components/server/StaleNotice';
-import { useGuestList } from '@/src/hooks/useGuestList';
+import { useGuestList } from '@/src/hooks/guests/useGuestList';
 import GuestFilter from './GuestFilter';
 import GuestRow from './GuestRow';
 import GuestSortButton from './GuestSortButton';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Row, Text } from '@/src/components/kit';
 import { formatBytes, formatPercent } from '@/src/domain/format';
-import { useGuestProgress } from '@/src/hooks/useGuestProgress';
+import { useGuestProgress } from '@/src/hooks/guests/useGuestProgress';
 import { t, wordFor } from '@/src/strings';
 import { radius, space, themedStyles } from '@/src/theme';
 import { describeEnding } from './describeEnding';

@@ -3,7 +3,7 @@ import { Card, Notice, RowGroup, Section, Text } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
 import TaskRow from '@/src/components/tasks/TaskRow';
 import { wasLastStarted } from '@/src/domain/guestPower';
-import { useGuestTasks } from '@/src/hooks/useGuestTasks';
+import { useGuestTasks } from '@/src/hooks/guests/useGuestTasks';
 
 const SHOWN = 5;
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Notice } from '@/src/components/kit';
 import { describeError } from '@/src/components/server/describeError';
 import { needsCooperation } from '@/src/domain/guestPower';
-import { useOnline } from '@/src/hooks/useOnline';
+import { useOnline } from '@/src/hooks/server/useOnline';
 
 export default function PendingNotice({ power }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Icon, Spinner, Text, Touchable, useCrowded } from '@/src/components/kit';
+import { Icon, Spinner, Text, Touchable, useShouldStack } from '@/src/components/kit';
 import { radius, size, space, themedStyles } from '@/src/theme';
 import { actionLooks } from './guestLooks';
 
@@ -8,19 +8,19 @@ export default function PowerButton({ action, busy, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const narrow = useWindowDimensions().width < size.narrowPhone;
-  const crowded = useCrowded();
+  const stacked = useShouldStack();
   const label = t(`guests.actions.${action}.label`);
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
-      style={[styles.button, crowded && styles.half]}
+      style={[styles.button, stacked && styles.half]}
       {...props}
     >
       <View style={styles.disc}>
         {busy ? <Spinner tone="text" /> : <Icon {...actionLooks[action]} size={22} />}
       </View>
-      <Text variant={narrow && !crowded ? 'tiny' : 'detailStrong'} style={styles.label}>
+      <Text variant={narrow && !stacked ? 'tiny' : 'detailStrong'} style={styles.label}>
         {label}
       </Text>
     </Touchable>

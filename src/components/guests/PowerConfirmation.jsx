@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Notice } from '@/src/components/kit';
-import { useOnline } from '@/src/hooks/useOnline';
+import { useOnline } from '@/src/hooks/server/useOnline';
 import { actionLooks } from './guestLooks';
 
 export default function PowerConfirmation({ guest, power }) {

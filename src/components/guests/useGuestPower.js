@@ -1,21 +1,23 @@
+import { cancelGuestAction, forceStopGuest } from '@/src/actions/guests/interruptGuestAction';
+import { runGuestAction } from '@/src/actions/guests/runGuestAction';
 import { showToast, useSheet } from '@/src/components/kit';
 import { describeError } from '@/src/components/server/describeError';
 import { joinFacts } from '@/src/domain/format';
 import { interruptsGuest, offeredActions, suitsStatus } from '@/src/domain/guestPower';
-import { useConnection } from '@/src/hooks/useConnection';
-import { useGuestProgress } from '@/src/hooks/useGuestProgress';
-import { useLacks } from '@/src/hooks/useLacks';
-import { useOnline } from '@/src/hooks/useOnline';
+import { useConnection } from '@/src/hooks/connections/useConnection';
+import { useGuestProgress } from '@/src/hooks/guests/useGuestProgress';
+import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
+import { useOnline } from '@/src/hooks/server/useOnline';
 import { canRebootGuests } from '@/src/proxmox/guestPower';
+import { fullKey, queryClient } from '@/src/proxmox/queryClient';
+import { guestKey } from '@/src/proxmox/queryKeys';
 import { forgetGuestAction } from '@/src/stores/guestActions';
-import { cancelGuestAction, forceStopGuest } from '@/src/stores/interruptGuestAction';
-import { queryClient } from '@/src/stores/queryClient';
-import { runGuestAction } from '@/src/stores/runGuestAction';
 import { t } from '@/src/strings';
 import { describeEnding } from './describeEnding';
 
-const isOnShow = (...queryKey) =>
-  queryClient.getQueryCache().findAll({ queryKey, type: 'active' }).length > 0;
+const isOnShow = (connectionId, key) =>
+  queryClient.getQueryCache().findAll({ queryKey: fullKey(connectionId, key), type: 'active' })
+    .length > 0;
 
 /** Tells of the end on any screen of the same cluster. The guest's own has a notice for trouble. */
 function announce(connectionId, { vmid, name }, action, ending) {
@@ -23,7 +25,7 @@ function announce(connectionId, { vmid, name }, action, ending) {
   if (!ending || (ending !== 'refused' && !isOnShow(connectionId))) return;
   if (ending === 'ok') {
     showToast(t(`guests.actions.${action}.done`, { name }), 'good');
-  } else if (!isOnShow(connectionId, 'guest', vmid)) {
+  } else if (!isOnShow(connectionId, guestKey(vmid))) {
     const { title, tone } = describeEnding({ action, ending });
     showToast(joinFacts(name, title), tone);
   }
@@ -37,7 +39,7 @@ export function useGuestPower(guest) {
   const connection = useConnection();
   const progress = useGuestProgress(guest.vmid);
   const online = useOnline();
-  const denied = useLacks()('VM.PowerMgmt');
+  const denied = useLacksPrivilege()('VM.PowerMgmt');
   const confirmation = useSheet();
   const { id } = connection;
 

@@ -5,7 +5,7 @@ import Icon from './Icon';
 import IconTile from './IconTile';
 import Text from './Text';
 import Touchable from './Touchable';
-import { useCrowded } from './useCrowded';
+import { useShouldStack } from './useShouldStack';
 
 /**
  * Tile, title over subtitle, and something trailing: by default a chevron when it can be tapped.
@@ -24,9 +24,9 @@ export default function Row({
   ...props
 }) {
   const scaledLines = Math.round(lines * PixelRatio.getFontScale());
-  const crowded = useCrowded();
+  const stacked = useShouldStack();
   const Frame = onPress ? Touchable : View;
-  const hasChevron = Boolean(onPress) && !figures && !crowded;
+  const hasChevron = Boolean(onPress) && !figures && !stacked;
   return (
     <Frame style={[styles.row, style]} {...(onPress && { onPress })} {...props}>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -39,9 +39,9 @@ export default function Row({
             {subtitle}
           </Text>
         ) : null}
-        {figures && crowded && <View style={styles.figuresBeneath}>{figures}</View>}
+        {figures && stacked && <View style={styles.figuresBeneath}>{figures}</View>}
       </View>
-      {figures && !crowded && <View style={styles.figures}>{figures}</View>}
+      {figures && !stacked && <View style={styles.figures}>{figures}</View>}
       {trailing ?? (hasChevron && <Icon icon={ArrowRight01Icon} tone="muted" size={18} />)}
     </Frame>
   );

@@ -6,13 +6,13 @@ import { useBodyProps } from './useBodyProps';
 
 /**
  * A screen's cards. With `form`, the focused field and its error stay above the keyboard.
- * `news` is the subject of a notice at the top: each new one brings the top into view.
+ * `topNotice` is the subject of a notice at the top: each new one brings the top into view.
  */
 export default function ScrollBody({
   ref,
   form = false,
   narrow = false,
-  news,
+  topNotice,
   onRefresh,
   children,
   ...props
@@ -21,8 +21,8 @@ export default function ScrollBody({
   const scroller = useRef(null);
   useImperativeHandle(ref, () => scroller.current);
   useEffect(() => {
-    if (news) scroller.current.scrollTo({ y: 0, animated: false });
-  }, [news]);
+    if (topNotice) scroller.current.scrollTo({ y: 0, animated: false });
+  }, [topNotice]);
 
   return (
     <Scroller

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 /** Called by an open sheet to hide what lies beneath from screen readers. Returns the undo. */
 export const CoverScreen = createContext(null);
 
+export const CoveredBySheet = createContext(false);
+
 /** Where the sheets of a screen are drawn: above all of it, the tab bar included. */
 export default function SheetHost({ children }) {
   const [openSheets, setOpenSheets] = useState(0);
@@ -18,7 +20,7 @@ export default function SheetHost({ children }) {
       <View style={styles.fill}>
         <PortalProvider>
           <View aria-hidden={openSheets > 0} collapsable={false} style={styles.fill}>
-            {children}
+            <CoveredBySheet value={openSheets > 0}>{children}</CoveredBySheet>
           </View>
         </PortalProvider>
       </View>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Row, Text } from '@/src/components/kit';
-import { useProStanding } from '@/src/hooks/useProStanding';
+import { useProStanding } from '@/src/hooks/pro/useProStanding';
 import { size } from '@/src/theme';
 import PurchaseControls from './PurchaseControls';
 

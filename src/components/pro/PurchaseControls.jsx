@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { askStore, recheckPro } from '@/src/actions/pro/purchases';
 import { Button, ButtonRow, Notice, Text } from '@/src/components/kit';
-import { askStore, recheckPro, selectStanding, usePro } from '@/src/stores/pro';
+import { selectStanding, usePro } from '@/src/stores/pro';
 
 const tones = {
   purchased: 'good',
@@ -22,7 +23,7 @@ const tones = {
  */
 export default function PurchaseControls({ standing, brief = false, children }) {
   const { t } = useTranslation();
-  const { price, errand } = usePro();
+  const { price, storeCall } = usePro();
   const [outcome, setOutcome] = useState(null);
   const forSale = standing === 'free' || standing === 'unavailable';
   const priceMissing = standing === 'free' && !price;
@@ -33,11 +34,11 @@ export default function PurchaseControls({ standing, brief = false, children }) 
 
   // An outcome such as "pending" stops being true when the standing moves on by itself.
   const fresh = outcome?.standing === standing && outcome.name;
-  const news = fresh || (brief && standing === 'active' ? null : standing);
+  const notice = fresh || (brief && standing === 'active' ? null : standing);
   const buttonFor = (name) => ({
     label: t(`pro.${name}`),
-    busy: errand === name,
-    disabled: Boolean(errand) || standing === 'unavailable',
+    busy: storeCall === name,
+    disabled: Boolean(storeCall) || standing === 'unavailable',
     async onPress() {
       setOutcome(null);
       setOutcome({ name: await askStore(name), standing: selectStanding(usePro.getState()) });
@@ -51,11 +52,11 @@ export default function PurchaseControls({ standing, brief = false, children }) 
           {price || t('pro.priceAtStore')}
         </Text>
       )}
-      {tones[news] && (
+      {tones[notice] && (
         <Notice
-          tone={tones[news]}
-          title={t(`pro.news.${news}.title`)}
-          message={t(`pro.news.${news}.message`)}
+          tone={tones[notice]}
+          title={t(`pro.notices.${notice}.title`)}
+          message={t(`pro.notices.${notice}.message`)}
         />
       )}
       <ButtonRow>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FloatingBar, Icon, Text, useAnnouncement } from '@/src/components/kit';
 import { formatAge } from '@/src/domain/format';
-import { useNow } from '@/src/hooks/useNow';
+import { useNow } from '@/src/hooks/server/useNow';
 import { space, themedStyles } from '@/src/theme';
 
 export default function OfflineBanner({ updatedAt }) {

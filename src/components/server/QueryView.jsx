@@ -5,20 +5,20 @@ import QueryFallback from './QueryFallback';
 import StaleNotice from './StaleNotice';
 
 // When the link drops every query goes stale, and one notice says it for all.
-export const AlreadyTold = createContext(false);
+export const ErrorShownAbove = createContext(false);
 
 /** Draws `children(data)`, or the loading, offline, failed or stale state of the query. */
 export default function QueryView({ query, children, ...fallback }) {
   const { t } = useTranslation();
-  const told = useContext(AlreadyTold);
+  const errorShown = useContext(ErrorShownAbove);
   if (query.data === undefined) {
-    if (told) return <Notice tone="muted" message={t('common.notLoaded')} />;
+    if (errorShown) return <Notice tone="muted" message={t('common.notLoaded')} />;
     return <QueryFallback query={query} {...fallback} />;
   }
   return (
-    <AlreadyTold value={told || query.isError}>
-      {query.isError && !told && <StaleNotice query={query} />}
+    <ErrorShownAbove value={errorShown || query.isError}>
+      {query.isError && !errorShown && <StaleNotice query={query} />}
       <Greyed when={query.isError}>{children(query.data)}</Greyed>
-    </AlreadyTold>
+    </ErrorShownAbove>
   );
 }

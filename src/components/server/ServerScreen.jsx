@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { Greyed, Screen } from '@/src/components/kit';
-import { useOnline } from '@/src/hooks/useOnline';
+import { useOnline } from '@/src/hooks/server/useOnline';
 import OfflineBanner from './OfflineBanner';
 import RefreshButton from './RefreshButton';
 

@@ -1,8 +1,8 @@
 import { Button, Notice } from '@/src/components/kit';
 import { formatAge } from '@/src/domain/format';
-import { isSilence } from '@/src/domain/nodeOutage';
-import { useLinkOutage } from '@/src/hooks/useNodeOutage';
-import { useNow } from '@/src/hooks/useNow';
+import { useEntryNodeOutage } from '@/src/hooks/nodes/useNodeOutage';
+import { useNow } from '@/src/hooks/server/useNow';
+import { isSilence } from '@/src/proxmox/errors';
 import { t } from '@/src/strings';
 import { describeError } from './describeError';
 
@@ -20,7 +20,7 @@ function describeLoss(error, outage) {
 /** Stands above data that could not be refreshed, and gives its age. */
 export default function StaleNotice({ query }) {
   const age = formatAge(query.dataUpdatedAt, useNow());
-  const { title, message } = describeLoss(query.error, useLinkOutage());
+  const { title, message } = describeLoss(query.error, useEntryNodeOutage());
   return (
     <Notice tone="warning" title={title} message={`${message}\n${t('common.stale', { age })}`}>
       <Button

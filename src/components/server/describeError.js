@@ -1,8 +1,5 @@
-import { ProxmoxError } from '@/src/proxmox/errors';
+import { hasServerReason, ProxmoxError } from '@/src/proxmox/errors';
 import { t } from '@/src/strings';
-
-// For the other kinds the server's words are absent, or less use than ours.
-const SERVER_EXPLAINS = ['server', 'badRequest', 'forbidden'];
 
 /**
  * Any thrown value as a `title` and a `message` for the user.
@@ -12,7 +9,7 @@ export function describeError(error, needs) {
   const kind = error instanceof ProxmoxError ? error.kind : 'unexpected';
   const title = t(`errors.${kind}.title`);
   if (error?.missing) return { title, message: t('errors.forbidden.privilege', error.missing) };
-  if (SERVER_EXPLAINS.includes(kind) && error.detail) return { title, message: error.detail };
+  if (hasServerReason(error) && error.detail) return { title, message: error.detail };
   if (kind === 'forbidden' && needs)
     return { title, message: t('errors.forbidden.needs', { privilege: needs }) };
   return { title, message: t(`errors.${kind}.message`, { status: error?.status }) };

@@ -1,10 +1,10 @@
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
-import { Icon, MenuSheet, Row, Text, useCrowded, useSheet } from '@/src/components/kit';
+import { Icon, MenuSheet, Row, Text, useShouldStack, useSheet } from '@/src/components/kit';
 
 /** Shows the chosen one of `options` (`{ value, label, subtitle }`), and opens the rest. */
 export default function ChoiceRow({ icon, label, options, value, onChange }) {
   const menu = useSheet();
-  const crowded = useCrowded();
+  const stacked = useShouldStack();
   const items = options.map(({ value: option, ...item }) => ({
     ...item,
     chosen: option === value,
@@ -24,7 +24,7 @@ export default function ChoiceRow({ icon, label, options, value, onChange }) {
         icon={icon}
         title={label}
         lines={0}
-        {...(crowded ? { subtitle: current } : { trailing })}
+        {...(stacked ? { subtitle: current } : { trailing })}
         onPress={() => menu.show()}
       />
       <MenuSheet icon={icon} title={label} items={items} {...menu.props} />

@@ -1,11 +1,11 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { deleteAllData } from '@/src/actions/lifecycle';
 import ShellsLeftNotice from '@/src/components/connections/ShellsLeftNotice';
 import { ConfirmSheet, Notice, Row, Text, useSheet } from '@/src/components/kit';
 import { usePro } from '@/src/stores/pro';
 import { useResumableShells } from '@/src/stores/resumableShells';
-import { deleteAllData } from '@/src/stores/savedData';
 import { isLive, useShells } from '@/src/stores/shells';
 
 const countEnding = ({ shells }) => shells.filter((each) => isLive(each) && !each.resumeId).length;

@@ -1,6 +1,7 @@
 import Link04Icon from '@hugeicons/core-free-icons/Link04Icon';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { chooseResumable } from '@/src/actions/terminal/shells';
 import {
   Button,
   Divider,
@@ -11,7 +12,7 @@ import {
   Text,
   useSheet,
 } from '@/src/components/kit';
-import { chooseResumable, useResumableShells } from '@/src/stores/resumableShells';
+import { useResumableShells } from '@/src/stores/resumableShells';
 
 export default function ResumableRow({ connections }) {
   const { t } = useTranslation();

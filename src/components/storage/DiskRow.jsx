@@ -1,8 +1,8 @@
 import HardDriveIcon from '@hugeicons/core-free-icons/HardDriveIcon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import TemperatureText from '@/src/components/cluster/TemperatureText';
 import { Text } from '@/src/components/kit';
+import TemperatureText from '@/src/components/nodes/TemperatureText';
 import { formatDecimalBytes, joinFacts } from '@/src/domain/format';
 import { describeDiskConcern, diskTypeName, healthLook } from './diskWords';
 import SplitLine from './SplitLine';

@@ -4,7 +4,7 @@ import { diskConcerns } from '@/src/domain/diskHealth';
 import { formatAge, formatDuration, formatPercent } from '@/src/domain/format';
 import { formatTemperature, temperatureTone } from '@/src/domain/temperature';
 import { fractionOf } from '@/src/domain/usage';
-import { useNow } from '@/src/hooks/useNow';
+import { useNow } from '@/src/hooks/server/useNow';
 import { useSettings } from '@/src/stores/settings';
 import { explainConcerns, healthLook } from './diskWords';
 import Vitals from './Vitals';

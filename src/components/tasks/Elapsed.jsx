@@ -1,5 +1,5 @@
 import { formatDuration } from '@/src/domain/format';
-import { useNow } from '@/src/hooks/useNow';
+import { useNow } from '@/src/hooks/server/useNow';
 
 /** The ticking time since a moment in seconds. It belongs inside a Text. */
 export default function Elapsed({ since, unitCount }) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { guestLabel } from '@/src/components/guests/guestWords';
 import { Divider, Row, Text } from '@/src/components/kit';
 import { backupFailures } from '@/src/domain/backupFailures';
-import { useOpenGuest } from '@/src/hooks/useOpenGuest';
+import { useOpenGuest } from '@/src/hooks/guests/useOpenGuest';
 import { space } from '@/src/theme';
 import { describeTaskFailure } from './taskTitle';
 

@@ -8,7 +8,7 @@ import {
   Pill,
   Text,
   Touchable,
-  useCrowded,
+  useShouldStack,
 } from '@/src/components/kit';
 import { formatPercent } from '@/src/domain/format';
 import { size, space, themedStyles } from '@/src/theme';
@@ -18,7 +18,7 @@ import { outcomeLooks } from './outcomeLooks';
 export default function LogBar({ log, earlier, onShowProblem }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const context = useCrowded() ? 'short' : undefined;
+  const context = useShouldStack() ? 'short' : undefined;
   const { length, missing, problem } = log;
   const whole = missing === 0;
   const stuck = earlier.isError && !earlier.isFetching;

@@ -1,7 +1,7 @@
 import StopIcon from '@hugeicons/core-free-icons/StopIcon';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, showToast, useSheet } from '@/src/components/kit';
-import { useOnline } from '@/src/hooks/useOnline';
+import { useOnline } from '@/src/hooks/server/useOnline';
 
 export default function StopTaskButton({ title, stopping }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { Greyed } from '@/src/components/kit';
 import StaleNotice from '@/src/components/server/StaleNotice';
-import { useWholeLog } from '@/src/hooks/useWholeLog';
+import { useWholeLog } from '@/src/hooks/tasks/useWholeLog';
 import TaskLog from './TaskLog';
 import TaskPanes from './TaskPanes';
 import TaskSummary from './TaskSummary';

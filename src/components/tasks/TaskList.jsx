@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Greyed, ListBody, Notice, Skeleton } from '@/src/components/kit';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
 import StaleNotice from '@/src/components/server/StaleNotice';
-import { useGuestNames } from '@/src/hooks/useGuestNames';
-import { useLacks } from '@/src/hooks/useLacks';
+import { useGuestNames } from '@/src/hooks/guests/useGuestNames';
+import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
 import NoTasks from './NoTasks';
 import TaskRow from './TaskRow';
 import { taskSubject } from './taskTitle';
@@ -15,7 +15,7 @@ const keyOf = ({ upid }) => upid;
 export default function TaskList({ query, tasks, filter, onLoadOlder, onRefresh }) {
   const { t } = useTranslation();
   const guestNames = useGuestNames();
-  const lacks = useLacks();
+  const lacks = useLacksPrivilege();
   const olderFailed = query.isFetchNextPageError;
   const stale = query.isRefetchError;
   const partial = lacks('Sys.Audit') && tasks.length > 0 && (

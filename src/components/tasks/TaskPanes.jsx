@@ -1,18 +1,17 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useBodyProps } from '@/src/components/kit';
-import { useCramped } from '@/src/hooks/useCramped';
+import { useBodyProps, useIsShortScreen } from '@/src/components/kit';
 import { radius, space } from '@/src/theme';
 
 /** The summary stays in view while the log scrolls: above it, or beside it on a low screen. */
 export default function TaskPanes({ summary, children }) {
-  const cramped = useCramped();
+  const isShort = useIsShortScreen();
   const { contentContainerStyle: margins } = useBodyProps();
   return (
-    <View style={[styles.panes, cramped && styles.sideBySide, margins]}>
+    <View style={[styles.panes, isShort && styles.sideBySide, margins]}>
       <ScrollView
         tabIndex={0}
         alwaysBounceVertical={false}
-        style={[styles.summary, cramped ? styles.beside : styles.above]}
+        style={[styles.summary, isShort ? styles.beside : styles.above]}
         contentContainerStyle={styles.stack}
       >
         {summary}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Row, Text, useCrowded } from '@/src/components/kit';
+import { Row, Text, useShouldStack } from '@/src/components/kit';
 import { formatTime, joinFacts } from '@/src/domain/format';
 import { space } from '@/src/theme';
 import { describeOutcome } from './outcomeLooks';
@@ -10,7 +10,7 @@ import { describeTaskFailure, taskTitle } from './taskTitle';
 /** Without a `subject`, the screen around the row already says which guest it is about. */
 export default function TaskRow({ task, subject }) {
   const navigation = useNavigation();
-  const crowded = useCrowded();
+  const stacked = useShouldStack();
   const { icon, tone, label } = describeOutcome(task);
   const reason = tone === 'danger' && describeTaskFailure(task);
   return (
@@ -21,7 +21,7 @@ export default function TaskRow({ task, subject }) {
       title={taskTitle(task, subject)}
       subtitle={joinFacts(subject && task.vmid, formatTime(task.starttime), task.user, reason)}
       figures={
-        <View style={crowded ? styles.inLine : styles.stacked}>
+        <View style={stacked ? styles.inLine : styles.stacked}>
           <TaskDuration task={task} unitCount={1} variant="detail" tone="muted" />
           <Text variant="detailStrong" tone={tone}>
             {label}

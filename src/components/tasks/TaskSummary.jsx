@@ -7,14 +7,14 @@ import {
   IconTile,
   Text,
   useAnnouncement,
-  useCrowded,
+  useShouldStack,
 } from '@/src/components/kit';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
 import { formatTime, joinFacts } from '@/src/domain/format';
 import { isRunning } from '@/src/domain/taskList';
-import { useOpenGuest } from '@/src/hooks/useOpenGuest';
-import { useStopTask } from '@/src/hooks/useStopTask';
-import { useTaskEndTime } from '@/src/hooks/useTask';
+import { useOpenGuest } from '@/src/hooks/guests/useOpenGuest';
+import { useStopTask } from '@/src/hooks/tasks/useStopTask';
+import { useTaskEndTime } from '@/src/hooks/tasks/useTask';
 import { space } from '@/src/theme';
 import FailureReason from './FailureReason';
 import { describeOutcome } from './outcomeLooks';
@@ -24,7 +24,7 @@ import TaskDuration from './TaskDuration';
 export default function TaskSummary({ task, log, title, guestNames }) {
   const { t } = useTranslation();
   const openGuest = useOpenGuest();
-  const crowded = useCrowded();
+  const stacked = useShouldStack();
   const endtime = useTaskEndTime(task);
   const stopping = useStopTask(task.upid);
   const running = isRunning(task);
@@ -36,7 +36,7 @@ export default function TaskSummary({ task, log, title, guestNames }) {
     <>
       <Card role="group" aria-label={t('tasks.detail.result')}>
         <View style={styles.headline}>
-          {!crowded && <IconTile icon={icon} tone={tone} />}
+          {!stacked && <IconTile icon={icon} tone={tone} />}
           <View style={styles.words}>
             <View style={styles.outcome}>
               <Text role="status" variant="heading" tone={tone}>

@@ -2,9 +2,9 @@ import ComputerIcon from '@hugeicons/core-free-icons/ComputerIcon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/kit';
-import { useGuestConfig } from '@/src/hooks/useGuestConfig';
-import { useGuestTerminal } from '@/src/hooks/useGuestTerminal';
-import { useOnline } from '@/src/hooks/useOnline';
+import { useGuestConfig } from '@/src/hooks/guests/useGuestConfig';
+import { useOnline } from '@/src/hooks/server/useOnline';
+import { useGuestTerminal } from '@/src/hooks/terminal/useGuestTerminal';
 
 export default function ConsoleButton({ guest }) {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { useGuestPower } from '@/src/components/guests/useGuestPower';
 import { Button, EmptyState, ScrollBody, Skeleton } from '@/src/components/kit';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import StaleNotice from '@/src/components/server/StaleNotice';
-import { useGuest } from '@/src/hooks/useGuest';
-import { useGuestStatusWatch } from '@/src/hooks/useGuestStatusWatch';
+import { useGuest } from '@/src/hooks/guests/useGuest';
+import { useGuestStatusWatch } from '@/src/hooks/guests/useGuestStatusWatch';
 
 /** What shows until there is a console: an offer to start the guest, or a moment's wait. */
 export default function ConsoleLobby({ guest }) {

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useGuestConfig } from '@/src/hooks/useGuestConfig';
-import { useGuestTerminal } from '@/src/hooks/useGuestTerminal';
+import { useGuestConfig } from '@/src/hooks/guests/useGuestConfig';
+import { useGuestTerminal } from '@/src/hooks/terminal/useGuestTerminal';
 import ConsoleLobby from './ConsoleLobby';
 import HaltedNotice from './HaltedNotice';
 import VncConsole from './VncConsole';

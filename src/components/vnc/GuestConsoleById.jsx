@@ -1,5 +1,5 @@
 import GuestDetail from '@/src/components/guests/GuestDetail';
-import { useGuest } from '@/src/hooks/useGuest';
+import { useGuest } from '@/src/hooks/guests/useGuest';
 import GuestConsole from './GuestConsole';
 
 /** Follows the guest to whichever node has it. Its detail explains one that has gone. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ConsoleNotice from '@/src/components/console/ConsoleNotice';
 import { shellAdvice } from '@/src/components/console/shellAdvice';
-import { useOnline } from '@/src/hooks/useOnline';
+import { useOnline } from '@/src/hooks/server/useOnline';
 
 /** Why a VNC console is not connected, in the terminal's words wherever they fit. */
 export default function LinkNotice({ target, status, error, onReconnect }) {

@@ -7,15 +7,14 @@ import ConsoleFrame from '@/src/components/console/ConsoleFrame';
 import ConsoleNotice from '@/src/components/console/ConsoleNotice';
 import PasteSheet from '@/src/components/console/PasteSheet';
 import { usePaste } from '@/src/components/console/usePaste';
-import { DiscardGuard, showToast, useOnSheetShown } from '@/src/components/kit';
+import { DiscardGuard, showToast, useIsShortScreen } from '@/src/components/kit';
+import { prepareTyping } from '@/src/console/vnc/typing';
 import WebPage from '@/src/device/WebPage';
-import { useCramped } from '@/src/hooks/useCramped';
-import { useGuestStatusWatch } from '@/src/hooks/useGuestStatusWatch';
-import { usePageKeyboard } from '@/src/hooks/usePageKeyboard';
-import { useStayAwake } from '@/src/hooks/useStayAwake';
-import { useVncSession } from '@/src/hooks/useVncSession';
+import { usePageKeyboard } from '@/src/hooks/console/usePageKeyboard';
+import { useStayAwake } from '@/src/hooks/console/useStayAwake';
+import { useGuestStatusWatch } from '@/src/hooks/guests/useGuestStatusWatch';
+import { useVncConsole } from '@/src/hooks/vnc/useVncConsole';
 import { useTerminalOptions } from '@/src/stores/terminalOptions';
-import { prepareTyping } from '@/src/terminal/typing';
 import LinkNotice from './LinkNotice';
 import StageOverlay from './StageOverlay';
 import VncHeader from './VncHeader';
@@ -33,16 +32,15 @@ const endShellWords = (t) => ({
 /** A remote screen with its keys. Children are notices that apply while it is connected. */
 export default function VncConsole({ target, graphical = false, children }) {
   const { t } = useTranslation();
-  const cramped = useCramped();
+  const isShort = useIsShortScreen();
   const page = useRef(null);
   const send = (type, facts) => page.current?.send({ type, ...facts });
   const [view, setView] = useState(null);
   const [typing, setTyping] = useState(null);
   const keyboard = usePageKeyboard(page);
-  useOnSheetShown(() => keyboard.setShown(false));
   const paste = usePaste((text) => send('type', { text }), prepareTyping);
 
-  const { status, error, reconnect, onMessage } = useVncSession(page, target, {
+  const { status, error, reconnect, onMessage } = useVncConsole(page, target, {
     ready: keyboard.release,
     lost: () => setTyping(null),
     modifiers: keyboard.onModifiers,
@@ -56,18 +54,18 @@ export default function VncConsole({ target, graphical = false, children }) {
     },
   });
   const connected = status === 'connected';
-  const lost = !connected && status !== 'connecting' && !error?.refusal;
+  const lost = !connected && status !== 'connecting' && !error?.consoleBlocker;
   useGuestStatusWatch(target, Boolean(target.vmid) && lost);
   useStayAwake(useTerminalOptions(({ keepAwake }) => keepAwake) && connected);
 
   return (
-    <ConsoleFrame>
-      <View style={[styles.main, cramped && styles.sideBySide]}>
+    <ConsoleFrame keyboard={keyboard}>
+      <View style={[styles.main, isShort && styles.sideBySide]}>
         <VncHeader
           name={target.name}
           status={status}
           view={view}
-          upright={cramped}
+          upright={isShort}
           onFit={() => send('fit')}
           onReconnect={target.vmid && reconnect}
         />

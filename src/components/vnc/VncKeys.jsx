@@ -2,7 +2,7 @@ import KeyboardIcon from '@hugeicons/core-free-icons/KeyboardIcon';
 import { useTranslation } from 'react-i18next';
 import KeyBar from '@/src/components/console/KeyBar';
 import { ConfirmSheet, useSheet } from '@/src/components/kit';
-import { VM_KEYS, VNC_SHELL_KEYS } from '@/src/terminal/keyLayouts';
+import { VM_KEYS, VNC_SHELL_KEYS } from '@/src/console/shared/keyLayouts';
 
 export default function VncKeys({ name, graphical, keyboard, paste }) {
   const { t } = useTranslation();

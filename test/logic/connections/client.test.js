@@ -53,7 +53,7 @@ test('a request is given up after 15 seconds', async () => {
 
 test('a realm that does not exist is not called a wrong password', async () => {
   const mistyped = { ...connection, realm: 'pan' };
-  await expect(offerPassword(mistyped, 'any')).rejects.toMatchObject({ refused: 'realm' });
+  await expect(offerPassword(mistyped, 'any')).rejects.toMatchObject({ signInCause: 'realm' });
   expect(await probeServer(mistyped)).toEqual({ finding: 'unknownRealm', realms: ['pam'] });
 });
 

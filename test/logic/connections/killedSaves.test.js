@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deleteConnection, saveConnection } from '@/src/actions/connections/editConnections';
+import { forgetPassword, settlePassword } from '@/src/actions/connections/signIn';
+import { deleteAllData, openSavedData } from '@/src/actions/lifecycle';
 import { deleteAllSecrets, saveSecret } from '@/src/device/secrets';
 import { secretKindOf } from '@/src/domain/connection';
 import { getConnection } from '@/src/stores/connections';
-import { deleteConnection, saveConnection } from '@/src/stores/editConnections';
-import { deleteAllData, loadSavedData, useSavedData } from '@/src/stores/savedData';
-import { forgetPassword, settlePassword } from '@/src/stores/signIn';
+import { useSavedData } from '@/src/stores/savedData';
 import { connection, setUpDevice } from '../../support/device';
 import { deleteItemAsync, keychain, setItemAsync } from '../../support/secureStore';
 
@@ -66,11 +67,13 @@ test.each([
   for (const [records, secrets] of states) {
     await AsyncStorage.clear();
     await AsyncStorage.multiSet(records);
+    keychain.clear();
     secrets.forEach((entry) => keychain.set(...entry));
-    await loadSavedData();
+    await openSavedData();
     expect(useSavedData.getState().unreadable).toBe(false);
 
-    for (const [key, host] of secrets.filter(([name]) => name !== 'secret.index'))
+    await new Promise(setImmediate);
+    for (const [key, host] of [...keychain].filter(([name]) => name !== 'secret.index'))
       expect(getConnection(key.split('.')[1])).toMatchObject({ host, hasSecret: true });
     await deleteAllSecrets();
     expect(keychain.size).toBe(0);

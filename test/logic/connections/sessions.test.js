@@ -1,12 +1,7 @@
 import { AppState } from 'react-native';
-import {
-  clientFor,
-  keepTicketsFresh,
-  signOut,
-  startSession,
-  useSessions,
-} from '@/src/stores/sessions';
-import { setUpDevice } from '../../support/device';
+import { clientFor } from '@/src/actions/server/clientFor';
+import { signOut, useSessions } from '@/src/stores/sessions';
+import { setUpDevice, signIn } from '../../support/device';
 
 const RENEWAL = 'POST /access/ticket';
 const session = () => useSessions.getState().sessions.lab;
@@ -35,14 +30,12 @@ test('requests renew the ticket once, from 90 minutes', async () => {
 });
 
 test('the timer renews, and so does a return from the background', async () => {
-  const stop = keepTicketsFresh();
   await jest.advanceTimersByTimeAsync(91 * 60_000);
   expect(renewals()).toHaveLength(1);
   skipMinutes(100);
   AppState.addEventListener.mock.lastCall[1]('active');
   await settle();
   expect(renewals()).toHaveLength(2);
-  stop();
 });
 
 test('a passing failure keeps the ticket, and a refusal ends the session', async () => {
@@ -58,8 +51,8 @@ test('a passing failure keeps the ticket, and a refusal ends the session', async
 test('an expired ticket is not sent, while a token never expires', async () => {
   skipMinutes(121);
   await expect(request()).rejects.toMatchObject({ kind: 'unauthorized' });
-  expect(useSessions.getState().endings.lab.expired).toBe(true);
-  startSession('lab', { token: 'a@pve!b=c' });
+  expect(useSessions.getState().endings.lab).toEqual({ reason: 'expired' });
+  signIn('lab', { token: 'a@pve!b=c' });
   skipMinutes(1000);
   await request();
   expect(standIn.requests).toMatchObject([{ headers: { Authorization: 'PVEAPIToken=a@pve!b=c' } }]);
@@ -67,7 +60,7 @@ test('an expired ticket is not sent, while a token never expires', async () => {
 
 test('a late 401 does not end a newer session', async () => {
   standIn.replies['GET /version'] = () => {
-    startSession('lab', { ticket: 'second', csrfToken: 'csrf' });
+    signIn('lab', { ticket: 'second', csrfToken: 'csrf' });
     throw { status: 401 };
   };
   await expect(request()).rejects.toMatchObject({ status: 401 });

@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deleteConnection, saveConnection } from '@/src/actions/connections/editConnections';
+import { forgetPassword, offerSavedSecret, openSession } from '@/src/actions/connections/signIn';
+import { openSavedData } from '@/src/actions/lifecycle';
+import { clientFor } from '@/src/actions/server/clientFor';
 import { deleteAllSecrets, readSecret, saveSecret } from '@/src/device/secrets';
 import { getConnection, patchConnection, useConnections } from '@/src/stores/connections';
-import { deleteConnection, saveConnection } from '@/src/stores/editConnections';
-import { clientFor, useSessions } from '@/src/stores/sessions';
-import { forgetPassword, offerSavedSecret, openSession } from '@/src/stores/signIn';
+import { useSavedData } from '@/src/stores/savedData';
+import { useSessions } from '@/src/stores/sessions';
 import { connection, setUpDevice } from '../../support/device';
 import { deleteItemAsync, keychain, setItemAsync } from '../../support/secureStore';
 
@@ -27,15 +30,45 @@ test('saves made together all count, and a failed one changes nothing', async ()
   expect(getConnection('lab')).toEqual({ ...withToken, name: 'A', port: 1 });
 });
 
-test.each(['{"format":1,', '{"format":99,"data":{"connections":[]}}'])(
-  '%s is kept aside',
-  async (text) => {
-    await AsyncStorage.setItem('quorate.connections', text);
-    expect(await useConnections.load()).toEqual({ keptAside: true });
-    await useConnections.save({ connections: [] });
-    expect((await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).flat()).toContain(text);
-  },
-);
+const store = (format, data) =>
+  AsyncStorage.setItem('quorate.connections', JSON.stringify({ format, data }));
+const allStored = async () => (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).flat();
+
+test('a record that is not JSON is kept aside', async () => {
+  await AsyncStorage.setItem('quorate.connections', '{"format":1,');
+  expect(await useConnections.load()).toMatchObject({ keptAside: true });
+  await useConnections.save({ connections: [] });
+  expect(await allStored()).toContain('{"format":1,');
+});
+
+test('one bad entry among 200 costs only itself', async () => {
+  const sound = Array.from({ length: 199 }, (_, index) => ({ ...withToken, id: `id-${index}` }));
+  await store(1, { connections: sound.toSpliced(70, 0, { ...withToken, port: 'eighty' }) });
+  const original = await AsyncStorage.getItem('quorate.connections');
+  await openSavedData();
+  expect(useConnections.getState().connections).toEqual(sound);
+  expect(useSavedData.getState().unreadable).toBe(true);
+  expect(await allStored()).toContain(original);
+});
+
+test('a record of a newer format is reported, and never replaced', async () => {
+  await store(99, { clusters: [] });
+  const before = await allStored();
+  await openSavedData();
+  expect(useSavedData.getState()).toMatchObject({ unreadable: false, newer: ['connections'] });
+  await expect(saveConnection({ connection })).rejects.toMatchObject({ savedByNewer: true });
+  expect(await allStored()).toEqual(before);
+  expect(await readSecret('lab', 'tokenSecret')).toBe('old');
+});
+
+test('forgetting a password leaves secrets of other kinds', async () => {
+  await saveSecret('lab', 'password', 'word');
+  await forgetPassword('lab');
+  expect([await readSecret('lab', 'password'), await readSecret('lab', 'tokenSecret')]).toEqual([
+    null,
+    'old',
+  ]);
+});
 
 test('no secret survives deleting them all', async () => {
   await saveSecret('other', 'password', 'word');
@@ -81,19 +114,25 @@ test('renaming keeps the session and the secret', async () => {
   expect(useSessions.getState().sessions.lab).toBeDefined();
 });
 
-test('a connection stays until its secret is really gone', async () => {
-  failOnce(deleteItemAsync);
+test('a Delete that fails leaves the connection and its token', async () => {
+  failOnce(AsyncStorage.setItem);
   await expect(deleteConnection('lab')).rejects.toThrow();
-  expect(getConnection('lab')).toBeDefined();
-  await deleteConnection('lab');
-  expect([getConnection('lab'), keychain.size]).toEqual([undefined, 0]);
+  expect([getConnection('lab'), await readSecret('lab', 'tokenSecret')]).toEqual([
+    withToken,
+    'old',
+  ]);
 });
 
-test('a connection without a secret is deleted even if the secure store fails', async () => {
-  await setUpDevice();
-  failOnce(deleteItemAsync);
-  await deleteConnection('lab');
-  expect(getConnection('lab')).toBeUndefined();
+test('a secret that Delete could not remove is reported, and goes at the next launch', async () => {
+  deleteItemAsync.mockResolvedValueOnce().mockRejectedValueOnce(new Error('locked'));
+  expect(await deleteConnection('lab')).toBe(false);
+  expect([getConnection('lab'), await readSecret('lab', 'tokenSecret')]).toEqual([
+    undefined,
+    'old',
+  ]);
+  await openSavedData();
+  await new Promise(setImmediate);
+  expect([keychain.size, useConnections.getState().deleted]).toEqual([0, []]);
 });
 
 test('a password that could not be removed is not called forgotten, nor sent twice', async () => {
@@ -104,7 +143,9 @@ test('a password that could not be removed is not called forgotten, nor sent twi
   expect(getConnection('lab').hasSecret).toBe(true);
 
   failOnce(deleteItemAsync);
-  await expect(offerSavedSecret(connection)).rejects.toMatchObject({ refused: 'savedPassword' });
+  await expect(offerSavedSecret(connection)).rejects.toMatchObject({
+    signInCause: 'savedPassword',
+  });
   expect(getConnection('lab').hasSecret).toBe(false);
 });
 

@@ -1,15 +1,15 @@
-import { NetworkError } from '@/src/device/network';
-import { queryClient } from '@/src/stores/queryClient';
-import { startSession, useSessions } from '@/src/stores/sessions';
 import {
   closeShell,
-  display,
+  pageBridge,
   knownNodes,
   openShell,
   resumeShell,
-  useShells,
-} from '@/src/stores/shells';
-import { setUpDevice } from '../../support/device';
+} from '@/src/actions/terminal/shells';
+import { NetworkError } from '@/src/device/network';
+import { queryClient } from '@/src/proxmox/queryClient';
+import { useSessions } from '@/src/stores/sessions';
+import { useShells } from '@/src/stores/shells';
+import { setUpDevice, signIn } from '../../support/device';
 
 const GRANT = { port: 5900, ticket: 'T', user: 'root@pam' };
 const NODE = { node: 'pve1' };
@@ -84,7 +84,7 @@ test('signing in again resumes a resumable shell, and starts no plain one', asyn
   resumeShell({ id: '0a1b2c3d', connectionId: 'lab', ...NODE });
   await pass();
   replies['POST /nodes/pve1/termproxy'] = GRANT;
-  startSession('lab', { ticket: 'new', csrfToken: 'csrf' });
+  signIn('lab', { ticket: 'new', csrfToken: 'csrf' });
   await pass();
   expect(tabs().map(({ status }) => status)).toEqual(['failed', 'resuming']);
 });
@@ -105,7 +105,7 @@ describe('a container that has changed since its tab opened', () => {
   }
 
   async function reconnect() {
-    await display.shell(tabs()[0].id).connect();
+    await pageBridge.shell(tabs()[0].id).connect();
     return tabs()[0];
   }
 
@@ -119,12 +119,12 @@ describe('a container that has changed since its tab opened', () => {
 
   test('is known to be gone', async () => {
     replies['GET /cluster/resources'] = [];
-    expect((await reconnect()).error.refusal).toBe('guestGone');
+    expect((await reconnect()).error.consoleBlocker).toBe('guestGone');
   });
 
   test('is known to have stopped, and returns to the same tab', async () => {
     place('pve1', 'stopped');
-    expect((await reconnect()).error.refusal).toBe('guestStopped');
+    expect((await reconnect()).error.consoleBlocker).toBe('guestStopped');
     place('pve2', 'running');
     await open({ ...WEB, node: 'pve2' });
     expect(tabs()).toMatchObject([{ status: 'connected' }]);

@@ -1,6 +1,6 @@
+import { createVncConsole } from '@/src/console/vnc/vncConsole';
 import { ProxmoxError } from '@/src/proxmox/errors';
 import { openVnc } from '@/src/proxmox/vnc';
-import { createVncSession } from '@/src/terminal/vncSession';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -22,7 +22,7 @@ async function start({ outlivesLink = true, opens = true } = {}) {
     links: [],
     openLink: jest.fn(async () => rig.links[rig.links.push(fakeLink()) - 1]),
   };
-  rig.session = createVncSession({
+  rig.session = createVncConsole({
     outlivesLink,
     openLink: rig.openLink,
     toPage: ({ type, id }) => type === 'open' && (rig.id = id),

@@ -1,4 +1,4 @@
-import { prepareTyping } from '@/src/terminal/typing';
+import { prepareTyping } from '@/src/console/vnc/typing';
 import { chordOf } from '@/webviews/vnc/keysyms';
 import { createTypist } from '@/webviews/vnc/typist';
 

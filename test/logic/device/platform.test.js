@@ -12,6 +12,7 @@ test('without the native module, as in Expo Go, nothing is sent', async () => {
 });
 
 test('no outside address is probed', () => {
+  watchOnline(jest.fn());
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });
 

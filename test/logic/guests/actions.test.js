@@ -1,15 +1,14 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { cancelGuestAction, forceStopGuest } from '@/src/actions/guests/interruptGuestAction';
+import { runGuestAction } from '@/src/actions/guests/runGuestAction';
+import { clientFor } from '@/src/actions/server/clientFor';
 import { describeEnding } from '@/src/components/guests/describeEnding';
 import { NetworkError } from '@/src/device/network';
 import { sendOnce } from '@/src/proxmox/sendOnce';
 import { patchConnection, useConnections } from '@/src/stores/connections';
-import { publishGuestState, withFreshGuestStates } from '@/src/stores/freshGuestStates';
 import { getGuestAction, useGuestActions } from '@/src/stores/guestActions';
-import { cancelGuestAction, forceStopGuest } from '@/src/stores/interruptGuestAction';
-import { queryClient } from '@/src/stores/queryClient';
-import { runGuestAction } from '@/src/stores/runGuestAction';
-import { clientFor, startSession, useSessions } from '@/src/stores/sessions';
-import { setUpDevice } from '../../support/device';
+import { useSessions } from '@/src/stores/sessions';
+import { setUpDevice, signIn } from '../../support/device';
 
 const guest = { node: 'pve1', type: 'qemu', vmid: 101, haState: null };
 const STATUS = '/nodes/pve1/qemu/101/status';
@@ -21,7 +20,6 @@ const progress = () => getGuestAction('lab', 101);
 const pass = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 const writes = () =>
   standIn.requests.map(({ line }) => line).filter((line) => !line.startsWith('GET'));
-const signIn = () => startSession('lab', { ticket: 'ticket', csrfToken: 'csrf' });
 const refuse = (status) => () => Promise.reject({ status });
 const never = () => new Promise(() => {});
 const aborted = (signal) => new Promise((_, reject) => signal.addEventListener('abort', reject));
@@ -305,40 +303,4 @@ describe('in the middle of an action', () => {
     await expect(cancelGuestAction('lab', 101)).rejects.toMatchObject({ status: 501 });
     expect(progress()).toMatchObject({ phase: 'running', cancelled: false });
   });
-});
-
-test("a lagging list is corrected for 20 seconds, and only this connection's", async () => {
-  serve('reset', 'qmreset');
-  run('reset');
-  await pass(2);
-  const shown = (listed, id = 'lab') =>
-    withFreshGuestStates(id, { guests: [{ ...guest, ...listed }] }).guests[0];
-
-  expect(shown({ status: 'running', uptime: 9000 }).uptime).toBe(1);
-  expect(shown({ status: 'running', uptime: 8, cpu: 0.5 }).cpu).toBe(0.5);
-  expect(shown({ status: 'stopped' }).status).toBe('running');
-  expect(shown({ status: 'unknown' }).status).toBe('unknown');
-  expect(shown({ status: 'stopped' }, 'other').status).toBe('stopped');
-  await pass(20);
-  expect(shown({ status: 'stopped' }).status).toBe('stopped');
-});
-
-test('a correction does not make a list that failed to load look fresh', async () => {
-  const queryKey = ['lab', 'resources'];
-  queryClient.setQueryData(queryKey, { nodes: [], guests: [{ ...guest, status: 'stopped' }] });
-  await queryClient.prefetchQuery({ queryKey, queryFn: refuse(500) });
-  publishGuestState('lab', 101, { status: 'running' });
-  expect(queryClient.getQueryState(queryKey)).toMatchObject({
-    status: 'error',
-    data: { guests: [{ status: 'running' }] },
-  });
-});
-
-test('a correction does not follow the connection to another server', async () => {
-  serve('reset', 'qmreset');
-  run('reset');
-  await pass(2);
-  await patchConnection('lab', { host: 'other.test' });
-  const listed = { guests: [{ ...guest, status: 'stopped' }] };
-  expect(withFreshGuestStates('lab', listed)).toEqual(listed);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { metrics } from '@/src/components/charts/metrics';
-import { problemRows } from '@/src/components/cluster/problemRows';
+import { problemRows } from '@/src/components/health/problemRows';
 import { resourceProblems } from '@/src/domain/attention';
 import { clusterTotals, distinctStorages } from '@/src/domain/clusterTotals';
 import { openFailures } from '@/src/domain/failedTasks';
@@ -8,7 +8,7 @@ import { peakOf } from '@/src/domain/history';
 import { fetchHistory } from '@/src/proxmox/history';
 import { fetchNodeStatus } from '@/src/proxmox/nodeStatus';
 import { fetchResources } from '@/src/proxmox/resources';
-import { fetchNewestVerdicts } from '@/src/proxmox/verdicts';
+import { fetchNewestTaskResults } from '@/src/proxmox/taskResults';
 import { damaged } from '../../support/damaged';
 import { replying } from '../../support/replying';
 
@@ -48,7 +48,7 @@ const cases = {
       },
     ],
     show: async (client) =>
-      openFailures(await fetchNewestVerdicts(client)).map((task) =>
+      openFailures(await fetchNewestTaskResults(client)).map((task) =>
         problemRows.failedTask({ task }),
       ),
   },

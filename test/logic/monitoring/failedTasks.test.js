@@ -1,10 +1,10 @@
-import { problemRows } from '@/src/components/cluster/problemRows';
+import { problemRows } from '@/src/components/health/problemRows';
 import { jobsToCompare, openFailures } from '@/src/domain/failedTasks';
 import {
   fetchBackupJobIdentity,
-  fetchNewestVerdicts,
-  fetchNodeVerdicts,
-} from '@/src/proxmox/verdicts';
+  fetchNewestTaskResults,
+  fetchNodeTaskResults,
+} from '@/src/proxmox/taskResults';
 import { replying } from '../../support/replying';
 
 function row(work, minutesAgo, status, node = 'a') {
@@ -16,8 +16,8 @@ function row(work, minutesAgo, status, node = 'a') {
   };
 }
 
-const verdictsOf = (...rows) => fetchNewestVerdicts(replying(rows));
-const errorsIn = (verdicts, jobs) => openFailures(verdicts, jobs).map(({ status }) => status);
+const resultsOf = (...rows) => fetchNewestTaskResults(replying(rows));
+const errorsIn = (results, jobs) => openFailures(results, jobs).map(({ status }) => status);
 
 test.each([
   ['a later success', row('vzdump:100', 5, 'OK'), []],
@@ -31,7 +31,7 @@ test.each([
   ['a retry that was cancelled', row('vzdump:100', 5, 'interrupted by signal'), ['no space']],
   ['a retry that failed too', row('vzdump:100', 5, 'timeout'), ['timeout']],
 ])('a failed backup and %s', async (_, other, errors) => {
-  expect(errorsIn(await verdictsOf(row('vzdump:100', 60, 'no space'), other))).toEqual(errors);
+  expect(errorsIn(await resultsOf(row('vzdump:100', 60, 'no space'), other))).toEqual(errors);
 });
 
 test.each([
@@ -41,13 +41,13 @@ test.each([
   ['a warning', row('vzstart:100', 5, 'WARNINGS: 1')],
   ['a failure over a day old', row('qmstart:100', 24 * 60 + 1, 'no device')],
 ])('%s is not a problem', async (_, task) => {
-  expect(errorsIn(await verdictsOf(task))).toEqual([]);
+  expect(errorsIn(await resultsOf(task))).toEqual([]);
 });
 
 test("a node's own task is not put right by another node", async () => {
   expect(
     errorsIn(
-      await verdictsOf(row('aptupdate:', 60, 'exit code 100'), row('aptupdate:', 5, 'OK', 'b')),
+      await resultsOf(row('aptupdate:', 60, 'exit code 100'), row('aptupdate:', 5, 'OK', 'b')),
     ),
   ).toEqual(['exit code 100']);
 });
@@ -55,15 +55,11 @@ test("a node's own task is not put right by another node", async () => {
 test('a backup job is put right only by another run of itself', async () => {
   const rows = [row('vzdump:', 5, 'OK'), row('vzdump:', 60, 'job errors')];
   const [later, failed] = rows.map(({ upid }) => upid);
-  const verdicts = await verdictsOf(
-    ...rows,
-    row('vzdump:', 90, 'OK'),
-    row('vzdump:', 5, 'OK', 'b'),
-  );
-  expect(jobsToCompare(verdicts).map(({ upid }) => upid)).toEqual([later, failed]);
-  expect(errorsIn(verdicts)).toEqual(['job errors']);
-  expect(errorsIn(verdicts, { [failed]: 'nightly', [later]: 'hourly' })).toEqual(['job errors']);
-  expect(errorsIn(verdicts, { [failed]: 'nightly', [later]: 'nightly' })).toEqual([]);
+  const results = await resultsOf(...rows, row('vzdump:', 90, 'OK'), row('vzdump:', 5, 'OK', 'b'));
+  expect(jobsToCompare(results).map(({ upid }) => upid)).toEqual([later, failed]);
+  expect(errorsIn(results)).toEqual(['job errors']);
+  expect(errorsIn(results, { [failed]: 'nightly', [later]: 'hourly' })).toEqual(['job errors']);
+  expect(errorsIn(results, { [failed]: 'nightly', [later]: 'nightly' })).toEqual([]);
 });
 
 test("a backup job's identity is its guests and its storage", async () => {
@@ -77,8 +73,8 @@ test("a backup job's identity is its guests and its storage", async () => {
 });
 
 test("a failure is remembered after newer tasks push it off the cluster's list", async () => {
-  const earlier = await verdictsOf(row('qmstart:100', 5, 'no device'));
-  const later = await fetchNewestVerdicts(replying([row('qmstart:101', 1, 'OK')]), earlier);
+  const earlier = await resultsOf(row('qmstart:100', 5, 'no device'));
+  const later = await fetchNewestTaskResults(replying([row('qmstart:101', 1, 'OK')]), earlier);
   expect(errorsIn(later)).toEqual(['no device']);
 });
 
@@ -89,7 +85,7 @@ test('a failure is found behind pages of closed consoles, and older pages are le
     ...Array(900).fill(row('vzdump:101', 3000, 'long ago')),
   ];
   const client = replying(({ start, limit }) => archive.slice(start, start + limit));
-  expect(errorsIn(await fetchNodeVerdicts(client, 'a', { failedOnly: true }))).toEqual([
+  expect(errorsIn(await fetchNodeTaskResults(client, 'a', { failedOnly: true }))).toEqual([
     'no space',
   ]);
   expect(client.get).toHaveBeenCalledTimes(3);
@@ -100,7 +96,7 @@ test.each([
   ['qmstart:100', 'Start of guest 100 failed'],
   ['srvrestart:pveproxy', 'Service restart of pveproxy on a failed'],
 ])('a failed %s reads "%s" and leads to its log', async (work, title) => {
-  const [task] = await verdictsOf(row(work, 5, 'exit code 1'));
+  const [task] = await resultsOf(row(work, 5, 'exit code 1'));
   expect(problemRows.failedTask({ task })).toMatchObject({
     title,
     route: ['Task', { upid: task.upid }],

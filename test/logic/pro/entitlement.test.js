@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook } from '@testing-library/react-native';
 import { billing } from '@/dev/app/billing';
+import { openSavedData } from '@/src/actions/lifecycle';
+import { askStore, recheckPro } from '@/src/actions/pro/purchases';
 import { services } from '@/src/device/services';
-import { useProStanding } from '@/src/hooks/useProStanding';
-import { askStore, hasPro, recheckPro, selectStanding, usePro } from '@/src/stores/pro';
-import { loadSavedData } from '@/src/stores/savedData';
+import { useProStanding } from '@/src/hooks/pro/useProStanding';
+import { hasPro, selectStanding, usePro } from '@/src/stores/pro';
 import { setUpDevice } from '../../support/device';
 
 const MINUTE = 60_000;
@@ -20,7 +21,7 @@ const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 async function launchAfter(ms) {
   jest.setSystemTime(BOUGHT + ms);
   usePro.setState(usePro.getInitialState());
-  await loadSavedData();
+  await openSavedData();
   await pass(0);
   return standing();
 }
@@ -112,9 +113,9 @@ test.each([
   ['buy', 'failed', 'buyFailed'],
   ['restore', 'failed', 'restoreFailed'],
   ['restore', 'purchased', 'nothingToRestore'],
-])('%s at a store that plays "%s" ends as %s, without Pro', async (errand, played, outcome) => {
+])('%s at a store that plays "%s" ends as %s, without Pro', async (storeCall, played, outcome) => {
   await play(played);
-  expect(await askStore(errand)).toBe(outcome);
+  expect(await askStore(storeCall)).toBe(outcome);
   expect(standing()).toBe('free');
 });
 

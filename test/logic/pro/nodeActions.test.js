@@ -1,21 +1,21 @@
 import { billing } from '@/dev/app/billing';
-import { fetchResources } from '@/src/proxmox/resources';
+import { resourcesQuery } from '@/src/actions/cluster/resourcesQuery';
+import { runNodeAction } from '@/src/actions/nodes/runNodeAction';
+import { askStore } from '@/src/actions/pro/purchases';
+import { serverQuery } from '@/src/actions/server/serverQuery';
+import { queryClient } from '@/src/proxmox/queryClient';
 import { patchConnection, useConnections } from '@/src/stores/connections';
 import { selectOutage, useNodeOutages } from '@/src/stores/nodeOutages';
-import { askStore } from '@/src/stores/pro';
-import { queryClient } from '@/src/stores/queryClient';
-import { runNodeAction } from '@/src/stores/runNodeAction';
-import { clientFor } from '@/src/stores/sessions';
 import { setUpDevice } from '../../support/device';
+import { shownResources } from '../../support/shownResources';
 
 const POWER = 'POST /nodes/pve1/status';
-const queryKey = ['lab', 'resources'];
 const upidOf = (type) => `UPID:pve1:00000001:00000001:6B3FD775:${type}::root@pam:`;
 const orders = {
   startAll: { vmids: [101, 102] },
   stopAll: { vmids: [100] },
-  reboot: { uptime: 90_000, carriesLink: true },
-  shutdown: { uptime: 90_000, carriesLink: false },
+  reboot: { uptime: 90_000, isEntryNode: true },
+  shutdown: { uptime: 90_000, isEntryNode: false },
 };
 
 let standIn;
@@ -34,7 +34,7 @@ function poll(node) {
         { type: 'lxc', node: 'pve1', vmid: 100, status: 'running' },
       ]
     : refuse(502);
-  return queryClient.prefetchQuery({ queryKey, queryFn: () => fetchResources(clientFor('lab')) });
+  return queryClient.prefetchQuery(serverQuery('lab', resourcesQuery));
 }
 
 beforeEach(async () => {
@@ -111,7 +111,7 @@ describe('with Pro', () => {
     await poll({ uptime: 90_010 });
     await poll();
     expect(outage()).toMatchObject({ phase: 'leaving', answered: true });
-    expect(queryClient.getQueryData(queryKey).nodes[0].status).toBe('online');
+    expect(shownResources().data.nodes[0].status).toBe('online');
     await poll({ status: 'offline' });
     expect(outage().phase).toBe('down');
     await poll({ uptime: 20 });
@@ -122,12 +122,12 @@ describe('with Pro', () => {
     await poll({ uptime: 90_000 });
     await run('reboot');
     await poll();
-    expect(queryClient.getQueryState(queryKey)).toMatchObject({
+    expect(shownResources()).toMatchObject({
       status: 'error',
       data: { nodes: [{ status: 'offline', uptime: null }], guests: [{ status: 'unknown' }] },
     });
     await poll({ uptime: 20 });
-    expect(queryClient.getQueryData(queryKey).nodes[0].status).toBe('online');
+    expect(shownResources().data.nodes[0].status).toBe('online');
     expect(outage()).toBeUndefined();
   });
 
@@ -137,7 +137,7 @@ describe('with Pro', () => {
     await poll({ uptime: 90_960 });
     await poll();
     expect(outage().phase).toBe('overdue');
-    expect(queryClient.getQueryData(queryKey).nodes[0].status).toBe('online');
+    expect(shownResources().data.nodes[0].status).toBe('online');
   });
 
   test('an answer that comes after the connection has moved begins no outage', async () => {

@@ -84,7 +84,7 @@ describe('taking node a down', () => {
     ['abc', undefined, null],
     ['a', undefined, true],
   ])('among %s with %j cuts the link: %s', (members, cluster, cuts) => {
-    expect(impact(members, cluster).carriesLink).toBe(cuts);
+    expect(impact(members, cluster).isEntryNode).toBe(cuts);
   });
 });
 

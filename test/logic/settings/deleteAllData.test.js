@@ -2,15 +2,19 @@ import { readdirSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteItemAsync } from 'expo-secure-store';
 import { billing } from '@/dev/app/billing';
+import { noteSeen } from '@/src/actions/connections/lastSeen';
+import { deleteAllData, openSavedData } from '@/src/actions/lifecycle';
+import { askStore } from '@/src/actions/pro/purchases';
+import { chooseResumable, openShell } from '@/src/actions/terminal/shells';
 import { saveSecret } from '@/src/device/secrets';
-import { useLastResults, noteSeen } from '@/src/stores/lastResults';
-import { askStore, hasPro } from '@/src/stores/pro';
-import { queryClient } from '@/src/stores/queryClient';
-import { beginResumable, chooseResumable } from '@/src/stores/resumableShells';
-import { deleteAllData, loadSavedData, useSavedData } from '@/src/stores/savedData';
+import { queryClient } from '@/src/proxmox/queryClient';
+import { useConnectionStatuses } from '@/src/stores/connectionStatuses';
+import { hasPro } from '@/src/stores/pro';
+import { beginResumable } from '@/src/stores/resumableShells';
+import { useSavedData } from '@/src/stores/savedData';
 import { useSessions } from '@/src/stores/sessions';
 import { useSettings } from '@/src/stores/settings';
-import { openShell, useShells } from '@/src/stores/shells';
+import { useShells } from '@/src/stores/shells';
 import { saveSnippet } from '@/src/stores/snippets';
 import { connection, setUpDevice } from '../../support/device';
 import { keychain } from '../../support/secureStore';
@@ -32,7 +36,7 @@ const storage = async () => AsyncStorage.multiGet((await AsyncStorage.getAllKeys
 beforeEach(async () => {
   await setUpDevice({ billing, connections: [connection, { ...connection, id: 'office' }] });
   await AsyncStorage.setItem('quorate.snippets', '{"secret snippet');
-  await loadSavedData();
+  await openSavedData();
   await askStore('buy');
   await saveSecret('lab', 'password', 'a password');
   await saveSecret('office', 'tokenSecret', 'a token');
@@ -63,7 +67,7 @@ test('nothing stays in memory either', async () => {
 
   await deleteAllData();
 
-  for (const store of [...savedStores, useSessions, useShells, useLastResults])
+  for (const store of [...savedStores, useSessions, useShells, useConnectionStatuses])
     expect(store.getState()).toEqual(store.getInitialState());
   expect(queryClient.getQueryCache().getAll()).toEqual([]);
   expect(useSavedData.getState().unreadable).toBe(false);

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
+import { readSavedSecret } from '@/src/actions/connections/signIn';
+import { deleteAllData, openSavedData } from '@/src/actions/lifecycle';
 import { storedRecord } from '@/src/device/storedRecord';
 import { useConnections } from '@/src/stores/connections';
 import { useCachedEntitlement } from '@/src/stores/pro';
 import { useResumableShells } from '@/src/stores/resumableShells';
-import { deleteAllData, loadSavedData, useSavedData } from '@/src/stores/savedData';
+import { useSavedData } from '@/src/stores/savedData';
 import { useSettings } from '@/src/stores/settings';
-import { readSavedSecret } from '@/src/stores/signIn';
 import { useSnippets } from '@/src/stores/snippets';
 import { useTerminalOptions } from '@/src/stores/terminalOptions';
 import release from '../../fixtures/stored-1.0.0.json';
@@ -33,7 +34,7 @@ beforeEach(async () => {
 });
 
 test('what version 1.0.0 stored opens whole', async () => {
-  await loadSavedData();
+  await openSavedData();
   expect(useSavedData.getState().unreadable).toBe(false);
   for (const [key, store] of Object.entries(stores))
     expect(store.getState()).toMatchObject(release.storage[key].data);
@@ -44,7 +45,7 @@ test('what version 1.0.0 stored opens whole', async () => {
 });
 
 test('what version 1.0.0 stored can all be deleted', async () => {
-  await loadSavedData();
+  await openSavedData();
   await deleteAllData();
   expect([await AsyncStorage.getAllKeys(), keychain.size]).toEqual([['quorate.installed'], 0]);
 });
@@ -54,16 +55,23 @@ test.each([
   [2, 'stored, 3'],
   [3, 'stored'],
 ])('a record of format %d takes only the migrations that it lacks', async (format, expected) => {
-  const migrations = [2, 3].map((next) => (data) => `${data}, ${next}`);
-  await AsyncStorage.setItem('quorate.example', JSON.stringify({ format, data: 'stored' }));
-  const { data } = await storedRecord({ name: 'example', schema: z.string(), migrations }).load();
-  expect(data).toBe(expected);
+  const migrations = [2, 3].map((next) => ({ text }) => ({ text: `${text}, ${next}` }));
+  await AsyncStorage.setItem(
+    'quorate.example',
+    JSON.stringify({ format, data: { text: 'stored' } }),
+  );
+  const { data } = await storedRecord({
+    name: 'example',
+    schema: z.object({ text: z.string() }),
+    migrations,
+  }).load();
+  expect(data.text).toBe(expected);
 });
 
 test('a record that a full phone cannot move aside is not overwritten', async () => {
   await AsyncStorage.setItem('quorate.snippets', 'damaged');
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('full'));
-  await loadSavedData();
+  await openSavedData();
   expect(useSavedData.getState().unreadable).toBe(true);
 
   await useSnippets.save({ snippets: [] });

@@ -1,4 +1,4 @@
-import { PASTE_LIMIT_BYTES, preparePaste, undoSmartPunctuation } from '@/src/terminal/paste';
+import { PASTE_LIMIT_BYTES, preparePaste, undoSmartPunctuation } from '@/src/console/shared/paste';
 import { encodeKey } from '@/webviews/terminal/keyCodes';
 
 test.each([

@@ -1,4 +1,4 @@
-import { createOutputQueue } from '@/src/terminal/outputQueue';
+import { createOutputQueue } from '@/src/console/terminal/outputQueue';
 
 const MEGABYTE = 'A'.repeat(1024 * 1024);
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { CLEAR_ON_ATTACH, FAREWELL, signal } from '@/src/terminal/dtach';
-import { createShell } from '@/src/terminal/shell';
+import { CLEAR_ON_ATTACH, FAREWELL, signal } from '@/src/console/terminal/dtach';
+import { createShell } from '@/src/console/terminal/shell';
 import { cutAt } from '../../support/cutAt';
 
 const ID = '0a1b2c3d';
@@ -116,7 +116,7 @@ test('after a drop it backs off, only attaches, and replays no key', async () =>
   expect(world.screen).toMatch(/\x1b\[K\[Resumed\. Output is missing here\]$/);
 });
 
-test.each([{ kind: 'unauthorized' }, { kind: 'server', refusal: 'token' }])(
+test.each([{ kind: 'unauthorized' }, { kind: 'server', consoleBlocker: 'token' }])(
   '%j stops the retries and keeps the session',
   async (failure) => {
     const world = await startAttached();

@@ -1,0 +1,32 @@
+import { clientFor } from '@/src/actions/server/clientFor';
+import { stopTask } from '@/src/proxmox/tasks';
+import { forgetGuestAction, getGuestAction, putGuestAction } from '@/src/stores/guestActions';
+import { runGuestAction } from './runGuestAction';
+
+/** Stops the task of a guest's pending action, if it still runs. */
+export async function cancelGuestAction(connectionId, vmid) {
+  const { phase, upid, cancelled: already } = getGuestAction(connectionId, vmid) ?? {};
+  if (phase !== 'running' || already) return;
+  function mark(cancelled) {
+    const progress = getGuestAction(connectionId, vmid);
+    if (progress?.upid === upid) putGuestAction(connectionId, vmid, { ...progress, cancelled });
+  }
+
+  // Marked first, because the task can be seen to end before this request is answered.
+  mark(true);
+  try {
+    await stopTask(clientFor(connectionId), upid);
+  } catch (error) {
+    mark(false);
+    throw error;
+  }
+}
+
+/** A hanging shutdown or reboot holds the guest's lock, so its task has to go first. */
+export async function forceStopGuest(connectionId, guest) {
+  const { action, phase, upid, cancelled } = getGuestAction(connectionId, guest.vmid) ?? {};
+  if (phase && action === 'stop') return undefined;
+  forgetGuestAction(connectionId, guest.vmid);
+  const supersedes = phase === 'running' && !cancelled ? upid : undefined;
+  return runGuestAction(connectionId, guest, 'stop', { supersedes });
+}

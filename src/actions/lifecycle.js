@@ -1,0 +1,109 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { finishDeletions } from '@/src/actions/connections/editConnections';
+import { checkTickets } from '@/src/actions/connections/tickets';
+import { adoptCachedEntitlement, recheckPro } from '@/src/actions/pro/purchases';
+import { eraseSavedData, loadSavedData } from '@/src/actions/settings/savedData';
+import { forgetTasks } from '@/src/actions/tasks/followTask';
+import { checkShells, closeShellsOf, resumeFailedShells } from '@/src/actions/terminal/shells';
+import { watchForeground, watchOnline } from '@/src/device/connectivity';
+import { changeOf } from '@/src/domain/connection';
+import { dropServerData, queryClient } from '@/src/proxmox/queryClient';
+import { useConnections } from '@/src/stores/connections';
+import { forgetConnectionStatus, setConnectionStatus } from '@/src/stores/connectionStatuses';
+import { forgetGuestStates } from '@/src/stores/freshGuestStates';
+import { forgetGuestActions } from '@/src/stores/guestActions';
+import { forgetOutages } from '@/src/stores/nodeOutages';
+import { forgetResumablesOf } from '@/src/stores/resumableShells';
+import { useSavedData } from '@/src/stores/savedData';
+import { forgetSession, useSessions } from '@/src/stores/sessions';
+
+const MINUTE_MS = 60_000;
+
+const showWhyItEnded = (connectionId, { error }) =>
+  setConnectionStatus(connectionId, error?.kind ?? 'unauthorized');
+
+// Nothing that one login saw or set going may pass for another's, or for another server's.
+const FORGET_LOGIN = [
+  closeShellsOf,
+  forgetGuestActions,
+  forgetTasks,
+  forgetGuestStates,
+  dropServerData,
+  forgetConnectionStatus,
+];
+
+/** What happens, in order, on each event. The events of a connection pass its id. */
+const STEPS = {
+  launch: [adoptCachedEntitlement, recheckPro, finishDeletions],
+  // Timers stop in the background.
+  foreground: [checkTickets, recheckPro, checkShells],
+  networkChange: [checkShells],
+  minute: [checkTickets],
+
+  signIn: [resumeFailedShells],
+  // The same user is expected back, so shells stay open and actions are still followed.
+  lapse: [dropServerData, showWhyItEnded],
+  signOut: FORGET_LOGIN,
+  // Saving the form begins. One of the next two follows if the save succeeds and needs it.
+  edit: [dropServerData, forgetConnectionStatus],
+  loginChange: [forgetSession, ...FORGET_LOGIN],
+  // The new address may lead to the same cluster, so its resumable shells are remembered.
+  serverChange: [forgetSession, ...FORGET_LOGIN, forgetOutages],
+  removal: [forgetSession, ...FORGET_LOGIN, forgetOutages, forgetResumablesOf],
+
+  // After each connection's removal.
+  allDataDeleted: [adoptCachedEntitlement],
+};
+
+const EVENT_BY_END_REASON = {
+  signedOut: 'signOut',
+  edited: 'edit',
+  expired: 'lapse',
+  refused: 'lapse',
+};
+
+const run = (event, ...facts) => STEPS[event].forEach((step) => step(...facts));
+
+function onConnections({ connections }, before) {
+  const byId = new Map(connections.map((connection) => [connection.id, connection]));
+  for (const old of before.connections) {
+    const event = changeOf(old, byId.get(old.id));
+    if (event) run(event, old.id);
+  }
+}
+
+function onSessions({ sessions, endings }, before) {
+  for (const [id, session] of Object.entries(sessions)) {
+    if (session && session.serial !== before.sessions[id]?.serial) run('signIn', id);
+    const ending = endings[id];
+    if (ending && ending !== before.endings[id])
+      run(EVENT_BY_END_REASON[ending.reason], id, ending);
+  }
+}
+
+/** Makes every subscription that the app has outside its screens. Returns the undo. */
+export function startLifecycle() {
+  const timer = setInterval(() => run('minute'), MINUTE_MS);
+  queryClient.mount();
+  const undo = [
+    () => queryClient.unmount(),
+    () => clearInterval(timer),
+    useConnections.subscribe(onConnections),
+    useSessions.subscribe(onSessions),
+    onlineManager.subscribe(() => run('networkChange')),
+    watchOnline((online) => onlineManager.setOnline(online)),
+    watchForeground((inFront) => {
+      focusManager.setFocused(inFront);
+      if (inFront) run('foreground');
+    }),
+  ];
+  return () => undo.forEach((step) => step());
+}
+
+export async function openSavedData() {
+  await loadSavedData();
+  run('launch');
+  useSavedData.setState({ loaded: true });
+}
+
+export const deleteAllData = () => eraseSavedData().finally(() => run('allDataDeleted'));

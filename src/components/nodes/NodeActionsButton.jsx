@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, MenuSheet, useSheet } from '@/src/components/kit';
+import ProPill from '@/src/components/pro/ProPill';
+import { useProStanding } from '@/src/hooks/pro/useProStanding';
+import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
+import { useRefresh } from '@/src/hooks/server/useRefresh';
+import { space } from '@/src/theme';
+import { nodeActionLooks } from './nodeActionLooks';
+import { nodeActionPrivileges } from './nodeActionPrivileges';
+import NodeActionQuestion from './NodeActionQuestion';
+
+/** `actions` comes from useNodeActions. */
+export default function NodeActionsButton({ node, actions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const locked = useProStanding() !== 'active';
+  const lacks = useLacksPrivilege();
+  const refresh = useRefresh();
+  const menu = useSheet();
+  const question = useSheet();
+  const pill = locked && <ProPill />;
+
+  const items = Object.entries(nodeActionLooks).map(([action, looks]) => ({
+    ...looks,
+    label: t(`nodeActions.${action}.label`),
+    subtitle: t(`nodeActions.${action}.purpose`),
+    trailing: pill,
+    disabled: !actions.possible,
+    onPress: () => (locked ? navigation.navigate('Paywall') : question.show(action)),
+    ...(lacks(nodeActionPrivileges[action]) && {
+      subtitle: t('errors.forbidden.lacks', { privilege: nodeActionPrivileges[action] }),
+      disabled: true,
+    }),
+  }));
+
+  function openMenu() {
+    menu.show(node.name);
+    // The confirmations count guests and votes, and the last poll may be a minute old.
+    if (!locked) refresh();
+  }
+
+  return (
+    <>
+      <Button
+        label={t('nodeActions.label')}
+        variant="secondary"
+        trailing={pill}
+        busy={actions.busy}
+        disabled={!actions.possible}
+        style={styles.button}
+        onPress={openMenu}
+      />
+      <MenuSheet title={node.name} items={items} {...menu.props} />
+      {menu.subject && (
+        <NodeActionQuestion
+          node={node}
+          action={question.subject}
+          blocked={!actions.possible}
+          onRun={actions.run}
+          {...question.props}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: space.md } });

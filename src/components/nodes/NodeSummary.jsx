@@ -1,0 +1,40 @@
+import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
+import { useTranslation } from 'react-i18next';
+import HistoryCard from '@/src/components/charts/HistoryCard';
+import QuorumNotice from '@/src/components/cluster/QuorumNotice';
+import { EmptyState } from '@/src/components/kit';
+import { useNodeOutage } from '@/src/hooks/nodes/useNodeOutage';
+import NodeFacts from './NodeFacts';
+import NodeUsageCard from './NodeUsageCard';
+import SilentNodeNotice from './SilentNodeNotice';
+
+/** `node` is missing when the cluster no longer lists that `name`. */
+export default function NodeSummary({ name, node }) {
+  const { t } = useTranslation();
+  const outage = useNodeOutage(name);
+  if (!node) {
+    return (
+      <EmptyState
+        icon={ServerStack01Icon}
+        tone="muted"
+        title={t('cluster.node.gone.title', { name })}
+        message={t('cluster.node.gone.message')}
+      />
+    );
+  }
+
+  const { status } = node;
+  return (
+    <>
+      {!outage && status !== 'online' && <SilentNodeNotice name={name} status={status} />}
+      {status !== 'offline' && <QuorumNotice />}
+      <NodeUsageCard node={node} />
+      {status !== 'offline' && (
+        <>
+          <HistoryCard node={node} />
+          <NodeFacts node={node} />
+        </>
+      )}
+    </>
+  );
+}

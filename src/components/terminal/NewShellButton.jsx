@@ -1,0 +1,38 @@
+import PlusSignIcon from '@hugeicons/core-free-icons/PlusSignIcon';
+import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
+import { useTranslation } from 'react-i18next';
+import { addShell, knownNodes, resumeShell } from '@/src/actions/terminal/shells';
+import { IconButton, MenuSheet, useSheet } from '@/src/components/kit';
+import { useShellsOf } from '@/src/hooks/terminal/useShellsOf';
+import { leftRunningRow } from './leftRunningRow';
+
+export default function NewShellButton({ shell: { connectionId, target } }) {
+  const { t } = useTranslation();
+  const menu = useSheet();
+  const { tabless } = useShellsOf(connectionId);
+
+  const items = [
+    ...tabless.map((session) => ({
+      ...leftRunningRow(session),
+      label: t('terminal.resumeOn', session),
+      onPress: () => resumeShell(session),
+    })),
+    ...(menu.subject ?? []).map(({ name, status }) => ({
+      icon: ServerStack01Icon,
+      label: name,
+      ...(status === 'offline' && { tone: 'danger', subtitle: t('terminal.lastSeenOffline') }),
+      onPress: () => addShell(connectionId, { node: name }),
+    })),
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={PlusSignIcon}
+        label={t('terminal.newShell')}
+        onPress={() => menu.show(knownNodes(connectionId) ?? [{ name: target.node }])}
+      />
+      <MenuSheet title={t('terminal.newShell')} items={items} {...menu.props} />
+    </>
+  );
+}

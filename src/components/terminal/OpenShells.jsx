@@ -1,0 +1,48 @@
+import ComputerTerminal01Icon from '@hugeicons/core-free-icons/ComputerTerminal01Icon';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { resumeShell } from '@/src/actions/terminal/shells';
+import { shellStatus, shellTitle, shellTone } from '@/src/components/console/shellLooks';
+import { Row, RowGroup, Section } from '@/src/components/kit';
+import { useConnectionId } from '@/src/hooks/connections/useConnection';
+import { useShellsOf } from '@/src/hooks/terminal/useShellsOf';
+import { showShell } from '@/src/stores/shells';
+import { leftRunningRow } from './leftRunningRow';
+
+export default function OpenShells() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const connectionId = useConnectionId();
+  const { tabs, tabless } = useShellsOf(connectionId);
+  if (tabs.length + tabless.length === 0) return null;
+
+  const thenShow = (choose) => () => {
+    choose();
+    navigation.navigate('Terminal');
+  };
+
+  return (
+    <Section title={t('terminal.openShells')}>
+      <RowGroup>
+        {tabs.map((shell) => (
+          <Row
+            key={shell.id}
+            icon={ComputerTerminal01Icon}
+            tone={shellTone(shell)}
+            title={t('terminal.shellOn', { name: shellTitle(shell, tabs) })}
+            subtitle={shellStatus(shell)}
+            onPress={thenShow(() => showShell(shell.id))}
+          />
+        ))}
+        {tabless.map((session) => (
+          <Row
+            key={session.id}
+            title={t('terminal.resumeOn', session)}
+            {...leftRunningRow(session)}
+            onPress={thenShow(() => resumeShell(session))}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

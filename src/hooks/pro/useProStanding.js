@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { recheckPro } from '@/src/actions/pro/purchases';
+import { useNow } from '@/src/hooks/server/useNow';
+import { useOnline } from '@/src/hooks/server/useOnline';
+import { selectStanding, usePro } from '@/src/stores/pro';
+
+/** 'free', 'active', 'lapsed' or 'unavailable'. A status that runs out is taken to the store. */
+export function useProStanding() {
+  useNow(60_000);
+  const standing = usePro((state) => selectStanding(state));
+  const online = useOnline();
+  useEffect(() => {
+    if (standing === 'lapsed') recheckPro();
+  }, [standing, online]);
+  return standing;
+}

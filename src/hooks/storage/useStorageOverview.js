@@ -1,0 +1,31 @@
+import { storageProblems } from '@/src/domain/storageProblems';
+import { SLOW_POLL } from '@/src/hooks/server/pollRates';
+import { useServerQuery } from '@/src/hooks/server/useServerQuery';
+import { fetchLvm } from '@/src/proxmox/lvm';
+import { lvmKey } from '@/src/proxmox/queryKeys';
+import { useDiskReports, useDisks } from './useDisks';
+import { useNodeStorages } from './useNodeStorages';
+import { usePoolReports, usePools } from './usePools';
+
+/** The Storage tab's `queries`, each of which loads or fails alone, and what they add up to. */
+export function useStorageOverview(node) {
+  const queries = {
+    storages: useNodeStorages(node),
+    disks: useDisks(node),
+    zfs: usePools(node),
+    lvm: useServerQuery({
+      key: lvmKey(node),
+      read: (client) => fetchLvm(client, node),
+      ...SLOW_POLL,
+    }),
+  };
+  const disks = useDiskReports(node, queries.disks.data ?? []);
+  const pools = usePoolReports(node, queries.zfs.data?.pools ?? []);
+  const problems = storageProblems({
+    disks,
+    pools,
+    storages: queries.storages.data,
+    thinPools: queries.lvm.data?.thinPools,
+  });
+  return { queries, disks, pools, problems };
+}

@@ -1,0 +1,40 @@
+import { noteTasks } from '@/src/actions/tasks/followTask';
+import { isRunning } from '@/src/domain/taskList';
+import { markProblems } from '@/src/domain/taskLog';
+import { useServerQuery } from '@/src/hooks/server/useServerQuery';
+import { isFromNode, isTemporary } from '@/src/proxmox/errors';
+import { taskDetailKey, taskEndTimeKey } from '@/src/proxmox/queryKeys';
+import { fetchTaskEndTime } from '@/src/proxmox/taskHistory';
+import { fetchLogTail } from '@/src/proxmox/taskLog';
+import { fetchTask } from '@/src/proxmox/tasks';
+
+const POLL_MS = 2000;
+
+async function readOn(client, upid, earlier) {
+  // In this order, the log of a task that has ended is whole.
+  const task = await fetchTask(client, upid);
+  const tail = await fetchLogTail(client, upid, earlier?.tail);
+  return { task, tail: markProblems(tail) };
+}
+
+// A first read that got no answer tells nothing, so it is tried again.
+const mayStillRun = ({ state: { data, error } }) =>
+  data ? isRunning(data.task) : isTemporary(error) && !isFromNode(error);
+
+/** Data is `{ task, tail }`: a task and the end of its log, followed for as long as it runs. */
+export const useTask = (upid) =>
+  useServerQuery({
+    key: taskDetailKey(upid),
+    read: (client, { client: cache, queryKey }) =>
+      readOn(client, upid, cache.getQueryData(queryKey)),
+    onData: (connectionId, { task }) => noteTasks(connectionId, [task]),
+    refetchInterval: (query) => mayStillRun(query) && POLL_MS,
+    staleTime: (query) => (mayStillRun(query) ? 0 : Infinity),
+  });
+
+export const useTaskEndTime = (task) =>
+  useServerQuery({
+    key: taskEndTimeKey(task.upid),
+    read: (client) => fetchTaskEndTime(client, task),
+    enabled: !isRunning(task),
+  }).data;

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { clientFor } from '@/src/actions/server/clientFor';
+import { openShell } from '@/src/actions/terminal/shells';
+import { useConnectionId } from '@/src/hooks/connections/useConnection';
+import { hasTermproxy } from '@/src/proxmox/termproxy';
+
+/**
+ * Gives a function that opens the terminal on a `{ node }` or a guest's text console.
+ * A server that has no terminals shows a picture of one, through VNC.
+ */
+export function useOpenShell() {
+  const navigation = useNavigation();
+  const connectionId = useConnectionId();
+  return (target) => {
+    if (!hasTermproxy(clientFor(connectionId))) return navigation.navigate('Console', target);
+    openShell(connectionId, target);
+    // The request leaves first, and travels while the screen is drawn.
+    return setTimeout(() => navigation.navigate('Terminal'));
+  };
+}

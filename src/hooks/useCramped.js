@@ -1,6 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const LEAST_HEIGHT = 500;
-
-/** Whether every point of height counts, as on a phone on its side. */
-export const useCramped = () => useWindowDimensions().height < LEAST_HEIGHT;

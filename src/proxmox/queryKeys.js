@@ -1,0 +1,39 @@
+// Every query's key, less the connection id that goes in front. Refreshing a key also refreshes
+// those that are built on it.
+
+export const resourcesKey = () => ['resources'];
+export const clusterStatusKey = () => ['clusterStatus'];
+export const privilegesKey = () => ['privileges'];
+export const historyKey = ({ node, vmid }, timeframe) => ['history', node, vmid, timeframe];
+
+export const nodeStatusKey = (node) => ['nodeStatus', node];
+
+export const allGuestsKey = () => ['guest'];
+export const guestKey = (vmid) => [...allGuestsKey(), vmid];
+export const guestConfigKey = ({ vmid, node }) => [...guestKey(vmid), 'config', node];
+export const guestStateKey = ({ vmid, node }) => [...guestKey(vmid), 'state', node];
+export const guestTasksKey = ({ vmid, node }) => [...guestKey(vmid), 'tasks', node];
+export const lostActionKey = (vmid) => ['lostAction', vmid];
+
+export const unmarkedSharedStoragesKey = () => ['unmarkedSharedStorages'];
+export const nodeStoragesKey = (node) => ['nodeStorages', node];
+export const disksKey = (node) => ['disks', node];
+export const smartKey = (node, devpath) => ['smart', node, devpath];
+export const lvmKey = (node) => ['lvm', node];
+export const poolsKey = (node) => ['pools', node];
+export const poolStatusKey = (node, name) => ['poolStatus', node, name];
+
+export const taskListKey = (node, filter) => ['taskList', node, filter];
+export const taskStatusKey = (upid) => ['taskStatus', upid];
+export const taskDetailKey = (upid) => ['taskDetail', upid];
+export const taskEndTimeKey = (upid) => ['taskEndTime', upid];
+export const earlierLogKey = (upid, end) => ['earlierLog', upid, end];
+
+export const clusterTaskResultsKey = () => ['clusterTaskResults'];
+export const nodeTaskResultsKey = (node, type) => ['nodeTaskResults', node, type];
+export const backupJobKey = (upid) => ['backupJob', upid];
+
+export const allBackupsKey = () => ['backups'];
+export const backupsKey = ({ node, storage, vmid }) => [...allBackupsKey(), node, storage, vmid];
+export const runningBackupsKey = (node) => ['runningBackups', node];
+export const backupPrivilegesKey = (storages, vmid) => ['backupPrivileges', storages, vmid];
