@@ -12,6 +12,7 @@ import guests from './en/guests.json';
 import nodeActions from './en/nodeActions.json';
 import pro from './en/pro.json';
 import settings from './en/settings.json';
+import shells from './en/shells.json';
 import signIn from './en/signIn.json';
 import storage from './en/storage.json';
 import tasks from './en/tasks.json';
@@ -30,6 +31,7 @@ const translation = {
   nodeActions,
   pro,
   settings,
+  shells,
   signIn,
   storage,
   tasks,

@@ -5,8 +5,8 @@ const advice = (name, tone, actions, values) => ({
   name,
   tone,
   actions,
-  title: t(`terminal.advice.${name}.title`, values),
-  message: t(`terminal.advice.${name}.message`, values),
+  title: t(`shells.advice.${name}.title`, values),
+  message: t(`shells.advice.${name}.message`, values),
 });
 
 const REMEDIES = { token: ['usePassword'], guestStopped: ['startGuest'], privilege: ['retry'] };

@@ -14,7 +14,7 @@ const tones = {
 export const shellTone = ({ status }) => tones[status];
 
 export const shellStatus = ({ status, attached }) =>
-  joinFacts(t(`terminal.status.${status}`), attached && t('terminal.status.resumable'));
+  joinFacts(t(`shells.status.${status}`), attached && t('shells.status.resumable'));
 
 /** The node or guest, numbered from the second tab that it has. */
 export function shellTitle(shell, shells) {

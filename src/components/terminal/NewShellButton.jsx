@@ -14,13 +14,13 @@ export default function NewShellButton({ shell: { connectionId, target } }) {
   const items = [
     ...tabless.map((session) => ({
       ...leftRunningRow(session),
-      label: t('terminal.resumeOn', session),
+      label: t('shells.resumeOn', session),
       onPress: () => resumeShell(session),
     })),
     ...(menu.subject ?? []).map(({ name, status }) => ({
       icon: ServerStack01Icon,
       label: name,
-      ...(status === 'offline' && { tone: 'danger', subtitle: t('terminal.lastSeenOffline') }),
+      ...(status === 'offline' && { tone: 'danger', subtitle: t('shells.lastSeenOffline') }),
       onPress: () => addShell(connectionId, { node: name }),
     })),
   ];
@@ -29,10 +29,10 @@ export default function NewShellButton({ shell: { connectionId, target } }) {
     <>
       <IconButton
         icon={PlusSignIcon}
-        label={t('terminal.newShell')}
+        label={t('shells.newShell')}
         onPress={() => menu.show(knownNodes(connectionId) ?? [{ name: target.node }])}
       />
-      <MenuSheet title={t('terminal.newShell')} items={items} {...menu.props} />
+      <MenuSheet title={t('shells.newShell')} items={items} {...menu.props} />
     </>
   );
 }

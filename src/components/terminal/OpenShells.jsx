@@ -22,14 +22,14 @@ export default function OpenShells() {
   };
 
   return (
-    <Section title={t('terminal.openShells')}>
+    <Section title={t('shells.openShells')}>
       <RowGroup>
         {tabs.map((shell) => (
           <Row
             key={shell.id}
             icon={ComputerTerminal01Icon}
             tone={shellTone(shell)}
-            title={t('terminal.shellOn', { name: shellTitle(shell, tabs) })}
+            title={t('shells.shellOn', { name: shellTitle(shell, tabs) })}
             subtitle={shellStatus(shell)}
             onPress={thenShow(() => showShell(shell.id))}
           />
@@ -37,7 +37,7 @@ export default function OpenShells() {
         {tabless.map((session) => (
           <Row
             key={session.id}
-            title={t('terminal.resumeOn', session)}
+            title={t('shells.resumeOn', session)}
             {...leftRunningRow(session)}
             onPress={thenShow(() => resumeShell(session))}
           />

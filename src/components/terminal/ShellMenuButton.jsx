@@ -41,19 +41,19 @@ export default function ShellMenuButton({ shell, onOpenBar }) {
     useRotateItem(),
     kind !== 'guest' && {
       icon: Link04Icon,
-      label: t(resumableOn ? 'terminal.resumable.turnOff' : 'terminal.resumable.turnOn'),
-      subtitle: t(resumableOn ? 'terminal.resumable.offScope' : 'terminal.resumable.onScope'),
+      label: t(resumableOn ? 'shells.resumable.turnOff' : 'shells.resumable.turnOn'),
+      subtitle: t(resumableOn ? 'shells.resumable.offScope' : 'shells.resumable.onScope'),
       onPress: () => reportSave(chooseResumable(shell.connectionId, !resumableOn)),
     },
     {
       icon: RefreshIcon,
-      label: t('terminal.reconnect'),
+      label: t('shells.reconnect'),
       onPress: () => take('reconnect', kind !== 'plain'),
     },
     {
       icon: Cancel01Icon,
       tone: 'danger',
-      label: t('terminal.close'),
+      label: t('shells.close'),
       onPress: () => take('close'),
     },
   ];
@@ -66,9 +66,9 @@ export default function ShellMenuButton({ shell, onOpenBar }) {
         <ConfirmSheet
           icon={question.subject.step === 'close' ? Cancel01Icon : RefreshIcon}
           tone={question.subject.kind === 'plain' ? 'danger' : 'accent'}
-          title={t(`terminal.leaving.${question.subject.step}`)}
-          message={t(`terminal.leaving.${question.subject.kind}`)}
-          confirmLabel={t(`terminal.${question.subject.step}`)}
+          title={t(`shells.leaving.${question.subject.step}`)}
+          message={t(`shells.leaving.${question.subject.kind}`)}
+          confirmLabel={t(`shells.${question.subject.step}`)}
           onConfirm={steps[question.subject.step]}
           {...question.props}
         />

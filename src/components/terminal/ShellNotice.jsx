@@ -50,7 +50,7 @@ export default function ShellNotice({ shell }) {
     <ConsoleNotice
       {...notice}
       actions={actions.map((action) => ({
-        label: t(`terminal.actions.${action}`),
+        label: t(`shells.actions.${action}`),
         disabled: handlers[action] === attach && !shell.canAttach,
         onPress: () => handlers[action](),
       }))}

@@ -4,5 +4,5 @@ import { t } from '@/src/strings';
 
 export const leftRunningRow = ({ startedAt }) => ({
   icon: Link04Icon,
-  subtitle: t('terminal.leftRunning', { time: formatTime(startedAt) }),
+  subtitle: t('shells.leftRunning', { time: formatTime(startedAt) }),
 });

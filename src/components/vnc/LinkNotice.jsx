@@ -22,7 +22,7 @@ export default function LinkNotice({ target, status, error, onReconnect }) {
 
   const advice = shellAdvice({ target, status, error, ending: 'closed' }, { online });
   if (!advice) return null;
-  const label = t(status === 'failed' ? 'common.retry' : 'terminal.reconnect');
+  const label = t(status === 'failed' ? 'common.retry' : 'shells.reconnect');
   return (
     <ConsoleNotice
       tone={advice.tone}

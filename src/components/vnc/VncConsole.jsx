@@ -24,7 +24,7 @@ import VncKeys from './VncKeys';
 const endShellWords = (t) => ({
   icon: Cancel01Icon,
   title: t('console.endShell.title'),
-  message: t('terminal.leaving.plain'),
+  message: t('shells.leaving.plain'),
   confirmLabel: t('console.endShell.confirm'),
   cancelLabel: t('common.cancel'),
 });

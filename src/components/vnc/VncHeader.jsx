@@ -19,7 +19,7 @@ export default function VncHeader({ name, status, view, upright, onFit, onReconn
   useAnnouncement(label);
   const menuItems = [
     useRotateItem(),
-    onReconnect && { icon: RefreshIcon, label: t('terminal.reconnect'), onPress: onReconnect },
+    onReconnect && { icon: RefreshIcon, label: t('shells.reconnect'), onPress: onReconnect },
   ];
   const actions = <VncActions name={name} menuItems={menuItems} onFit={view?.zoomed && onFit} />;
 

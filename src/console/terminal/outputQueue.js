@@ -47,7 +47,7 @@ export function createOutputQueue() {
   function flush() {
     while (deliver && waiting.items.length > 0 && unacknowledged < MOST_UNACKNOWLEDGED_BATCHES) {
       const batch = createPile();
-      if (skipped) batch.add({ note: t('terminal.notes.skipped') });
+      if (skipped) batch.add({ note: t('shells.notes.skipped') });
       skipped = false;
       while (waiting.items.length > 0 && batch.size < BATCH) batch.add(waiting.takeOldest());
 
@@ -72,7 +72,7 @@ export function createOutputQueue() {
 
     /** What a new page draws first, when the last one has died. */
     history: () => [
-      ...(historyCut ? [{ note: t('terminal.notes.earlierLost') }] : []),
+      ...(historyCut ? [{ note: t('shells.notes.earlierLost') }] : []),
       ...history.items,
     ],
 

@@ -43,7 +43,7 @@ export function createShell({
     onChange(change);
   }
 
-  const note = (name, modes) => output({ note: t(`terminal.notes.${name}`), modes });
+  const note = (name, modes) => output({ note: t(`shells.notes.${name}`), modes });
   const redraw = () => size && current?.askForRedraw(() => size);
 
   function leaveLink(change) {

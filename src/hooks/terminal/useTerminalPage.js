@@ -20,7 +20,7 @@ export function useTerminalPage(page, handlers) {
 
   useEffect(() => {
     if (!loaded) return;
-    const skippedNote = t('terminal.notes.skipped');
+    const skippedNote = t('shells.notes.skipped');
     page.current.send({
       type: 'look',
       look: { ...terminalColors(theme), fontSize, fontSizeRange: FONT_SIZE_RANGE, skippedNote },
