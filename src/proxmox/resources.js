@@ -35,6 +35,7 @@ function readGuest(row, nodeOnline) {
     netout: live ? asNumber(row.netout) : null,
     lock: asText(row.lock),
     haState: asText(row.hastate),
+    pool: asText(row.pool),
     tags:
       asText(row.tags)
         ?.split(/[;, ]+/)
@@ -48,6 +49,7 @@ function readStorage(row, nodeOnline) {
   return {
     name: asText(row.storage),
     node: asText(row.node),
+    type: asText(row.plugintype),
     shared: asFlag(row.shared),
     available,
     size,
