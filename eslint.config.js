@@ -34,6 +34,24 @@ const layersAbove = (layer) => ({
 
 const withoutReact = { regex: '^react(-native)?$', message: 'This layer runs without a screen.' };
 
+const ITERATOR_HELPER = '/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/';
+const ITERATOR_SOURCE = '/^(entries|keys|matchAll|values)$/';
+
+// Node and Chromium have these, so no test would fail. Hermes and older web views do not.
+const missingOnPhones = Object.entries({
+  'MemberExpression[property.name="toSorted"]': 'toSorted. Sort a copy',
+  'MemberExpression[object.name=/^(Map|Object)$/][property.name="groupBy"]': 'groupBy. Use a loop',
+  [`CallExpression > MemberExpression.callee[property.name=${ITERATOR_HELPER}] >
+    CallExpression.object[callee.property.name=${ITERATOR_SOURCE}][callee.object.name!="Object"]`]:
+    'iterator helpers. Spread the iterator into an array first',
+  'MemberExpression[object.name="Iterator"]': 'Iterator. Use an array',
+  'Literal[regex.flags=/v/], [callee.name="RegExp"][arguments.1.value=/v/]': 'the v flag. Use u',
+  'MemberExpression[property.name="throwIfAborted"]': 'throwIfAborted. Check signal.aborted',
+}).map(([selector, advice]) => ({
+  selector: selector.replace(/\s+/g, ' '),
+  message: `Phones lack ${advice}.`,
+}));
+
 module.exports = defineConfig([
   { ignores: ['dist', 'android', 'ios', '.expo', 'webviews/built', 'test-results'] },
   expo,
@@ -64,10 +82,15 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['index.js', 'modules/**', 'webviews/**', 'dev/index.js', 'dev/app/**'],
+    rules: { 'no-restricted-syntax': ['error', ...missingOnPhones] },
+  },
+  {
     files: ['src/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...missingOnPhones,
         ...[
           'Property[key.name=/^(key|queryKey)$/] > ArrayExpression',
           'CallExpression[callee.name=/^(invalidate|cachedData|fullKey)$/] > ArrayExpression',
