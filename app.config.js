@@ -40,7 +40,7 @@ module.exports = {
   scheme: identity.id,
   orientation: 'default',
   icon: `./assets/${identity.icon}`,
-  userInterfaceStyle: 'dark',
+  userInterfaceStyle: 'automatic',
   backgroundColor: BACKDROP,
   ios: {
     bundleIdentifier: identity.id,

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,7 +9,9 @@ import { useSettings } from '@/src/stores/settings';
 import { ActiveTheme, themes } from '@/src/theme';
 
 export default function Providers({ children }) {
-  const theme = themes[useSettings((settings) => settings.theme)];
+  const choice = useSettings((settings) => settings.theme);
+  const ofPhone = useColorScheme() === 'dark' ? themes.dark : themes.light;
+  const theme = choice === 'system' ? ofPhone : themes[choice];
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -1,9 +1,14 @@
 import { useEffect } from 'react';
 import { setSystemLook } from '@/src/device/systemLook';
+import { useSettings } from '@/src/stores/settings';
 import { useTheme } from '@/src/theme';
 
 export default function SystemLook() {
   const { dark, colors } = useTheme();
-  useEffect(() => setSystemLook({ dark, background: colors.backdrop }), [dark, colors]);
+  const followsPhone = useSettings(({ theme }) => theme === 'system');
+  useEffect(
+    () => setSystemLook({ followsPhone, dark, background: colors.backdrop }),
+    [followsPhone, dark, colors],
+  );
   return null;
 }

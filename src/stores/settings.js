@@ -4,7 +4,7 @@ import { createSavedStore } from '@/src/device/savedStore';
 export const SETTING_CHOICES = {
   refreshSec: [5, 10, 30, 60],
   tempUnit: ['C', 'F'],
-  theme: ['blue', 'dark', 'light'],
+  theme: ['blue', 'dark', 'light', 'system'],
 };
 
 export const useSettings = createSavedStore({

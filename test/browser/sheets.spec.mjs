@@ -34,14 +34,22 @@ for (const [reducedMotion, moves] of [
   });
 }
 
-test('Escape closes a sheet and confirms nothing', async ({ page, startCluster, enter }) => {
+test('Escape or a tap outside closes a sheet and confirms nothing', async ({
+  page,
+  startCluster,
+  enter,
+}) => {
   const cluster = await startCluster();
   await enter(cluster);
   await openGuest(page, 'pihole');
-  await tap(page, 'Stop');
-  await expect(button(page, 'Cancel')).toBeVisible();
-  await page.keyboard.press('Escape');
-  await expect(page.locator('[role=dialog]')).toHaveCount(0);
+  for (const close of [() => page.keyboard.press('Escape'), () => page.touchscreen.tap(195, 150)]) {
+    await tap(page, 'Stop');
+    await button(page, 'Cancel').tap({ trial: true });
+    await page.getByRole('dialog').getByRole('heading').tap();
+    await expect(button(page, 'Cancel')).toBeVisible();
+    await close();
+    await expect(page.locator('[role=dialog]')).toHaveCount(0);
+  }
   expect(cluster.sent(/POST .*stop/)).toEqual([]);
 });
 

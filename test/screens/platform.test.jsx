@@ -41,6 +41,8 @@ test("the phone's own keyboard and menus follow the app's theme", async () => {
   expect(setColorScheme).toHaveBeenLastCalledWith('dark');
   await act(() => useSettings.save({ theme: 'light' }));
   expect(setColorScheme).toHaveBeenLastCalledWith('light');
+  await act(() => useSettings.save({ theme: 'system' }));
+  expect(setColorScheme).toHaveBeenLastCalledWith('unspecified');
 });
 
 test('a screen reader is told of each new error once, and not of a ticking age', () => {

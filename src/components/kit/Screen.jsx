@@ -1,33 +1,50 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size, space } from '@/src/theme';
+import { radius, size } from '@/src/theme';
 import Backdrop from './Backdrop';
 import Header from './Header';
-import { HEADER_OVERLAP } from './useBodyProps';
+
+const GAP = 10;
 
 /**
- * The one screen frame: backdrop, floating header, and a ScrollBody or ListBody that slides beneath.
+ * The one screen frame: backdrop, floating header, and a ScrollBody or ListBody.
  * `pinned` holds bars that stay under the header. Other props are the Header's.
  */
 export default function Screen({ pinned, children, ...header }) {
   const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const aboveTabBar = tabBarHeight > 0 && [styles.roundedEnd, { marginBottom: tabBarHeight + GAP }];
   return (
     <Backdrop
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <View style={styles.column}>
-        <View style={styles.top}>
-          <Header {...header} />
-          {pinned}
-        </View>
-        <View style={styles.body}>{children}</View>
+        <Header {...header} />
+        {pinned}
+        <View style={[styles.body, aboveTabBar]}>{children}</View>
       </View>
     </Backdrop>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: size.page, alignSelf: 'center' },
-  top: { zIndex: 1, paddingTop: 10, paddingHorizontal: size.gutter, gap: space.sm + 2 },
-  body: { flex: 1, marginTop: -HEADER_OVERLAP },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.page,
+    alignSelf: 'center',
+    paddingTop: GAP,
+    paddingHorizontal: size.gutter,
+    gap: GAP,
+  },
+  // A scrolled card keeps its round corners and its distance from the bars, which have its colour.
+  body: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  roundedEnd: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });

@@ -56,8 +56,9 @@ export default function SheetPanel({ open, onClose, title, icon, tone, children 
           onPress={onClose}
         />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <View style={styles.column}>
+      {/* In a browser an animated view's style cannot say box-none, so the prop does. */}
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.column}>
+        <View style={[styles.column, styles.seeThrough]}>
           <BottomSheet
             ref={sheet}
             enablePanDownToClose
@@ -108,8 +109,8 @@ const useStyles = themedStyles(({ colors }) => ({
     width: '100%',
     maxWidth: size.sheet,
     alignSelf: 'center',
-    pointerEvents: 'box-none',
   },
+  seeThrough: { pointerEvents: 'box-none' },
   sheet: {
     overflow: 'hidden',
     backgroundColor: colors.card,

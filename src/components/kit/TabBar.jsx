@@ -1,7 +1,6 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { BlurView } from 'expo-blur';
 import { useContext, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { radius, size, space, themedStyles, useTheme } from '@/src/theme';
 import Icon from './Icon';
 import SlidingThumb from './SlidingThumb';
@@ -11,7 +10,7 @@ import Touchable from './Touchable';
 /** The floating bar of a bottom-tab navigator. Each tab's options give its `title` and `icon`. */
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
-  const { colors, dark } = useTheme();
+  const { colors } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [width, setWidth] = useState(0);
   const tabWidth = width / state.routes.length;
@@ -23,8 +22,6 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
       onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
     >
       <View style={styles.bar}>
-        <BlurView intensity={50} tint={dark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
-        <View style={[StyleSheet.absoluteFill, styles.ground]} />
         <View
           role="tablist"
           style={styles.tabs}
@@ -61,7 +58,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
   );
 }
 
-const useStyles = themedStyles(({ colors, dark }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   dock: {
     position: 'absolute',
     left: 0,
@@ -75,13 +72,11 @@ const useStyles = themedStyles(({ colors, dark }) => ({
     width: '100%',
     maxWidth: size.sheet,
     padding: space.xs,
-    overflow: 'hidden',
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.outline,
-    boxShadow: `0 8px 24px rgba(0, 0, 0, ${dark ? 0.35 : 0.12})`,
+    backgroundColor: colors.bar,
   },
-  ground: { backgroundColor: `${colors.bar}F0` },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2 },
 }));

@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { size, space, themedStyles, useTheme } from '@/src/theme';
+import { radius, size, space, themedStyles, useTheme } from '@/src/theme';
 import Text from './Text';
 
 const useToast = create(() => ({ toast: null }));
 
-/** A passing word, such as "Copied". Anything that needs an answer is a Notice. */
+/** A short message, such as "Copied". Anything that needs an answer is a Notice. */
 export function showToast(message, tone = 'accent') {
   useToast.setState({ toast: { message, tone } });
   AccessibilityInfo.announceForAccessibility(message);
@@ -40,22 +40,19 @@ export default function Toast() {
 }
 
 const useStyles = themedStyles(() => ({
+  // Below the header. At the bottom it would cover the tabs or keys, or be behind the keyboard.
   lane: {
     position: 'absolute',
-    paddingTop: 10,
+    paddingTop: size.bar + space.xl + space.xs,
     paddingHorizontal: size.gutter,
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  // It takes the header's place, where it hides no content.
   toast: {
-    width: '100%',
-    maxWidth: size.page - 2 * size.gutter,
-    minHeight: size.bar,
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
+    maxWidth: size.form,
+    paddingHorizontal: space.xl,
     paddingVertical: 10,
-    borderRadius: size.bar / 2,
+    borderRadius: radius.card,
     boxShadow: '0 6px 18px rgba(0, 0, 0, 0.3)',
   },
 }));

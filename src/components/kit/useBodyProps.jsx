@@ -2,16 +2,13 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size, space, useTheme } from '@/src/theme';
+import { space, useTheme } from '@/src/theme';
 
-/** Content is cut off behind the header's widest part, so it never reaches the status bar. */
-export const HEADER_OVERLAP = 25;
-
-/** What every scrolling body shares: room for the floating bars, and pull to refresh. */
+/** What every scrolling body shares: room for the phone's home bar, and pull to refresh. */
 export function useBodyProps(onRefresh) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const aboveTabBar = useContext(BottomTabBarHeightContext) > 0;
   const [refreshing, setRefreshing] = useState(false);
 
   function refresh() {
@@ -23,18 +20,9 @@ export function useBodyProps(onRefresh) {
     // A hardware keyboard can then scroll a screen that has nothing to tap.
     tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: {
-      paddingTop: HEADER_OVERLAP + space.md,
-      paddingHorizontal: size.gutter,
-      paddingBottom: (tabBarHeight ?? insets.bottom) + space.lg,
-    },
+    contentContainerStyle: { paddingBottom: aboveTabBar ? 0 : insets.bottom + space.lg },
     refreshControl: onRefresh && (
-      <RefreshControl
-        refreshing={refreshing}
-        onRefresh={refresh}
-        tintColor={colors.onBackdrop}
-        progressViewOffset={HEADER_OVERLAP}
-      />
+      <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.onBackdrop} />
     ),
   };
 }
