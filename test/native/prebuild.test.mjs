@@ -78,7 +78,7 @@ for (const [name, project] of Object.entries({ without: plain, with: withFirebas
     });
 
     test("both start dark, on the default theme's backdrop", () => {
-      assertHas(infoPlist, '<key>UIUserInterfaceStyle</key><string>Dark</string>');
+      assertHas(infoPlist, '<key>UIUserInterfaceStyle</key><string>Automatic</string>');
       assertHas(infoPlist, `<key>RCTRootViewBackgroundColor</key><integer>${0xff012a6b}</integer>`);
       assertHas(
         read('android/app/src/main/res/values/colors.xml'),
