@@ -8,25 +8,19 @@ const ansi = (normal, bright) =>
     ]),
   );
 
-const onDark = {
-  ...ansi(
-    ['#101A2E', '#FF7B75', '#6FDC8C', '#FFC857', '#6AA9FF', '#D59CFF', '#5FD7E0', '#D5DEEB'],
-    ['#7B8BA5', '#FF9E99', '#9BEBAF', '#FFDD94', '#8CCBF5', '#E5C2FF', '#97E9EF', '#FFFFFF'],
-  ),
-  match: '#5C4A14',
-};
+const onDark = ansi(
+  ['#101A2E', '#FF7B75', '#6FDC8C', '#FFC857', '#6AA9FF', '#D59CFF', '#5FD7E0', '#D5DEEB'],
+  ['#7B8BA5', '#FF9E99', '#9BEBAF', '#FFDD94', '#8CCBF5', '#E5C2FF', '#97E9EF', '#FFFFFF'],
+);
 
-const onLight = {
-  ...ansi(
-    ['#1A1A1A', '#C4302B', '#27842E', '#96690A', '#1F66C7', '#9440B8', '#0D7F8C', '#C9CFD8'],
-    ['#666F7B', '#B3211F', '#226B27', '#805300', '#14658F', '#5B3FC4', '#0A6570', '#FFFFFF'],
-  ),
-  match: '#FFE9A8',
-};
+const onLight = ansi(
+  ['#1A1A1A', '#C4302B', '#27842E', '#96690A', '#1F66C7', '#9440B8', '#0D7F8C', '#C9CFD8'],
+  ['#666F7B', '#B3211F', '#226B27', '#805300', '#14658F', '#5B3FC4', '#0A6570', '#FFFFFF'],
+);
 
-/** A theme as xterm.js and its search addon take it. */
+/** A theme as xterm.js takes it. */
 export function terminalColors({ colors, dark }) {
-  const { match, ...palette } = dark ? onDark : onLight;
+  const palette = dark ? onDark : onLight;
   const selection = `${colors.accent}59`;
   return {
     theme: {
@@ -40,10 +34,5 @@ export function terminalColors({ colors, dark }) {
     },
     // Programs assume a dark ground, and their white text would vanish on a light one.
     minimumContrastRatio: dark ? 1 : 4.5,
-    findColors: {
-      matchBackground: match,
-      activeMatchBackground: match,
-      activeMatchBorder: colors.warning,
-    },
   };
 }

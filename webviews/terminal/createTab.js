@@ -1,9 +1,10 @@
-import { SearchAddon } from '@xterm/addon-search';
-import { Unicode11Addon } from '@xterm/addon-unicode11';
 import { WebLinksAddon } from '@xterm/addon-web-links';
 import { Terminal } from '@xterm/xterm';
 import { post } from '../shared/bridge';
 import { createBacklog } from './backlog';
+import { createInstantEcho } from './echo/instantEcho';
+import { createFind } from './find/createFind';
+import { limitOutput } from './limits';
 import { modeChanges, restoreModes, watchModes } from './modes';
 
 const SCROLLBACK_LINES = 10_000;
@@ -19,7 +20,7 @@ export function createTab(stage, look) {
   const element = stage.appendChild(
     Object.assign(document.createElement('div'), { className: 'tab' }),
   );
-  const tab = { element, search: new SearchAddon(), linksOffered: 0 };
+  const tab = { element, linksOffered: 0 };
 
   function offerLink(_, url) {
     tab.linksOffered += 1;
@@ -34,10 +35,8 @@ export function createTab(stage, look) {
     ...optionsFrom(look),
     linkHandler: { activate: offerLink },
   });
-  [tab.search, new Unicode11Addon(), new WebLinksAddon(offerLink)].forEach((addon) =>
-    terminal.loadAddon(addon),
-  );
-  terminal.unicode.activeVersion = '11';
+  terminal.loadAddon(new WebLinksAddon(offerLink));
+  limitOutput(terminal);
   terminal.open(element);
   // Its own input garbles what soft keyboards compose, so ours takes the focus.
   terminal.textarea.disabled = true;
@@ -78,6 +77,8 @@ export function createTab(stage, look) {
   return Object.assign(tab, {
     terminal,
     write,
+    find: createFind(terminal),
+    echo: createInstantEcho(terminal, () => typing),
 
     /** Draws old output again, without answering the questions in it a second time. */
     restore(items, modes) {

@@ -63,30 +63,18 @@ new ResizeObserver(() => {
   refitTimer = setTimeout(tabs.refit, REFIT_AFTER_MS);
 }).observe(stage);
 
-function find({ text, forwards }) {
-  if (!tabs.active) return;
-  const { search, terminal } = tabs.active;
-  selection.setHidden(Boolean(text));
-  if (!text) {
-    search.clearDecorations();
-    terminal.clearSelection();
-  } else if (forwards) {
-    search.findNext(text, { decorations: tabs.look.findColors });
-  } else {
-    search.findPrevious(text, { decorations: tabs.look.findColors });
-  }
-}
-
-// xterm measures its cells once, so the font has to be there first.
-await Promise.all(
+// xterm measures its cells once, so the font has to be there first. Where web fonts are refused,
+// as in iOS Lockdown Mode, the system's monospace font takes its place.
+await Promise.allSettled(
   ['400', '700'].map((weight) => document.fonts.load(`${weight} 16px "JetBrains Mono"`)),
 );
 
 listen({
   ...keyboard.handlers,
   look({ look }) {
-    document.body.style.setProperty('--accent', look.theme.cursor);
-    document.body.style.background = look.theme.background;
+    const { cursor: accent, background, foreground, yellow: match } = look.theme;
+    for (const [name, color] of Object.entries({ accent, background, foreground, match }))
+      document.body.style.setProperty(`--${name}`, color);
     tabs.setLook(look);
   },
   open({ id, size, history, modes }) {
@@ -100,7 +88,7 @@ listen({
   },
   show({ id }) {
     scrolling.stop();
-    find({ text: '' });
+    tabs.active?.find({ text: '' });
     tabs.show(id);
     // xterm draws no cursor until it has had the focus once.
     tabs.active?.showFocus(true);
@@ -119,7 +107,8 @@ listen({
     activeTerminal().clearSelection();
   },
   selectAll: () => activeTerminal().selectAll(),
-  find,
+  find: (message) => tabs.active?.find(message),
+  live: ({ id, live }) => tabs.get(id).echo.setLive(live),
   toBottom() {
     scrolling.stop();
     activeTerminal().scrollToBottom();

@@ -23,9 +23,6 @@ export function createTabs(stage, onViewChange) {
     const tab = createTab(stage, look);
     tab.terminal.onRender(reportView);
     tab.terminal.onSelectionChange(onViewChange);
-    tab.search.onDidChangeResults(({ resultIndex, resultCount }) =>
-      post('found', { index: resultIndex, count: resultCount }),
-    );
     return tab;
   }
 

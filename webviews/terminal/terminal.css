@@ -9,6 +9,10 @@
   src: url('@expo-google-fonts/jetbrains-mono/700Bold/JetBrainsMono_700Bold.ttf');
 }
 
+body {
+  background: var(--background);
+}
+
 .stage {
   position: fixed;
   inset: 0;
@@ -38,6 +42,49 @@
   right: -5px;
   width: 3px !important;
   border-radius: 2px;
+}
+
+.overlay {
+  position: absolute;
+  inset: 0;
+  z-index: 2;
+  overflow: hidden;
+  pointer-events: none;
+}
+
+.overlay > div {
+  position: absolute;
+  box-sizing: border-box;
+}
+
+.guess > div {
+  display: flex;
+  align-items: center;
+  background: var(--background);
+  color: var(--foreground);
+  white-space: pre;
+}
+
+.guess .unconfirmed {
+  text-decoration: underline dotted var(--accent);
+  text-underline-offset: 2px;
+}
+
+.guess .cursor {
+  background: var(--accent);
+  color: var(--background);
+}
+
+.matches > div::before {
+  content: '';
+  position: absolute;
+  inset: 0;
+  background: var(--match);
+  opacity: 0.3;
+}
+
+.matches .current {
+  border: 1px solid var(--match);
 }
 
 .handle {

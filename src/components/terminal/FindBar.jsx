@@ -7,8 +7,6 @@ import InputBar from './InputBar';
 
 const LONGEST_SEARCH = 200;
 const TYPING_PAUSE_MS = 120;
-// The search addon stops counting here.
-const MOST_COUNTED = 1000;
 
 export default function FindBar({ initialText = '', found, onFind, onClose }) {
   const { t } = useTranslation();
@@ -23,12 +21,8 @@ export default function FindBar({ initialText = '', found, onFind, onClose }) {
   }, [text]);
   useEffect(() => () => search({ text: '' }), []);
 
-  function tally({ index, count }) {
-    if (count === 0) return t('terminal.find.none');
-    return count >= MOST_COUNTED
-      ? `${count}+`
-      : t('common.partOf', { part: index + 1, whole: count });
-  }
+  const tally = ({ index, count }) =>
+    count === 0 ? t('terminal.find.none') : t('common.partOf', { part: index + 1, whole: count });
 
   return (
     <InputBar
