@@ -7,7 +7,7 @@ import { buildPreview } from './preview/buildPreview.mjs';
 import { startPreview } from './preview/startPreview.mjs';
 
 const USAGE =
-  'Usage: npm run demo -- [--empty] [--no-open] [--port N] [--pve 4…9] [--nodes N] [--guests N]';
+  'Usage: npm run demo -- [--empty] [--no-open] [--screen-lock] [--port N] [--pve 4…9] [--nodes N] [--guests N]';
 const USUAL_PORT = 8090;
 const RANGES = { port: [0, 65535], pve: [4, 9], nodes: [1, 200], guests: [0, 20_000] };
 
@@ -18,6 +18,7 @@ function readFlags() {
       help: { type: 'boolean' },
       empty: { type: 'boolean' },
       'no-open': { type: 'boolean' },
+      'screen-lock': { type: 'boolean' },
       ...Object.fromEntries(numeric),
     },
   });
@@ -60,7 +61,7 @@ Press Enter for the current TOTP code, Ctrl+C to stop.`);
 }
 
 async function main() {
-  const { help, empty, 'no-open': stayClosed, port, ...size } = readFlags();
+  const { help, empty, 'no-open': stayClosed, 'screen-lock': lock, port, ...size } = readFlags();
   if (help) {
     console.log(USAGE);
     return;
@@ -73,11 +74,12 @@ async function main() {
   const connections = empty
     ? []
     : loginsOn(cluster.world).map((login) => demoConnection(cluster, login));
-  const { url } = await startPreview({ port: port ?? USUAL_PORT, connections }).catch((error) => {
+  const preview = await startPreview({ port: port ?? USUAL_PORT, connections }).catch((error) => {
     if (error.code !== 'EADDRINUSE') throw error;
     if (port !== undefined) throw new Error(`Port ${port} is in use. Choose another with --port.`);
     return startPreview({ connections });
   });
+  const url = lock ? `${preview.url}?screen-lock` : preview.url;
 
   console.log(`Open ${url} and ${empty ? 'add the demo cluster' : 'tap "Home lab"'}.`);
   printLogins(cluster);

@@ -1,10 +1,20 @@
-// Writes the list behind Settings › Open-source licences. With --print it only prints it.
+// Writes the list and the texts behind Settings › Open-source licences. --print only prints them.
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
 
 const ROOT = path.join(import.meta.dirname, '..');
-const LIST = 'src/components/settings/licences.json';
+const OUTPUT = 'src/components/settings/licences.json';
+
+const LICENCE_FILE = /^(licen[cs]e|copying|notice)/i;
+// Licence files that are not at the top of their package.
+const MORE_FILES = {
+  '@novnc/novnc': ['docs/LICENSE.MPL-2.0', 'core/crypto/des.js', 'vendor/pako/LICENSE'],
+};
+// These are Meta's, under the same MIT licence as React Native, and ship without a copy of it.
+const SHARES_REACT_NATIVES_LICENCE = /^(@react-native\/.*|metro-runtime|react-devtools-core)$/;
+// React Native Firebase only refers to this licence, which asks that users get a full copy.
+const FULL_TEXTS = { 'Apache-2.0': ['node_modules/long/LICENSE'] };
 
 const COMMENT_OR_TYPE = /^\s*(\/\/|\/?\*).*|^(import|export) type(of)? [^;]*;/gm;
 const REFERENCE = /(?:\bfrom|\bimport\(?|\brequire\(|\burl\()\s*['"]([@\w.][^'"\s]*)['"]/g;
@@ -60,10 +70,34 @@ function homePageOf({ name, homepage, repository }) {
   return onGitHub ? `https://github.com/${onGitHub}` : `https://www.npmjs.com/package/${name}`;
 }
 
-function describe(manifest) {
+/** Joins the lines of each paragraph, so that it wraps to the width of a phone. */
+const unwrap = (text) =>
+  text
+    .replace(/^[ \t/]*\*+|\*+[ \t]*$/gm, '')
+    .replace(/^[ \t]*[-=*]{3,}\s*?$/gm, '')
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .filter(Boolean)
+    .join('\n');
+
+/** A source file has its licence in its first comment. */
+function readLicence(file) {
+  const text = readFileSync(inRoot(file), 'utf8');
+  return unwrap(file.endsWith('.js') ? text.split('*/')[0] : text);
+}
+
+function licenceFilesOf(name, folder) {
+  const home = SHARES_REACT_NATIVES_LICENCE.test(name) ? 'node_modules/react-native' : folder;
+  const files = readdirSync(inRoot(home)).filter((file) => LICENCE_FILE.test(file));
+  return [...files.sort(), ...(MORE_FILES[name] ?? [])].map((file) => `${home}/${file}`);
+}
+
+function describe(folder) {
+  const manifest = manifestIn(folder);
   const { name, version, license } = manifest;
   if (typeof license !== 'string') throw new Error(`${name} names no licence`);
-  return { name, version, licence: license, homePage: homePageOf(manifest) };
+  const texts = [...licenceFilesOf(name, folder), ...(FULL_TEXTS[license] ?? [])].map(readLicence);
+  return { name, version, licence: license, homePage: homePageOf(manifest), texts };
 }
 
 const folders = new Set([
@@ -72,10 +106,10 @@ const folders = new Set([
   ...(await importedOn('ios')),
 ]);
 const packages = new Map(
-  [...folders].map(manifestIn).map((each) => [`${each.name} ${each.version}`, describe(each)]),
+  [...folders].map(describe).map((each) => [`${each.name} ${each.version}`, each]),
 );
 const list = [...packages.keys()].sort().map((key) => packages.get(key));
 const text = `${JSON.stringify(list, null, 2)}\n`;
 
 if (process.argv.includes('--print')) process.stdout.write(text);
-else writeFileSync(inRoot(LIST), text);
+else writeFileSync(inRoot(OUTPUT), text);

@@ -9,8 +9,10 @@ import { StyleSheet, View } from 'react-native';
 import TerminalLayer from '@/src/components/terminal/TerminalLayer';
 import ConnectionFormScreen from '@/src/screens/ConnectionFormScreen';
 import ConnectionsScreen from '@/src/screens/ConnectionsScreen';
+import LicenceScreen from '@/src/screens/LicenceScreen';
 import LicencesScreen from '@/src/screens/LicencesScreen';
 import PaywallScreen from '@/src/screens/PaywallScreen';
+import PrivacyScreen from '@/src/screens/PrivacyScreen';
 import SettingsScreen from '@/src/screens/SettingsScreen';
 import SnippetFormScreen from '@/src/screens/SnippetFormScreen';
 import SnippetsScreen from '@/src/screens/SnippetsScreen';
@@ -57,6 +59,8 @@ export default function RootNavigator() {
           <Stack.Screen name="Snippets" component={SnippetsScreen} />
           <Stack.Screen name="SnippetForm" component={SnippetFormScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
+          <Stack.Screen name="Licence" component={LicenceScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Navigator>
         <TerminalLayer />

@@ -1,9 +1,16 @@
 import SourceCodeIcon from '@hugeicons/core-free-icons/SourceCodeIcon';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, OpenUrlSheet, ListBody, Notice, Screen, useSheet } from '@/src/components/kit';
-import packages from '@/src/components/settings/licences.json';
-import PackageRow from '@/src/components/settings/PackageRow';
+import {
+  Button,
+  OpenUrlSheet,
+  ListBody,
+  Notice,
+  Row,
+  Screen,
+  useSheet,
+} from '@/src/components/kit';
+import { joinFacts } from '@/src/domain/format';
 
 const NOVNC_SOURCE = 'https://github.com/novnc/noVNC';
 
@@ -12,7 +19,19 @@ const keyOf = ({ name, version }) => `${name}@${version}`;
 export default function LicencesScreen({ navigation }) {
   const { t } = useTranslation();
   const { subject: url, show, props: sheet } = useSheet();
-  const renderRow = useCallback((facts) => <PackageRow {...facts} onOpen={show} />, [show]);
+  // The texts are large, so they are not loaded at launch.
+  const packages = require('@/src/components/settings/licences.json');
+  const renderRow = useCallback(
+    (item) => (
+      <Row
+        title={item.name}
+        subtitle={joinFacts(item.version, item.licence)}
+        lines={0}
+        onPress={() => navigation.navigate('Licence', item)}
+      />
+    ),
+    [navigation],
+  );
   return (
     <Screen
       title={t('settings.licences.label')}

@@ -4,6 +4,7 @@ import { createSavedStore } from '@/src/device/savedStore';
 export const SETTING_CHOICES = {
   refreshSec: [5, 10, 30, 60],
   tempUnit: ['C', 'F'],
+  lockAfterSec: [0, 60, 300, 900, 'off'],
   theme: ['blue', 'dark', 'light', 'system'],
 };
 
@@ -12,7 +13,8 @@ export const useSettings = createSavedStore({
   schema: z.object({
     refreshSec: z.literal(SETTING_CHOICES.refreshSec),
     tempUnit: z.literal(SETTING_CHOICES.tempUnit),
+    lockAfterSec: z.literal(SETTING_CHOICES.lockAfterSec),
     theme: z.literal(SETTING_CHOICES.theme),
   }),
-  initial: { refreshSec: 10, tempUnit: 'C', theme: 'blue' },
+  initial: { refreshSec: 10, tempUnit: 'C', lockAfterSec: 60, theme: 'blue' },
 });

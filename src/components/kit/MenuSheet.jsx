@@ -5,11 +5,13 @@ import Divider from './Divider';
 import Icon from './Icon';
 import Row from './Row';
 import Sheet from './Sheet';
+import Text from './Text';
 
 /** Each item is a Row's props with `label` for its title. Items with `chosen` form a choice. */
-export default function MenuSheet({ items, onClose, ...sheet }) {
+export default function MenuSheet({ message, items, onClose, ...sheet }) {
   return (
     <Sheet onClose={onClose} {...sheet}>
+      {message ? <Text tone="muted">{message}</Text> : null}
       <View>
         {items.filter(Boolean).map(({ label, chosen, onPress, ...row }, index) => (
           <Fragment key={index}>

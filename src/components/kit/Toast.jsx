@@ -1,26 +1,29 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { radius, size, space, themedStyles, useTheme } from '@/src/theme';
 import Text from './Text';
+import { BehindLock } from './useAnnouncement';
 
 const useToast = create(() => ({ toast: null }));
 
 /** A short message, such as "Copied". Anything that needs an answer is a Notice. */
 export function showToast(message, tone = 'accent') {
   useToast.setState({ toast: { message, tone } });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export default function Toast() {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { toast } = useToast();
+  // It waits for the unlock, because it may say that an action failed.
+  const locked = useContext(BehindLock);
+  const toast = useToast((state) => (locked ? null : state.toast));
 
   useEffect(() => {
     if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const readingTime = 1500 + 50 * toast.message.length;
     const timer = setTimeout(() => useToast.setState({ toast: null }), readingTime);
     return () => clearTimeout(timer);

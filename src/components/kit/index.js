@@ -48,5 +48,5 @@ export { useSheet } from './useSheet';
 export { copyText } from './copyText';
 export { reportSave, whyNotSaved } from './reportSave';
 export { PaneWidth, useShouldStack } from './useShouldStack';
-export { useAnnouncement } from './useAnnouncement';
+export { BehindLock, useAnnouncement } from './useAnnouncement';
 export { useIsShortScreen } from './useIsShortScreen';

@@ -2,7 +2,7 @@ import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
 import { Icon, MenuSheet, Row, Text, useShouldStack, useSheet } from '@/src/components/kit';
 
 /** Shows the chosen one of `options` (`{ value, label, subtitle }`), and opens the rest. */
-export default function ChoiceRow({ icon, label, options, value, onChange }) {
+export default function ChoiceRow({ icon, label, explanation, options, value, onChange }) {
   const menu = useSheet();
   const stacked = useShouldStack();
   const items = options.map(({ value: option, ...item }) => ({
@@ -27,7 +27,7 @@ export default function ChoiceRow({ icon, label, options, value, onChange }) {
         {...(stacked ? { subtitle: current } : { trailing })}
         onPress={() => menu.show()}
       />
-      <MenuSheet icon={icon} title={label} items={items} {...menu.props} />
+      <MenuSheet icon={icon} title={label} message={explanation} items={items} {...menu.props} />
     </>
   );
 }

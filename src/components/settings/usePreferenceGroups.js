@@ -4,13 +4,17 @@ import LicenseIcon from '@hugeicons/core-free-icons/LicenseIcon';
 import Logout01Icon from '@hugeicons/core-free-icons/Logout01Icon';
 import PaintBoardIcon from '@hugeicons/core-free-icons/PaintBoardIcon';
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
+import Shield01Icon from '@hugeicons/core-free-icons/Shield01Icon';
+import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon';
 import Sun03Icon from '@hugeicons/core-free-icons/Sun03Icon';
 import TemperatureIcon from '@hugeicons/core-free-icons/TemperatureIcon';
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { reportSave, Row, showToast, SwitchRow } from '@/src/components/kit';
 import { loginOf } from '@/src/domain/connection';
 import { joinFacts } from '@/src/domain/format';
+import { useAppLock } from '@/src/stores/appLock';
 import { useConnections } from '@/src/stores/connections';
 import { signOut, useSessions } from '@/src/stores/sessions';
 import { SETTING_CHOICES, useSettings } from '@/src/stores/settings';
@@ -22,21 +26,15 @@ import DeleteAllRow from './DeleteAllRow';
 import ResumableRow from './ResumableRow';
 import TextSizeRow from './TextSizeRow';
 
-const choiceIcons = { refreshSec: RefreshIcon, tempUnit: TemperatureIcon, theme: PaintBoardIcon };
-
-const choiceRows = (settings) =>
-  Object.entries(SETTING_CHOICES).map(([id, values]) => ({
-    id,
-    Control: ChoiceRow,
-    icon: choiceIcons[id],
-    label: t(`settings.${id}.label`),
-    options: values.map((value) => ({
-      value,
-      ...t(`settings.${id}.options.${value}`, { returnObjects: true }),
-    })),
-    value: settings[id],
-    onChange: (value) => reportSave(useSettings.save({ [id]: value })),
-  }));
+const NO_SCREEN_LOCK = {
+  id: 'lockAfterSec',
+  Control: Row,
+  icon: SquareLock02Icon,
+  tone: 'muted',
+  title: t('settings.lockAfterSec.label'),
+  subtitle: t('settings.lockAfterSec.noScreenLock'),
+  lines: 0,
+};
 
 const signOutRow = ({ id, name, ...connection }, hasShells) => ({
   id,
@@ -56,12 +54,26 @@ const signOutRow = ({ id, name, ...connection }, hasShells) => ({
 export function usePreferenceGroups() {
   const navigation = useNavigation();
   const settings = useSettings();
+  const hasScreenLock = useAppLock((lock) => lock.hasScreenLock);
   const { keepAwake } = useTerminalOptions();
   const { connections } = useConnections();
   const { sessions } = useSessions();
   const withShells = useShells()
     .shells.filter(isLive)
     .map(({ connectionId }) => connectionId);
+
+  const choice = (id, icon) => ({
+    id,
+    Control: ChoiceRow,
+    icon,
+    label: t(`settings.${id}.label`),
+    options: SETTING_CHOICES[id].map((value) => ({
+      value,
+      ...t(`settings.${id}.options.${value}`, { returnObjects: true }),
+    })),
+    value: settings[id],
+    onChange: (value) => reportSave(useSettings.save({ [id]: value })),
+  });
 
   const link = (id, icon, route) => ({
     id,
@@ -72,7 +84,17 @@ export function usePreferenceGroups() {
   });
 
   return {
-    general: choiceRows(settings),
+    general: [
+      choice('refreshSec', RefreshIcon),
+      choice('tempUnit', TemperatureIcon),
+      choice('theme', PaintBoardIcon),
+      hasScreenLock
+        ? {
+            ...choice('lockAfterSec', SquareLock02Icon),
+            explanation: t('settings.lockAfterSec.explanation', { context: Platform.OS }),
+          }
+        : NO_SCREEN_LOCK,
+    ],
     terminal: [
       { id: 'textSize', Control: TextSizeRow },
       {
@@ -99,6 +121,7 @@ export function usePreferenceGroups() {
         subtitle: t('settings.independent'),
         lines: 0,
       },
+      link('privacy', Shield01Icon, 'Privacy'),
       link('licences', LicenseIcon, 'Licences'),
     ],
     data: [{ id: 'deleteAll', Control: DeleteAllRow }],

@@ -23,3 +23,13 @@ test('it covers the console pages, the fonts and indirect imports, but not the t
   expect(licences).not.toHaveProperty('jest');
   expect(listed.filter(({ homePage }) => !homePage.startsWith('https://'))).toEqual([]);
 });
+
+test('every package comes with the text of its licence', () => {
+  expect(listed.filter(({ texts }) => texts.join('').length < 300).map(({ name }) => name)).toEqual(
+    [],
+  );
+  const textOf = (wanted) => listed.find(({ name }) => name === wanted).texts.join('\n');
+  expect(textOf('@novnc/novnc')).toMatch(/Mozilla Public License Version 2\.0[^]+Exhibit B/);
+  expect(textOf('@expo-google-fonts/inter')).toContain('SIL OPEN FONT LICENSE Version 1.1');
+  expect(textOf('@react-native-firebase/app')).toContain('END OF TERMS AND CONDITIONS');
+});

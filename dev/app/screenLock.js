@@ -1,0 +1,1 @@
+export { phoneScreenLock as screenLock } from '@/src/device/screenLock';
