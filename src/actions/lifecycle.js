@@ -6,6 +6,7 @@ import { eraseSavedData, loadSavedData } from '@/src/actions/settings/savedData'
 import { forgetTasks } from '@/src/actions/tasks/followTask';
 import { checkShells, closeShellsOf, resumeFailedShells } from '@/src/actions/terminal/shells';
 import { watchForeground, watchOnline } from '@/src/device/connectivity';
+import { forgetHeaders } from '@/src/device/extraHeaders';
 import { changeOf } from '@/src/domain/connection';
 import { dropServerData, queryClient } from '@/src/proxmox/queryClient';
 import { useConnections } from '@/src/stores/connections';
@@ -49,7 +50,7 @@ const STEPS = {
   loginChange: [forgetSession, ...FORGET_LOGIN],
   // The new address may lead to the same cluster, so its resumable shells are remembered.
   serverChange: [forgetSession, ...FORGET_LOGIN, forgetOutages],
-  removal: [forgetSession, ...FORGET_LOGIN, forgetOutages, forgetResumablesOf],
+  removal: [forgetSession, ...FORGET_LOGIN, forgetOutages, forgetResumablesOf, forgetHeaders],
 
   // After each connection's removal.
   allDataDeleted: [adoptCachedEntitlement],

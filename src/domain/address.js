@@ -17,14 +17,20 @@ export const originOf = (address) =>
 export const apiBaseUrl = (connection) =>
   `${originOf(connection)}${connection.pathPrefix}/api2/json`;
 
-/** Where a connection's own requests go, and the certificate expected there. */
-export const addressOf = ({ https, host, port, pathPrefix, certFingerprint }) => ({
-  https,
-  host,
-  port,
-  pathPrefix,
-  certFingerprint,
-});
+const ADDRESS_FIELDS = [
+  'https',
+  'host',
+  'port',
+  'pathPrefix',
+  'certFingerprint',
+  'trustedByPhone',
+  'id',
+  'headerNames',
+];
+
+/** Where a connection's own requests go, the certificate expected there, and its extra headers. */
+export const addressOf = (connection) =>
+  Object.fromEntries(ADDRESS_FIELDS.map((name) => [name, connection[name]]));
 
 export const shortAddress = (connection) => hostAndPort(connection) + connection.pathPrefix;
 

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { apiBaseUrl } from './address';
 
-/** A connection as it is stored. `username` has no realm; `tokenId` is `user@realm!name`. */
+/**
+ * A connection as it is stored. `username` has no realm; `tokenId` is `user@realm!name`.
+ * `trustedByPhone` is set once its certificate has passed without a pin.
+ * `rememberPassword` is the user's choice, which outlives a password that had to be dropped.
+ */
 export const connectionSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -11,11 +15,14 @@ export const connectionSchema = z.object({
   https: z.boolean(),
   acceptSelfSigned: z.boolean(),
   certFingerprint: z.string().nullable(),
+  trustedByPhone: z.boolean(),
+  headerNames: z.array(z.string()),
   authMethod: z.enum(['password', 'token']),
   username: z.string(),
   realm: z.string(),
   tokenId: z.string().nullable(),
   hasSecret: z.boolean(),
+  rememberPassword: z.boolean(),
   lastSeenAt: z.iso.datetime().nullable(),
   serverVersion: z.string().nullable(),
 });
@@ -30,11 +37,17 @@ export const loginOf = (connection) =>
 
 export const secretKindOf = (connection) => (usesToken(connection) ? 'tokenSecret' : 'password');
 
+/** What to store once a connection's own address has answered. */
+export const certificateFacts = ({ https, certFingerprint }) => ({
+  trustedByPhone: https && !certFingerprint,
+});
+
 /** Whether a session opened for one is good for the other. */
 export const sameAccess = (one, other) =>
   Boolean(one && other) &&
   apiBaseUrl(one) === apiBaseUrl(other) &&
   loginOf(one) === loginOf(other) &&
+  one.trustedByPhone === other.trustedByPhone &&
   one.certFingerprint === other.certFingerprint;
 
 /** What an edit or a deletion means for all that the app holds of a connection, if anything. */

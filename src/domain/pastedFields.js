@@ -1,5 +1,9 @@
 import { splitAddress, tidyPathPrefix } from './address';
 import { bareValue } from './plainText';
+import { splitAtRealm } from './realms';
+
+// Anything longer is left as it is, for its field's limit to refuse.
+const LONGEST_PASTE = 2000;
 
 function splitToken(text) {
   const bare = text.replace(/^(Authorization:\s*)?PVEAPIToken[= ]/i, '');
@@ -7,11 +11,13 @@ function splitToken(text) {
   return tokenId && { authMethod: 'token', tokenId, ...(tokenSecret && { tokenSecret }) };
 }
 
-/** A directory's usernames can be mail addresses, so an ending with a dot is not taken for a realm. */
-function splitUser(text, chosenRealm) {
-  const [, username, realm] = /^(.+)@([^@]+)$/.exec(text) ?? [];
-  const isRealm = realm && (realm === chosenRealm || !realm.includes('.'));
-  return isRealm ? { username, realm } : { username: text };
+/** A directory's usernames can be mail addresses, so an ending with a dot must be a known realm. */
+function splitUser(text, chosenRealm, realms) {
+  const [, username, realm] = /^(.+)@([^@.]+)$/.exec(text) ?? [];
+  return (
+    splitAtRealm(text, [{ name: chosenRealm }, ...realms]) ??
+    (realm ? { username, realm } : { username: text })
+  );
 }
 
 const splitters = {
@@ -19,9 +25,9 @@ const splitters = {
   pathPrefix: (text) => ({ pathPrefix: tidyPathPrefix(text) }),
   host: splitAddress,
   realm: (text) => ({ realm: text.replace(/^@/, '') }),
-  username: (text, { realm }) => ({
+  username: (text, { realm }, realms) => ({
     username: '',
-    ...(splitToken(text) ?? splitUser(text, realm)),
+    ...(splitToken(text) ?? splitUser(text, realm, realms)),
   }),
   tokenSecret: (text) => ({ tokenSecret: '', ...(splitToken(text) ?? { tokenSecret: text }) }),
   tokenId: (text, { authMethod }) => ({ tokenId: text, ...splitToken(text), authMethod }),
@@ -30,8 +36,11 @@ const splitters = {
 export const PASTE_TARGETS = Object.keys(splitters);
 
 /** The form's values, with what was pasted into the named fields moved to where it belongs. */
-export const spreadPasted = (values, names = PASTE_TARGETS) =>
+export const spreadPasted = (values, names = PASTE_TARGETS, realms = []) =>
   names.reduce(
-    (all, name) => ({ ...all, ...splitters[name]?.(bareValue(all[name]), all) }),
+    (all, name) =>
+      all[name].length > LONGEST_PASTE
+        ? all
+        : { ...all, ...splitters[name]?.(bareValue(all[name]), all, realms) },
     values,
   );

@@ -18,4 +18,5 @@ export const plainText = (text) =>
   LOOK_ALIKES.reduce((plain, rule) => plain.replace(...rule), text).trim();
 
 /** One value, without the quotes, brackets or table borders that were copied along with it. */
-export const bareValue = (text) => plainText(text).replace(/^[\s"'`<(|│]+|[\s"'`>)|│,;]+$/g, '');
+export const bareValue = (text) =>
+  plainText(text).replace(/^[\s"'`<(|│]+|(?<![\s"'`>)|│,;])[\s"'`>)|│,;]+$/g, '');

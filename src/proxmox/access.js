@@ -1,4 +1,5 @@
 import { userIdOf } from '@/src/domain/connection';
+import { realmProblem } from '@/src/domain/realms';
 import { createClient } from './client';
 import { ProxmoxError } from './errors';
 import { asFlag, asText, expectRecord, expectRows } from './fields';
@@ -24,8 +25,14 @@ export async function fetchRealms(connection) {
     await clientWith(connection).get('/access/domains').catch(blame('gateway')),
   );
   return rows
-    .map((row) => ({ name: asText(row.realm), needsCode: row.tfa === 'oath' }))
-    .filter(({ name }) => name);
+    .map((row) => ({
+      name: asText(row.realm),
+      comment: asText(row.comment),
+      openId: row.type === 'openid',
+      needsCode: row.tfa === 'oath',
+    }))
+    .filter(({ name }) => name)
+    .sort((a, b) => a.name.localeCompare(b.name));
 }
 
 const requestTicket = async (connection, params) =>
@@ -72,7 +79,7 @@ async function afterRefusal(connection, password, { oldServer }) {
   // Before 5.4 a missing code is a plain 401, and only the realm hints that one is wanted.
   if (oldServer && realm?.needsCode)
     return { challenge: { flow: 'otp', password, factors: ['code'] } };
-  throw signInFailure(realms.length > 0 && !realm ? 'realm' : 'password');
+  throw signInFailure(realmProblem(connection, realms) ?? 'password');
 }
 
 /**

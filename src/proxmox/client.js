@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { readHeaders } from '@/src/device/extraHeaders';
 import { apiBaseUrl } from '@/src/domain/address';
 import { errorFromReply } from './errorFromReply';
 import { ProxmoxError } from './errors';
@@ -25,6 +26,20 @@ function credentialHeaders({ token, ticket, csrfToken } = {}, method) {
   };
 }
 
+/** Only a form that is being tested has `headers` at hand. */
+async function extraHeadersFor(address) {
+  const headers = address.headers ?? (await readHeaders(address));
+  if (!headers) throw new ProxmoxError('unauthorized', { signInCause: 'headersLost' });
+  return headers;
+}
+
+function failureAt({ trustedByPhone }, thrown) {
+  if (axios.isCancel(thrown)) return new ProxmoxError('cancelled');
+  return trustedByPhone && thrown.kind === 'certificateUntrusted'
+    ? new ProxmoxError('certificateChanged', { fingerprint: thrown.fingerprint })
+    : thrown;
+}
+
 /**
  * The API at one address. Calls resolve with the reply's `data` and reject with a ProxmoxError.
  *
@@ -38,9 +53,10 @@ export function createClient({ address, serverVersion, getCredentials, onError, 
 
   async function authorized(method, call) {
     try {
-      return await call(credentialHeaders(await getCredentials?.(), method));
+      const extra = await extraHeadersFor(address);
+      return await call({ ...extra, ...credentialHeaders(await getCredentials?.(), method) });
     } catch (thrown) {
-      const error = axios.isCancel(thrown) ? new ProxmoxError('cancelled') : thrown;
+      const error = failureAt(address, thrown);
       onError?.(error);
       throw error;
     }

@@ -8,11 +8,12 @@ function kindOf(status, method, body) {
   if (status < 400) return 'redirected';
   if (status === 400) return 'badRequest';
   if (status === 401) return 'unauthorized';
-  if (status === 403)
-    return typeof body === 'string' && /^\s*</.test(body) ? 'blocked' : 'forbidden';
+  // Proxmox never answers with a web page.
+  const isPage = typeof body === 'string' && /^\s*</.test(body);
+  if (status === 403) return isPage ? 'blocked' : 'forbidden';
   // On a write these can come from a proxy, and must not pass for a feature that is merely absent.
   if ((status === 404 || status === 501) && method === 'get') return 'unsupported';
-  if (status >= 502 && status <= 504) return 'gateway';
+  if ((status >= 502 && status <= 504) || (status >= 500 && isPage)) return 'gateway';
   if (status >= 595) return 'nodeUnreachable';
   return 'server';
 }

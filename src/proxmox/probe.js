@@ -29,23 +29,45 @@ async function probeSignedOut(connection) {
   await fetchVersion(clientWith(connection)).catch((error) => {
     if (error.kind !== 'unauthorized') throw error;
   });
-  const realms = (await fetchRealms(connection)).map(({ name }) => name);
+  const realms = await fetchRealms(connection);
   if (realms.length === 0) throw new ProxmoxError('notProxmox');
-  return { finding: realms.includes(connection.realm) ? 'reachable' : 'unknownRealm', realms };
+  return { finding: 'reachable', realms };
+}
+
+/** Whether Proxmox answers on this port with Use HTTPS set the other way. Nothing secret is sent. */
+function answersOtherScheme({ https, host, port, pathPrefix }) {
+  return fetchRealms({ https: !https, host, port, pathPrefix }).then(
+    (realms) => realms.length > 0,
+    ({ kind }) => kind === 'certificateUntrusted',
+  );
 }
 
 /** What the form's Test button finds out. It never sends a password. */
-export const probeServer = (connection, tokenSecret) =>
-  usesToken(connection) ? probeWithToken(connection, tokenSecret) : probeSignedOut(connection);
+export async function probeServer(connection, tokenSecret) {
+  try {
+    return await (usesToken(connection)
+      ? probeWithToken(connection, tokenSecret)
+      : probeSignedOut(connection));
+  } catch (error) {
+    // nginx answers plain HTTP on its HTTPS port with 400. Other servers hang up.
+    const mayBeScheme = ['unreachable', 'badRequest'].includes(error.kind);
+    if (mayBeScheme && (await answersOtherScheme(connection)))
+      throw new ProxmoxError(error.kind, {
+        signInCause: connection.https ? 'noHttps' : 'wantsHttps',
+      });
+    throw error;
+  }
+}
 
 /**
  * Before a session exists only endpoints of every version are asked, none of which needs a
  * privilege. So "not found" and "forbidden" have other causes there than elsewhere.
  */
-export function causeBeforeSession({ status, detail, signInCause }) {
+export function causeBeforeSession({ kind, status, detail, signInCause }) {
   if (signInCause) return signInCause;
   // pveproxy takes a path outside its API for a file, and iPhones lose the words that say so.
-  const noSuchFile = status === 500 && (!detail || detail.startsWith('no such file'));
+  const noSuchFile =
+    kind === 'server' && status === 500 && (!detail || detail.startsWith('no such file'));
   if (noSuchFile || [404, 405, 501].includes(status)) return 'prefix';
   return status === 403 ? 'gateway' : undefined;
 }

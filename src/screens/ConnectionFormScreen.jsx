@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormActions from '@/src/components/connections/FormActions';
+import HeaderFields from '@/src/components/connections/HeaderFields';
 import LoginFields from '@/src/components/connections/LoginFields';
 import SecurityFields from '@/src/components/connections/SecurityFields';
 import ServerFields from '@/src/components/connections/ServerFields';
@@ -41,6 +42,7 @@ export default function ConnectionFormScreen({ navigation, route }) {
         <ServerFields form={form} />
         <SecurityFields form={form} />
         <LoginFields form={form} />
+        <HeaderFields form={form} />
         <FormActions form={form} />
       </ScrollBody>
       <DiscardGuard when={form.unsaved} />

@@ -38,7 +38,7 @@ export default function SignInScreen({ navigation }) {
       <ScrollBody form narrow topNotice={failure}>
         {failure ? (
           <ConnectFailure error={error} connection={connection}>
-            {error.signInCause !== 'expired' && !signIn.challenge && (
+            {error.signInCause !== 'expired' && (!signIn.challenge || error.fingerprint) && (
               <Button label={t('connections.editTitle')} variant="secondary" onPress={edit} />
             )}
           </ConnectFailure>

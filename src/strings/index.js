@@ -8,6 +8,7 @@ import connections from './en/connections.json';
 import console from './en/console.json';
 import crash from './en/crash.json';
 import errors from './en/errors.json';
+import gateway from './en/gateway.json';
 import guests from './en/guests.json';
 import nodeActions from './en/nodeActions.json';
 import pro from './en/pro.json';
@@ -27,6 +28,7 @@ const translation = {
   console,
   crash,
   errors,
+  gateway,
   guests,
   nodeActions,
   pro,

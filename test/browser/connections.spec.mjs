@@ -130,7 +130,7 @@ test('Test names the cause', async ({ page, openApp, startCluster }) => {
   await expectFinding('turn on “Accept a self-signed certificate”');
   await toggle(page, 'Use HTTPS');
   await expect(text(page, 'HTTP sends your password unencrypted')).toBeVisible();
-  await expectFinding("Can't reach the server");
+  await expectFinding('Turn on Use HTTPS');
 });
 
 test('a changed certificate blocks until it is forgotten', async ({

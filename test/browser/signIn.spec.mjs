@@ -7,7 +7,6 @@ import {
   fill,
   submitCode,
   submitPassword,
-  toggle,
   unremembered,
   wrongCode,
 } from '../support/connections.mjs';
@@ -87,7 +86,7 @@ test('a refused password is not retried, and a remembered one waits after signin
   await card(page).tap();
   await submitPassword(page, 'mistyped');
   await expect(text(page, /^Wrong password/)).toBeVisible();
-  await toggle(page, 'Remember password');
+  await expect(page.getByRole('switch', { name: 'Remember password' })).toBeChecked();
   await submitPassword(page, cluster.logins.root.password);
   await expectDashboard(page);
 

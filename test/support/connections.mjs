@@ -17,7 +17,7 @@ export async function fill(page, values) {
 
 /** A connection that has no remembered password. */
 export const unremembered = (cluster, login, overrides) =>
-  demoConnection(cluster, login, { hasSecret: false, ...overrides });
+  demoConnection(cluster, login, { hasSecret: false, rememberPassword: false, ...overrides });
 
 export async function submitPassword(page, password) {
   await fill(page, { Password: password });

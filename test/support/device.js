@@ -17,11 +17,14 @@ export const connection = {
   https: true,
   acceptSelfSigned: true,
   certFingerprint: null,
+  trustedByPhone: false,
+  headerNames: [],
   authMethod: 'password',
   username: 'root',
   realm: 'pam',
   tokenId: null,
   hasSecret: false,
+  rememberPassword: false,
   lastSeenAt: null,
   serverVersion: '9.1.9',
 };
@@ -29,6 +32,15 @@ export const connection = {
 const reportError = () => {};
 
 let stopLifecycle;
+
+/** Removing every connection ends all that a test left running. */
+function tearDown() {
+  stopLifecycle ??= startLifecycle();
+  useConnections.setState({ connections: [] });
+  stopLifecycle();
+}
+
+afterAll(tearDown);
 
 export const signIn = (id = 'lab', credentials = { ticket: 'ticket', csrfToken: 'csrf' }) =>
   startSession(id, { ...credentials, address: addressOf(getConnection(id)) });
@@ -43,10 +55,7 @@ export async function setUpDevice({
 } = {}) {
   const standIn = createStandIn(replies);
   installServices({ network: standIn.network, billing, reportError });
-  // Removing the last test's connections ends all that it left running.
-  stopLifecycle ??= startLifecycle();
-  useConnections.setState({ connections: [] });
-  stopLifecycle();
+  tearDown();
   stopLifecycle = lifecycle ? startLifecycle() : undefined;
   queryClient.clear();
   // Its clean-up timers would keep Jest running.

@@ -1,55 +1,68 @@
+import { forgetHeaders, headersSecret } from '@/src/device/extraHeaders';
 import { deleteSecret, deleteSecretsOf, readSecret, saveSecret } from '@/src/device/secrets';
 import { apiBaseUrl } from '@/src/domain/address';
 import { sameAccess, secretKindOf } from '@/src/domain/connection';
 import { getConnection, patchConnection, useConnections } from '@/src/stores/connections';
 import { endSession } from '@/src/stores/sessions';
 
-const without = (connections, id) => connections.filter((each) => each.id !== id);
+async function saveSecrets(id, secrets) {
+  for (const [kind, value] of Object.entries(secrets))
+    await (value ? saveSecret(id, kind, value) : deleteSecret(id, kind));
+}
 
-/** The secret comes last, so that a kill leaves none that the user cannot see and delete. */
-async function add({ connection, tokenSecret }) {
+/** Secrets come last, so that a kill leaves none that the user cannot see and delete. */
+async function add(connection, secrets) {
   await useConnections.save(({ connections }) => ({ connections: [...connections, connection] }));
   try {
-    if (tokenSecret) await saveSecret(connection.id, 'tokenSecret', tokenSecret);
+    await saveSecrets(connection.id, secrets);
   } catch (error) {
-    await useConnections.save(({ connections }) => ({
-      connections: without(connections, connection.id),
-    }));
+    await deleteConnection(connection.id);
     throw error;
   }
 }
 
-/** Deletes a connection's secret, and gives the function that puts it back. */
-async function withdrawSecret(connection) {
-  const place = [connection.id, secretKindOf(connection)];
-  // A secret that can no longer be read must still be replaceable.
-  const secret = await readSecret(...place).catch(() => null);
-  await deleteSecret(...place);
-  return () => secret && saveSecret(...place, secret);
+/** The kinds of secret that were right for a connection before an edit, and are not after it. */
+function outdatedKinds(before, after, { tokenSecret }) {
+  const samePlace =
+    apiBaseUrl(before) === apiBaseUrl(after) && before.authMethod === after.authMethod;
+  return [
+    before.hasSecret && (tokenSecret ? !samePlace : !after.hasSecret) && secretKindOf(before),
+    before.headerNames.length > 0 && after.headerNames.length === 0 && 'headers',
+  ].filter(Boolean);
 }
 
 /** In this order, a kill between any two steps leaves no secret beside another server's address. */
-async function replace(before, { connection, tokenSecret }) {
+async function replace(before, connection, secrets) {
   const { id } = connection;
-  const samePlace =
-    apiBaseUrl(before) === apiBaseUrl(connection) && before.authMethod === connection.authMethod;
-  const secretOutdated = tokenSecret ? !samePlace : !connection.hasSecret;
+  const outdated = outdatedKinds(before, connection, secrets);
+  const earlier = {};
+  // A secret that can no longer be read must still be replaceable.
+  for (const kind of [...outdated, ...Object.keys(secrets)])
+    earlier[kind] = await readSecret(id, kind).catch(() => null);
 
-  if (tokenSecret || !sameAccess(before, connection)) endSession(id, 'edited');
-  const putSecretBack = before.hasSecret && secretOutdated ? await withdrawSecret(before) : null;
+  if (secrets.tokenSecret || !sameAccess(before, connection)) endSession(id, 'edited');
   try {
+    for (const kind of outdated) await deleteSecret(id, kind);
     await patchConnection(id, connection);
-    if (tokenSecret) await saveSecret(id, 'tokenSecret', tokenSecret);
+    await saveSecrets(id, secrets);
   } catch (error) {
     if (getConnection(id) !== before) await patchConnection(id, before);
-    await putSecretBack?.();
+    await saveSecrets(id, earlier);
     throw error;
+  } finally {
+    forgetHeaders(id);
   }
 }
 
-export function saveConnection(draft) {
-  const before = getConnection(draft.connection.id);
-  return before ? replace(before, draft) : add(draft);
+/** Saves all of a draft or nothing. Its `headers` are by name. */
+export function saveConnection({ connection, tokenSecret, headers }) {
+  // The token is written last, so that undoing a failed save never has a new one to take back.
+  const secrets = {
+    ...(connection.headerNames.length > 0 && { headers: headersSecret(connection, headers) }),
+    ...(tokenSecret && { tokenSecret }),
+  };
+  const before = getConnection(connection.id);
+  return before ? replace(before, connection, secrets) : add(connection, secrets);
 }
 
 /** Removes the secrets of deleted connections. Resolves with whether none is left. */
@@ -69,7 +82,7 @@ export async function finishDeletions() {
  */
 export async function deleteConnection(id) {
   await useConnections.save(({ connections, deleted }) => ({
-    connections: without(connections, id),
+    connections: connections.filter((each) => each.id !== id),
     deleted: [...deleted, id],
   }));
   return finishDeletions();

@@ -1,6 +1,6 @@
 import { deleteSecret, readSecret, saveSecret } from '@/src/device/secrets';
 import { addressOf } from '@/src/domain/address';
-import { sameAccess, secretKindOf, usesToken } from '@/src/domain/connection';
+import { certificateFacts, sameAccess, secretKindOf, usesToken } from '@/src/domain/connection';
 import { offerPassword, signInFailure, tokenCredentials } from '@/src/proxmox/access';
 import { ProxmoxError } from '@/src/proxmox/errors';
 import { checkCredentials } from '@/src/proxmox/probe';
@@ -15,7 +15,8 @@ export async function readSavedSecret(connection) {
 }
 
 // The mark is set first and cleared last, so that "Forget password" is offered for any that is kept.
-const markSecret = (connectionId, hasSecret) => patchConnection(connectionId, { hasSecret });
+const markSecret = (connectionId, hasSecret, rememberPassword = hasSecret) =>
+  patchConnection(connectionId, { hasSecret, rememberPassword });
 
 export async function forgetPassword(connectionId) {
   await deleteSecret(connectionId, 'password');
@@ -47,7 +48,7 @@ export async function offerSavedSecret(connection) {
     // Either is enough to keep it from being sent again.
     await Promise.allSettled([
       deleteSecret(connection.id, 'password'),
-      markSecret(connection.id, false),
+      markSecret(connection.id, false, true),
     ]);
     throw signInFailure('savedPassword');
   }
@@ -56,6 +57,6 @@ export async function offerSavedSecret(connection) {
 export async function openSession(connection, credentials) {
   const serverVersion = await checkCredentials(connection, credentials);
   dropIfEdited(connection);
-  noteSeen(connection.id, { serverVersion });
+  noteSeen(connection.id, { serverVersion, ...certificateFacts(connection) });
   startSession(connection.id, { ...credentials, serverVersion, address: addressOf(connection) });
 }

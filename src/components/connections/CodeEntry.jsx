@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text, useAnnouncement } from '@/src/components/kit';
 import { CODE_LENGTH } from '@/src/domain/secondFactor';
+import { mayHaveRun } from '@/src/proxmox/errors';
 import { space } from '@/src/theme';
 import CodeField from './CodeField';
 import SubmitButton from './SubmitButton';
@@ -11,7 +12,7 @@ export default function CodeEntry({ signIn, mistake }) {
   const { t } = useTranslation();
   const [{ code, incomplete }, setEntry] = useState({ code: '' });
   const [tries, setTries] = useState(0);
-  const lastTry = mistake || (signIn.error && tries > 0 && t('signIn.code.maybeSpent'));
+  const lastTry = mistake || (mayHaveRun(signIn.error) && tries > 0 && t('signIn.code.maybeSpent'));
   const problem = incomplete ? t('signIn.code.incomplete') : !code && lastTry;
   useAnnouncement(problem);
 

@@ -18,24 +18,33 @@ export default function ConnectFailure({ error, connection, children }) {
       </Notice>
     );
   }
+  const pinned = Boolean(connection.certFingerprint);
   return (
     <Notice tone="danger" icon={SecurityWarningIcon} {...words}>
       <View style={styles.pair}>
-        <Fingerprint
-          label={t('connections.certificate.old')}
-          value={connection.certFingerprint}
-          bytesPerLine={4}
-          style={styles.half}
-        />
+        {pinned && (
+          <Fingerprint
+            label={t('connections.certificate.old')}
+            value={connection.certFingerprint}
+            bytesPerLine={4}
+            style={styles.half}
+          />
+        )}
         <Fingerprint
           label={t('connections.certificate.new')}
           value={error.fingerprint}
-          bytesPerLine={4}
+          bytesPerLine={pinned ? 4 : 8}
           tone="danger"
           style={styles.half}
         />
       </View>
-      <Text variant="detail">{t('connections.certificate.changedAdvice')}</Text>
+      <Text variant="detail">
+        {t(
+          pinned
+            ? 'connections.certificate.changedAdvice'
+            : 'connections.certificate.noLongerTrustedAdvice',
+        )}
+      </Text>
       {children}
     </Notice>
   );

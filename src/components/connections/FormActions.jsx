@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Card, Notice, whyNotSaved } from '@/src/components/kit';
+import { droppedByEdit } from '@/src/domain/connectionForm';
+import { realmProblem } from '@/src/domain/realms';
 import CertificatePrompt from './CertificatePrompt';
 import ConnectFailure from './ConnectFailure';
+import { describeFailure } from './describeFailure';
 
 const TONES = {
   reachable: 'good',
   tokenWorks: 'good',
-  unknownRealm: 'warning',
+  realm: 'warning',
+  openId: 'warning',
   powerlessToken: 'warning',
 };
 
@@ -14,15 +18,29 @@ const TONES = {
 export default function FormActions({ form }) {
   const { t } = useTranslation();
   const { busy, result, error } = form.test;
+  // The form has already split a username at its realm, unless the user spelt out both.
+  const finding =
+    realmProblem({ username: '', realm: form.values.realm }, form.realms) ?? result?.finding;
+  const dropped = droppedByEdit(form.values, form.saved);
   return (
     <>
+      {dropped.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('connections.dropped.title')}
+          message={dropped.map((name) => t(`connections.dropped.${name}`)).join('\n')}
+        />
+      )}
       {result && (
         <Notice
-          tone={TONES[result.finding]}
-          title={t(`connections.findings.${result.finding}.title`)}
-          message={t(`connections.findings.${result.finding}.message`, {
+          tone={TONES[finding]}
+          title={t(`connections.findings.${finding}.title`)}
+          message={t(`connections.findings.${finding}.message`, {
             version: result.version,
-            realms: result.realms?.join(', '),
+            realms: form.realms
+              .filter(({ openId }) => !openId)
+              .map(({ name }) => name)
+              .join(', '),
           })}
         />
       )}
@@ -31,7 +49,11 @@ export default function FormActions({ form }) {
         <Notice
           tone="danger"
           title={t('connections.notSaved')}
-          message={whyNotSaved(form.saveError)}
+          message={
+            form.saveError.signInCause
+              ? describeFailure(form.saveError).message
+              : whyNotSaved(form.saveError)
+          }
         />
       )}
       <Card>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Section, Segments, Text } from '@/src/components/kit';
 import { usesToken } from '@/src/domain/connection';
 import FormField from './FormField';
+import RealmField from './RealmField';
 import TokenFields from './TokenFields';
 
 export default function LoginFields({ form }) {
@@ -27,7 +28,7 @@ export default function LoginFields({ form }) {
             </Text>
           )}
           <FormField form={form} name="username" hint={t('connections.hints.username')} />
-          <FormField form={form} name="realm" hint={t('connections.hints.realm')} />
+          <RealmField form={form} />
         </Card>
       )}
     </Section>

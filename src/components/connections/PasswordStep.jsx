@@ -1,21 +1,29 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Field, SwitchRow } from '@/src/components/kit';
 import { loginOf } from '@/src/domain/connection';
+import { t } from '@/src/strings';
 import SignInCard from './SignInCard';
 import SubmitButton from './SubmitButton';
 
+const PASSWORD_LIMIT = 1024;
+
+function problemWith(password) {
+  if (!password) return t('signIn.passwordMissing');
+  return password.length > PASSWORD_LIMIT
+    ? t('connections.problems.tooLong', { limit: PASSWORD_LIMIT })
+    : undefined;
+}
+
 export default function PasswordStep({ connection, signIn, mistake }) {
-  const { t } = useTranslation();
   const [password, setPassword] = useState('');
-  const [remember, setRemember] = useState(connection.hasSecret);
+  const [remember, setRemember] = useState(connection.rememberPassword);
   const [sent, setSent] = useState(null);
-  const problem = password ? mistake : t('signIn.passwordMissing');
+  const invalid = problemWith(password);
 
   function submit() {
     if (!signIn.ready) return;
     setSent(password);
-    if (password) signIn.submitPassword(password, remember);
+    if (!invalid) signIn.submitPassword(password, remember);
   }
 
   return (
@@ -30,7 +38,7 @@ export default function PasswordStep({ connection, signIn, mistake }) {
         autoComplete="current-password"
         enterKeyHint="go"
         value={password}
-        error={sent === password ? problem : undefined}
+        error={sent === password ? (invalid ?? mistake) : undefined}
         onChangeText={setPassword}
         onSubmitEditing={submit}
       />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Notice, RowGroup, Section, SwitchRow } from '@/src/components/kit';
-import { pinOf } from '@/src/domain/connectionForm';
+import { Button, Card, Notice, RowGroup, Section, SwitchRow, Text } from '@/src/components/kit';
+import { pinOf, wasTrustedByPhone } from '@/src/domain/connectionForm';
 import Fingerprint from './Fingerprint';
 
 export default function SecurityFields({ form: { values, change } }) {
@@ -30,13 +30,19 @@ export default function SecurityFields({ form: { values, change } }) {
           message={t('connections.http.message')}
         />
       )}
-      {pin && (
+      {(pin || wasTrustedByPhone(values)) && (
         <Card>
-          <Fingerprint label={t('connections.certificate.pinned')} value={pin} bytesPerLine={8} />
+          {pin ? (
+            <Fingerprint label={t('connections.certificate.pinned')} value={pin} bytesPerLine={8} />
+          ) : (
+            <Text variant="detail" tone="muted" centered>
+              {t('connections.certificate.trustedByPhone')}
+            </Text>
+          )}
           <Button
             label={t('connections.certificate.forget')}
             variant="plain"
-            onPress={() => change({ certFingerprint: null })}
+            onPress={() => change({ certFingerprint: null, trustedByPhone: false })}
           />
         </Card>
       )}

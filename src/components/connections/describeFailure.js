@@ -9,6 +9,7 @@ function causeOf(error, connection) {
   if (cause) return cause;
   if (error.kind === 'unauthorized' && usesToken(connection)) return 'token';
   if (error.kind === 'redirected') return connection.https ? 'gateway' : 'wantsHttps';
+  if (error.kind === 'certificateChanged' && !connection.certFingerprint) return 'noLongerTrusted';
   if (error.kind === 'certificateUntrusted')
     return connection.acceptSelfSigned ? 'notAccepted' : 'selfSignedOff';
   return undefined;

@@ -9,6 +9,9 @@ import Input from './Input';
 import Text from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
+// Above every field's own limit, so that a paste which is cut here is still refused with a reason.
+const LONGEST_TEXT = 10_000;
+
 /** A labelled input on a card, with its hint or error beneath. Other props go to the input. */
 export default function Field({
   label,
@@ -33,6 +36,7 @@ export default function Field({
       <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
         <Input
           aria-label={label}
+          maxLength={LONGEST_TEXT}
           aria-invalid={Boolean(error)}
           secureTextEntry={secret && !revealed}
           // iOS would curl the quotes of a revealed password, and join its dashes.

@@ -8,6 +8,8 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 import Input from './Input';
 
+const LONGEST_SEARCH = 500;
+
 export default function SearchField({ label, value, onChangeText, style, ...props }) {
   const { t } = useTranslation();
   const narrow = useWindowDimensions().width < size.narrowPhone;
@@ -17,6 +19,7 @@ export default function SearchField({ label, value, onChangeText, style, ...prop
       <Input
         role="searchbox"
         aria-label={label}
+        maxLength={LONGEST_SEARCH}
         placeholder={label}
         enterKeyHint="search"
         maxFontSizeMultiplier={narrow ? 1.2 : 1.4}

@@ -4,18 +4,19 @@ import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { saveConnection } from '@/src/actions/connections/editConnections';
 import { noteSeen } from '@/src/actions/connections/lastSeen';
-import { readSavedSecret } from '@/src/actions/connections/signIn';
+import { testConnection, withHeaderValues } from '@/src/actions/connections/testConnection';
 import { apiBaseUrl, originOf } from '@/src/domain/address';
-import { sameAccess, usesToken } from '@/src/domain/connection';
+import { certificateFacts, sameAccess, usesToken } from '@/src/domain/connection';
 import {
   draftOf,
   formSchema,
   formValuesOf,
+  headersOf,
   passwordTwinOf,
   pinOf,
 } from '@/src/domain/connectionForm';
 import { PASTE_TARGETS, spreadPasted } from '@/src/domain/pastedFields';
-import { probeServer } from '@/src/proxmox/probe';
+import { spelledAsIn, splitAtRealm } from '@/src/domain/realms';
 import { getConnection, useConnections } from '@/src/stores/connections';
 import { setConnectionStatus } from '@/src/stores/connectionStatuses';
 
@@ -27,17 +28,10 @@ const testedPart = (values) =>
     apiBaseUrl(values),
     pinOf(values),
     values.acceptSelfSigned,
-    usesToken(values) ? [values.tokenId, values.tokenSecret] : values.realm,
+    values.trustedByPhone,
+    headersOf(values),
+    usesToken(values) && [values.tokenId, values.tokenSecret],
   ]);
-
-async function probe({ connection, tokenSecret }) {
-  try {
-    const secret = usesToken(connection) && (tokenSecret ?? (await readSavedSecret(connection)));
-    return { result: await probeServer(connection, secret) };
-  } catch (error) {
-    return { error };
-  }
-}
 
 /**
  * The form that adds a connection, or edits `connectionId`.
@@ -48,11 +42,12 @@ export function useConnectionForm({ connectionId, twinOf }, onInvalid) {
   const [subject] = useState(() => ({
     id: connectionId ?? randomUUID(),
     saved: getConnection(connectionId),
+    source: getConnection(twinOf ?? connectionId),
   }));
-  const { id, saved } = subject;
+  const { id, saved, source } = subject;
   const others = useConnections().connections.filter((each) => each.id !== id);
   const form = useForm({
-    defaultValues: formValuesOf(twinOf ? passwordTwinOf(getConnection(twinOf)) : saved),
+    defaultValues: formValuesOf(twinOf ? passwordTwinOf(source) : saved),
     resolver: zodResolver(formSchema({ saved, others })),
   });
   const { isDirty, isSubmitting, errors } = form.formState;
@@ -60,7 +55,14 @@ export function useConnectionForm({ connectionId, twinOf }, onInvalid) {
   const [test, setTest] = useState({});
   const [outcome, setOutcome] = useState(null);
   const [saveError, setSaveError] = useState(null);
-  const splitUsername = useRef(values.username);
+  const realms = test.result?.realms ?? [];
+  // What is left of "jo@corp@ldap" would lose a second realm if it were split again. `exact` is set
+  // where the user spelt out both parts, or has signed in with them.
+  const lastSplit = useRef({
+    username: values.username,
+    realm: values.realm,
+    exact: Boolean(source?.serverVersion),
+  });
 
   function change(fields) {
     const tested = testedPart(form.getValues());
@@ -72,12 +74,26 @@ export function useConnectionForm({ connectionId, twinOf }, onInvalid) {
   }
 
   function tidy(names = PASTE_TARGETS) {
-    // What is left of "jo@corp@ldap" would lose a second realm if it were split again.
     const typed = form.getValues('username');
-    const isSplit = typed === splitUsername.current;
+    const isSplit = typed === lastSplit.current.username;
     const untidy = names.filter((name) => name !== 'username' || !isSplit);
-    change(spreadPasted(form.getValues(), untidy));
-    if (form.getValues('username') !== typed) splitUsername.current = form.getValues('username');
+    change(spreadPasted(form.getValues(), untidy, realms));
+
+    const { username, realm } = form.getValues();
+    if (username === typed && realm !== lastSplit.current.realm)
+      change({ ...splitAtRealm(username, [{ name: realm }]) });
+    if (form.getValues('username') !== typed)
+      lastSplit.current = {
+        username: form.getValues('username'),
+        realm,
+        exact: typed.split('@').length > 2,
+      };
+  }
+
+  function matchRealms(known) {
+    const { username, realm } = form.getValues();
+    const isExact = lastSplit.current.exact && lastSplit.current.username === username;
+    change({ realm: spelledAsIn(known, realm), ...(!isExact && splitAtRealm(username, known)) });
   }
 
   async function runTest() {
@@ -86,29 +102,35 @@ export function useConnectionForm({ connectionId, twinOf }, onInvalid) {
     const tested = testedPart(form.getValues());
     const draft = draftOf(form.getValues(), subject);
     setTest({ busy: true });
-    const found = await probe(draft);
+    const found = await testConnection(draft, source);
     if (!draft.tokenSecret && sameAccess(draft.connection, getConnection(id)))
       setConnectionStatus(id, found.error?.kind ?? 'ok');
-    if (testedPart(form.getValues()) === tested) setTest(found);
+    if (testedPart(form.getValues()) !== tested) return;
+    setTest(found);
+    matchRealms(found.result?.realms ?? []);
   }
 
   const store = (valid) =>
-    saveConnection(draftOf(valid, subject)).then(
-      () => {
-        if (test.result) noteSeen(id);
-        setOutcome('saved');
-      },
-      (error) => {
-        setSaveError(error);
-        setOutcome('failed');
-      },
-    );
+    withHeaderValues(draftOf(valid, subject), source)
+      .then(saveConnection)
+      .then(
+        () => {
+          if (test.result) noteSeen(id, certificateFacts(getConnection(id)));
+          setOutcome('saved');
+        },
+        (error) => {
+          setSaveError(error);
+          setOutcome('failed');
+        },
+      );
 
   return {
     id,
     control: form.control,
     values,
     saved,
+    source,
+    realms,
     unsaved: isDirty && outcome !== 'saved',
     saving: isSubmitting || outcome === 'saved',
     outcome,

@@ -6,8 +6,8 @@ import { usesToken } from '@/src/domain/connection';
 import { useOnline } from '@/src/hooks/server/useOnline';
 import { answerChallenge, offerPassword, signInFailure } from '@/src/proxmox/access';
 import { getConnection, patchConnection } from '@/src/stores/connections';
-import { setConnectionStatus } from '@/src/stores/connectionStatuses';
-import { useSessions } from '@/src/stores/sessions';
+import { forgetConnectionStatus, setConnectionStatus } from '@/src/stores/connectionStatuses';
+import { forgetSession, useSessions } from '@/src/stores/sessions';
 
 const AT_REST = { busy: false, typing: false, challenge: null, earned: null, error: undefined };
 
@@ -47,6 +47,8 @@ export function useSignIn(connection, reportSave) {
         const target = getConnection(id);
         const { challenge, credentials } = await offer(target);
         if (challenge) {
+          forgetSession(id);
+          setConnectionStatus(id, 'unauthorized');
           update({ busy: false, challenge: { ...challenge, issuedAt: Date.now() } });
           return;
         }
@@ -108,6 +110,8 @@ export function useSignIn(connection, reportSave) {
     /** The refused handshake sent nothing, so what it held back now goes for the first time. */
     async trustCertificate(certFingerprint) {
       await patchConnection(id, { certFingerprint });
+      forgetSession(id);
+      forgetConnectionStatus(id);
       update({ error: undefined });
       if (lastOffer.current) attempt(lastOffer.current);
     },
