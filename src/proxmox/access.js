@@ -16,7 +16,7 @@ export const tokenCredentials = ({ tokenId }, secret) => ({ token: `${tokenId}=$
 export const signInFailure = (signInCause) => new ProxmoxError('unauthorized', { signInCause });
 
 const blame = (signInCause) => (error) => {
-  throw error.kind === 'unauthorized' ? signInFailure(signInCause) : error;
+  throw error.kind === 'unauthorized' && !error.signInCause ? signInFailure(signInCause) : error;
 };
 
 /** Proxmox lists its realms to anyone, so a 401 here comes from something in front of it. */

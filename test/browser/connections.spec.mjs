@@ -80,6 +80,38 @@ test('acceptance 3: Test and a shell go through a real nginx', async ({
   }
 });
 
+test("signing in and a shell pass a real nginx's basic auth", async ({
+  page,
+  openApp,
+  startCluster,
+}) => {
+  test.skip(!hasNginx() && !process.env.CI, 'nginx is not installed');
+  const cluster = await startCluster();
+  const proxy = await startProxyFromManual(cluster, { basicAuth: 'gate:open sesame' });
+  try {
+    await openApp([
+      demoConnection(cluster, 'root', {
+        host: '127.0.0.1',
+        port: proxy.port,
+        pathPrefix: '/pve',
+        certFingerprint: proxy.fingerprint,
+      }),
+    ]);
+    await card(page).tap();
+    await expect(text(page, 'A gateway blocks the request')).toBeVisible();
+    await tap(page, 'Edit connection');
+    await tap(page, 'Add header');
+    await page.getByRole('radio', { name: 'Basic auth' }).tap();
+    await fill(page, { 'Gateway username': 'gate', 'Gateway password': 'open sesame' });
+    await tap(page.getByRole('dialog'), 'Add');
+    await tap(page, 'Save');
+    await tap(page, 'Terminal on atlas');
+    await (await terminalOf(page)).atPrompt();
+  } finally {
+    await proxy.close();
+  }
+});
+
 test('a pasted address and token fill their fields and connect', async ({
   page,
   openApp,

@@ -33,6 +33,50 @@ test('adding a connection', async ({ page, openApp, startCluster, shoot }) => {
   await shoot('connections-form-token');
 });
 
+test('realms, gateway headers and a new address', async ({
+  page,
+  openApp,
+  startCluster,
+  shoot,
+}) => {
+  const cluster = await startCluster();
+  const moreRealms = [
+    { realm: 'corp.local', type: 'ad', comment: 'Office directory' },
+    { realm: 'sso', type: 'openid' },
+  ];
+  cluster.faults.add({ on: /access\/domains/, edit: (realms) => [...realms, ...moreRealms] });
+  await openApp([demoConnection(cluster, 'root', { realm: 'sso' })]);
+  await chooseFromMenu(page, 'Edit');
+  await tap(page, 'Test');
+  await text(page, 'This realm uses OpenID').waitFor();
+  await shoot('connections-form-openid');
+  await tap(page, 'Choose a realm');
+  await shoot('connections-realms');
+  await page.getByRole('radio', { name: 'corp.local' }).tap();
+
+  await tap(page, 'Add header');
+  await fill(page, { 'Header name': 'Cookie' });
+  await tap(page.getByRole('dialog'), 'Add');
+  await shoot('connections-header-error');
+  await fill(page, { 'Header name': 'CF-Access-Client-Id: 0123456789.access' });
+  await page.getByRole('radio', { name: 'Basic auth' }).tap();
+  await shoot('connections-header-basic-auth');
+  await page.getByRole('radio', { name: 'Header', exact: true }).tap();
+  await tap(page.getByRole('dialog'), 'Add');
+  await fill(page, { Host: '127.0.0.1' });
+  await button(page, 'Save').scrollIntoViewIfNeeded();
+  await shoot('connections-form-new-address');
+});
+
+test('a certificate that is no longer trusted', async ({ page, openApp, startCluster, shoot }) => {
+  await openApp([
+    demoConnection(await startCluster(), 'root', { certFingerprint: null, trustedByPhone: true }),
+  ]);
+  await card(page).tap();
+  await text(page, 'The certificate has changed').waitFor();
+  await shoot('sign-in-certificate-no-longer-trusted');
+});
+
 test('the list', async ({ page, openApp, startCluster, shoot }) => {
   const cluster = await startCluster();
   const name = 'Frankfurt production cluster, second row';

@@ -14,7 +14,7 @@ const env = { ...process.env, PATH: `${process.env.PATH}${path.delimiter}/usr/sb
 export const hasNginx = () => !spawnSync('nginx', ['-v'], { env }).error;
 
 /** A real nginx on loopback in front of a demo cluster, set up with the manual's own example. */
-export async function startProxyFromManual(cluster) {
+export async function startProxyFromManual(cluster, { basicAuth } = {}) {
   const [, example] = /```nginx\n([^`]+)```/.exec(await readFile('docs/connecting.md', 'utf8'));
   const { key, cert, fingerprint } = await (await createAuthority()).issue();
   const folder = await mkdtemp(path.join(tmpdir(), 'quorate-nginx-'));
@@ -23,6 +23,7 @@ export async function startProxyFromManual(cluster) {
 
   const temporaryPaths = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'];
   await writeFile(path.join(folder, 'server.pem'), `${key}\n${cert}`);
+  await writeFile(path.join(folder, 'users'), basicAuth?.replace(':', ':{PLAIN}') ?? '');
   await writeFile(
     path.join(folder, 'nginx.conf'),
     `daemon off; master_process off; pid nginx.pid; error_log stderr; events {}
@@ -32,6 +33,7 @@ export async function startProxyFromManual(cluster) {
       server {
         listen 127.0.0.1:${port} ssl;
         ssl_certificate server.pem; ssl_certificate_key server.pem;
+        auth_basic ${basicAuth ? 'gateway' : 'off'}; auth_basic_user_file users;
         ${example.replace(/(?<=proxy_pass https:\/\/)[^/]+/, `127.0.0.1:${cluster.port}`)}
       }
     }`,

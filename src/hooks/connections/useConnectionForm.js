@@ -22,6 +22,8 @@ import { setConnectionStatus } from '@/src/stores/connectionStatuses';
 
 const TESTED_FIELDS = ['host', 'port', 'pathPrefix', 'tokenId', 'tokenSecret'];
 
+const countAts = (text) => text.split('@').length - 1;
+
 /** A test's outcome is shown only while these stay as they were. */
 const testedPart = (values) =>
   JSON.stringify([
@@ -73,27 +75,31 @@ export function useConnectionForm({ connectionId, twinOf }, onInvalid) {
     if (Object.keys(errors).length > 0) form.trigger(Object.keys(errors));
   }
 
-  function tidy(names = PASTE_TARGETS) {
+  function changeNotingSplit(fields) {
     const typed = form.getValues('username');
-    const isSplit = typed === lastSplit.current.username;
+    change(fields);
+    const { username, realm } = form.getValues();
+    if (username !== typed)
+      lastSplit.current = { username, realm, exact: countAts(typed) > countAts(username) };
+  }
+
+  function tidy(names = PASTE_TARGETS) {
+    const isSplit = form.getValues('username') === lastSplit.current.username;
     const untidy = names.filter((name) => name !== 'username' || !isSplit);
-    change(spreadPasted(form.getValues(), untidy, realms));
+    changeNotingSplit(spreadPasted(form.getValues(), untidy, realms));
 
     const { username, realm } = form.getValues();
-    if (username === typed && realm !== lastSplit.current.realm)
-      change({ ...splitAtRealm(username, [{ name: realm }]) });
-    if (form.getValues('username') !== typed)
-      lastSplit.current = {
-        username: form.getValues('username'),
-        realm,
-        exact: typed.split('@').length > 2,
-      };
+    if (realm !== lastSplit.current.realm)
+      changeNotingSplit({ ...splitAtRealm(username, [{ name: realm }]) });
   }
 
   function matchRealms(known) {
     const { username, realm } = form.getValues();
     const isExact = lastSplit.current.exact && lastSplit.current.username === username;
-    change({ realm: spelledAsIn(known, realm), ...(!isExact && splitAtRealm(username, known)) });
+    changeNotingSplit({
+      realm: spelledAsIn(known, realm),
+      ...(!isExact && splitAtRealm(username, known)),
+    });
   }
 
   async function runTest() {

@@ -129,3 +129,15 @@ test('recovery keys are read as people copy them', () => {
   expect(tidyRecoveryKey('“3. 0a1b-2c3d-\u200B4e5f-6a7b”')).toBe('0a1b-2c3d-4e5f-6a7b');
   expect(tidyRecoveryKey('123456')).toBeNull();
 });
+
+test.each(['name', 'host', 'pathPrefix', 'username', 'realm', 'tokenId', 'tokenSecret'])(
+  'a megabyte in %s is refused with its limit',
+  (name) => {
+    for (const filler of ['a', ' ', '/']) {
+      const { error } = parse({ ...(name in token && token), [name]: `/a${filler.repeat(1e6)}a` });
+      expect(error.issues).toMatchObject([
+        { path: [name], message: expect.stringMatching(/^Use at most \d+ characters/) },
+      ]);
+    }
+  },
+);
