@@ -1,5 +1,5 @@
-import { button, expect, tap, test, text } from '../support/browser.mjs';
 import { enterCluster } from '../../dev/drive.mjs';
+import { button, expect, tap, test, text } from '../support/browser.mjs';
 import { openShell } from '../support/terminal.mjs';
 
 let terminal;
@@ -106,6 +106,34 @@ test('Find starts at the newest match and steps both ways', async ({ page }) => 
   await terminal.shows('fault-3');
   await page.getByRole('textbox', { name: 'Find' }).fill('absent');
   await expect(text(page, 'No match')).toBeVisible();
+});
+
+test('Find counts a line of 450 KB, and follows live output', async ({ page }) => {
+  await terminal.run(
+    "clear; yes 123456789Z | head -45000 | tr -d '\\n'; while sleep 0.2; do printf Q; done",
+  );
+  await terminal.shows(/Q\n?Q/);
+  await tap(page, 'More');
+  await tap(page, 'Find');
+  const field = page.getByRole('textbox', { name: 'Find' });
+  await field.fill('9z');
+  await expect(text(page, /^45,?000 of 45,?000$/)).toBeVisible();
+
+  await field.fill('q');
+  const tally = async () =>
+    (await text(page, /^\d{1,3} of \d{1,3}$/).innerText()).split(' of ').map(Number);
+  const [current, count] = await tally();
+  await expect.poll(async () => (await tally())[1]).toBeGreaterThan(count);
+  expect((await tally())[0]).toBe(current);
+  expect(current).toBeGreaterThan(0);
+  await expect(terminal.frame.locator('.matches .current')).toHaveCount(1);
+});
+
+test('the shell goes on after endless accents and huge repeat counts', async () => {
+  await terminal.run(
+    String.raw`printf e; yes $'\u0301' | head -100000 | tr -d '\n'; printf 'x\e[2000000000%s' b S L; echo; echo fin$((1))`,
+  );
+  await terminal.shows(/fin1\nroot@atlas:~#$/);
 });
 
 test('rotating and pinching tell the server, and the size of type is remembered', async ({

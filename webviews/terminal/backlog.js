@@ -1,3 +1,4 @@
+import { createSplitter } from './pieces';
 import { thin } from './thinning';
 
 // Painting costs more than parsing, so a backlog is drawn in few, large slices.
@@ -26,6 +27,7 @@ const lastModeSwitches = (text) =>
  * up on the node: it thins what cannot matter, and past a limit skips ahead, writing `gapMark()`.
  */
 export function createBacklog(terminal, gapMark) {
+  const split = createSplitter(terminal);
   // Strings of bytes, and functions that give text when their turn comes.
   let entries = [];
   let entryBytes = 0;
@@ -52,7 +54,7 @@ export function createBacklog(terminal, gapMark) {
   }
 
   function takeSlice(most) {
-    if (typeof entries[0] === 'function') return entries.shift()() ?? '';
+    if (typeof entries[0] === 'function') return [entries.shift()() ?? ''];
     const slice = (entries[0] ?? open).slice(0, most);
     if (entries.length === 0) {
       open = open.slice(most);
@@ -61,7 +63,7 @@ export function createBacklog(terminal, gapMark) {
       entries[0] = entries[0].slice(most);
       if (!entries[0]) entries.shift();
     }
-    return toBytes(slice);
+    return split(slice).map(toBytes);
   }
 
   function writeNext() {
@@ -75,7 +77,9 @@ export function createBacklog(terminal, gapMark) {
       setTimeout(writeNext, FLOOD_OVER_AFTER_MS / 3);
     } else {
       drawnAt = now;
-      terminal.write(takeSlice(flooding ? GLIMPSE.bytes : SLICE_BYTES), writeNext);
+      const pieces = takeSlice(flooding ? GLIMPSE.bytes : SLICE_BYTES);
+      for (const piece of pieces.slice(0, -1)) terminal.write(piece);
+      terminal.write(pieces.at(-1), writeNext);
     }
   }
 

@@ -30,6 +30,8 @@ export function createTab(stage, look) {
   // No clipboard addon is loaded, so output can neither read nor write the clipboard.
   const terminal = new Terminal({
     allowProposedApi: true,
+    // Logging each bad sequence of a binary file would take seconds.
+    logLevel: 'off',
     scrollback: SCROLLBACK_LINES,
     fontFamily: '"JetBrains Mono", monospace',
     ...optionsFrom(look),

@@ -10,7 +10,7 @@ const OVERDUE_AFTER_ROUND_TRIPS = 1.3;
 const MOST_PENDING_KEYS = 200;
 // When an echo could be chance, such as a command from the history that begins like the password.
 const LETTERS_TO_RULE_OUT_CHANCE = 4;
-// These can leave a prompt that looks the same and does not echo.
+// These can leave a prompt that looks the same and does not echo, so their Enter stays pending.
 const MAY_TURN_ECHO_OFF = /\b(stty|read)\b/;
 
 /**
@@ -106,10 +106,11 @@ export function createPredictor(terminal, now = () => performance.now()) {
     /** Answers one Enter. Any other, such as the one after a password, stays unanswered. */
     onCommand(command) {
       const submitted = pending.findIndex(maySubmit);
-      if (submitted < 0 || MAY_TURN_ECHO_OFF.test(command)) return;
+      if (submitted < 0) return;
       const predictable = pending.findIndex((key) => !isPredictable(key));
       const { head } = pending.slice(0, predictable).reduce(applyKey, line);
-      if (command.startsWith(head)) pending = pending.slice(submitted + 1);
+      if (!command.startsWith(head)) return;
+      pending = pending.slice(MAY_TURN_ECHO_OFF.test(command) ? submitted : submitted + 1);
     },
   });
 
