@@ -37,5 +37,9 @@ export default defineConfig({
     actionTimeout: 20_000,
     permissions: ['clipboard-read', 'clipboard-write'],
   },
-  projects: [{ name: 'browser', testDir: 'test/browser' }, ...looks],
+  projects: [
+    { name: 'browser', testDir: 'test/browser' },
+    { name: 'webkit', testDir: 'test/webkit' },
+    ...looks,
+  ],
 });
