@@ -190,9 +190,11 @@ test('Remember password stays on after a saved password was refused', async () =
 
 test('the form says what a new address would remove', async () => {
   await edit({ hasSecret: true, certFingerprint: FINGERPRINT });
-  expect(shown()).not.toContain('Saving removes');
+  expect(shown()).not.toContain('Saving will remove');
   await fill('Host', 'other.test');
-  expect(shown()).toMatch(/Saving removes\nThe saved password.*\nThe accepted certificate/);
+  expect(shown()).toMatch(
+    /Saving will remove:\n• The saved password.*\n• The accepted certificate/,
+  );
 });
 
 test('a header pasted as one line passes a gateway, and is stored only as a secret', async () => {
