@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { onMissingString } from '@/dev/app/missingStrings';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -48,3 +49,7 @@ for (const level of ['warn', 'error']) {
     /not wrapped in act|^InteractionManager has been deprecated/.test(message) ||
     print(message, ...rest);
 }
+
+const missingStrings = [];
+onMissingString((key) => missingStrings.push(key));
+afterEach(() => expect(missingStrings.splice(0)).toEqual([]));
