@@ -1,14 +1,17 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { finishDeletions } from '@/src/actions/connections/editConnections';
 import { checkTickets } from '@/src/actions/connections/tickets';
+import { checkScreenLock, lockAtLaunch, startAppLock } from '@/src/actions/lock/appLock';
 import { adoptCachedEntitlement, recheckPro } from '@/src/actions/pro/purchases';
 import { eraseSavedData, loadSavedData } from '@/src/actions/settings/savedData';
 import { forgetTasks } from '@/src/actions/tasks/followTask';
 import { checkShells, closeShellsOf, resumeFailedShells } from '@/src/actions/terminal/shells';
 import { watchForeground, watchOnline } from '@/src/device/connectivity';
 import { forgetHeaders } from '@/src/device/extraHeaders';
+import { isInUse } from '@/src/domain/appLock';
 import { changeOf } from '@/src/domain/connection';
 import { dropServerData, queryClient } from '@/src/proxmox/queryClient';
+import { useAppLock } from '@/src/stores/appLock';
 import { useConnections } from '@/src/stores/connections';
 import { forgetConnectionStatus, setConnectionStatus } from '@/src/stores/connectionStatuses';
 import { forgetGuestStates } from '@/src/stores/freshGuestStates';
@@ -35,9 +38,9 @@ const FORGET_LOGIN = [
 
 /** What happens, in order, on each event. The events of a connection pass its id. */
 const STEPS = {
-  launch: [adoptCachedEntitlement, recheckPro, finishDeletions],
+  launch: [lockAtLaunch, adoptCachedEntitlement, recheckPro, finishDeletions],
   // Timers stop in the background.
-  foreground: [checkTickets, recheckPro, checkShells],
+  foreground: [checkScreenLock, checkTickets, recheckPro, checkShells],
   networkChange: [checkShells],
   minute: [checkTickets],
 
@@ -93,10 +96,10 @@ export function startLifecycle() {
     useSessions.subscribe(onSessions),
     onlineManager.subscribe(() => run('networkChange')),
     watchOnline((online) => onlineManager.setOnline(online)),
-    watchForeground((inFront) => {
-      focusManager.setFocused(inFront);
-      if (inFront) run('foreground');
-    }),
+    startAppLock(),
+    // Nothing is polled in the background or behind the lock.
+    useAppLock.subscribe(({ phase }) => focusManager.setFocused(isInUse(phase))),
+    watchForeground((inFront) => inFront && run('foreground')),
   ];
   return () => undo.forEach((step) => step());
 }

@@ -4,8 +4,10 @@ import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { openSavedData, startLifecycle } from '@/src/actions/lifecycle';
 import { Toast } from '@/src/components/kit';
+import { useAppLock } from '@/src/stores/appLock';
 import { useSavedData } from '@/src/stores/savedData';
 import { fontFiles } from '@/src/theme/fontFiles';
+import AppLock from './AppLock';
 import ErrorBoundary from './ErrorBoundary';
 import Providers from './Providers';
 import RootNavigator from './RootNavigator';
@@ -13,7 +15,9 @@ import SystemLook from './SystemLook';
 
 export default function App() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  const ready = useSavedData(({ loaded }) => loaded) && (fontsLoaded || Boolean(fontError));
+  const dataLoaded = useSavedData(({ loaded }) => loaded);
+  const lockDecided = useAppLock(({ phase }) => phase !== 'starting');
+  const ready = dataLoaded && lockDecided && (fontsLoaded || Boolean(fontError));
 
   useEffect(() => {
     openSavedData();
@@ -28,10 +32,12 @@ export default function App() {
     ready && (
       <Providers>
         <SystemLook />
-        <ErrorBoundary>
-          <RootNavigator />
-          <Toast />
-        </ErrorBoundary>
+        <AppLock>
+          <ErrorBoundary>
+            <RootNavigator />
+            <Toast />
+          </ErrorBoundary>
+        </AppLock>
       </Providers>
     )
   );

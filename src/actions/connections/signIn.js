@@ -1,3 +1,4 @@
+import { untilUnlocked } from '@/src/actions/lock/appLock';
 import { deleteSecret, readSecret, saveSecret } from '@/src/device/secrets';
 import { addressOf } from '@/src/domain/address';
 import { certificateFacts, sameAccess, secretKindOf, usesToken } from '@/src/domain/connection';
@@ -9,6 +10,7 @@ import { startSession } from '@/src/stores/sessions';
 import { noteSeen } from './lastSeen';
 
 export async function readSavedSecret(connection) {
+  await untilUnlocked();
   const secret = await readSecret(connection.id, secretKindOf(connection)).catch(() => null);
   if (!secret) throw signInFailure(usesToken(connection) ? 'tokenLost' : 'passwordLost');
   return secret;
