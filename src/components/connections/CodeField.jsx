@@ -4,6 +4,9 @@ import OtpTextInput from 'react-native-otp-textinput';
 import { CODE_LENGTH, codeAfterInput } from '@/src/domain/secondFactor';
 import { fonts, radius, themedStyles, useTheme } from '@/src/theme';
 
+// Enough for a pasted message that has the code in it.
+const LONGEST_PASTE = 200;
+
 /**
  * Six boxes that act as one field. Left to itself the library keeps one digit of a paste, ignores
  * a paste with a space in it, and throws on Backspace after a skipped box.
@@ -21,15 +24,25 @@ export default function CodeField({ filled, invalid, onChange, onSubmit }) {
   });
 
   const nextBox = () => Math.min(code.current.length, CODE_LENGTH - 1);
-  const focusNextBox = () => boxes.current?.inputs[nextBox()].focus();
 
-  function show(next) {
+  function keep(next) {
     code.current = next;
-    boxes.current.setValue(next);
     onChange(next);
   }
 
-  const take = (text, index) => show(codeAfterInput(code.current, text, index));
+  function rewrite(next) {
+    keep(next);
+    // The library focuses the box of the last character, and draws nothing for a line break.
+    boxes.current.setValue(`${next}\n`.slice(0, CODE_LENGTH));
+  }
+
+  function take(text, index) {
+    const next = codeAfterInput(code.current, text, index);
+    // The library has shown this digit and moves the focus itself. A second move upsets keyboards.
+    const typedDigit = text.length === 1 && index === code.current.length && next[index] === text;
+    if (typedDigit) keep(next);
+    else rewrite(next);
+  }
 
   return (
     <OtpTextInput
@@ -41,20 +54,20 @@ export default function CodeField({ filled, invalid, onChange, onSubmit }) {
       keyboardType="number-pad"
       keyboardAppearance={dark ? 'dark' : 'light'}
       inputCount={CODE_LENGTH}
-      maxLength={undefined}
+      maxLength={LONGEST_PASTE}
       maxFontSizeMultiplier={1.4}
       tintColor={borders}
       offTintColor={borders}
       containerStyle={styles.row}
       textInputStyle={styles.box}
       handleCellTextChange={take}
-      handleTextChange={focusNextBox}
-      onFocus={focusNextBox}
+      // While all are empty, the library goes back to the first box itself.
+      onFocus={() => code.current && boxes.current.inputs[nextBox()].focus()}
       onChange={({ nativeEvent: { text } }) => /[^\da-z]/i.test(text) && take(text, nextBox())}
       onKeyPress={({ nativeEvent: { key } }) => {
         // In a filled box, Backspace arrives as a change of text instead.
         if (key === 'Backspace' && code.current.length < CODE_LENGTH)
-          show(code.current.slice(0, -1));
+          rewrite(code.current.slice(0, -1));
       }}
       onSubmitEditing={onSubmit}
     />
