@@ -2,13 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 // Not among the app's own keys, so a purchase outlives Delete all data, as a store's record does.
 const OWNED = 'localBilling.owned';
-// Set it to 'cancelled' or 'pending' to end purchases that way, or to 'failed' to fail every call.
+// 'cancelled' or 'pending' ends purchases that way. 'failed' fails every call; 'silent' answers none.
 const PLAY = 'localBilling.play';
 
 async function reachStore() {
   const play = await AsyncStorage.getItem(PLAY);
   if (play === 'failed') throw new Error('The local store is set to fail');
-  return play;
+  return play === 'silent' ? new Promise(() => {}) : play;
 }
 
 async function getStatus() {

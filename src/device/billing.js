@@ -3,6 +3,7 @@ import { services } from './services';
 /**
  * The Billing contract. A build that sells Pro passes an implementation over its store's billing
  * to `launch({ billing })`. All three calls reject when the store fails or cannot be reached.
+ * They need no timeout: the app stops waiting after 30 s, and still takes a later answer.
  *
  * getStatus() → { pro, price }
  *   Asked at launch and on each return to the app, so it must never prompt. `pro: false` means that

@@ -1,14 +1,33 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Row, RowGroup, Screen, ScrollBody, Text } from '@/src/components/kit';
+import {
+  Button,
+  Card,
+  Row,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  showToast,
+  Text,
+} from '@/src/components/kit';
 import { nodeActionLooks } from '@/src/components/nodes/nodeActionLooks';
 import ProHero from '@/src/components/pro/ProHero';
 import PurchaseControls from '@/src/components/pro/PurchaseControls';
 import { useProStanding } from '@/src/hooks/pro/useProStanding';
 
-export default function PaywallScreen({ navigation }) {
+/** With the `returnWithPro` param it closes by itself once Pro is active: see useProGate. */
+export default function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation();
   const standing = useProStanding();
   const leave = () => navigation.goBack();
+  const done = standing === 'active' && route.params?.returnWithPro;
+
+  useEffect(() => {
+    if (!done) return;
+    showToast(t('pro.nowActive'), 'good');
+    navigation.goBack();
+  }, [done, navigation, t]);
+
   return (
     <Screen title={t('pro.title')} onBack={leave}>
       <ScrollBody narrow>

@@ -49,16 +49,18 @@ test('each end of a purchase has its message, and buying runs nothing', async ({
   for (const [played, storeCall, message] of [
     ['purchased', 'Restore', 'Nothing to restore'],
     ['failed', 'Restore', 'Could not check your purchases'],
-    ['failed', 'Buy', 'The purchase did not go through'],
+    ['failed', 'Buy', 'The purchase failed'],
     ['cancelled', 'Buy', 'Purchase cancelled'],
     ['pending', 'Buy', 'The purchase is pending'],
-    ['purchased', 'Buy', 'Thank you for buying Pro'],
+    ['pending', 'Restore', 'The purchase is pending'],
+    ['purchased', 'Buy', 'Pro is active'],
   ]) {
     await playAtStore(page, played);
     await tap(page, storeCall);
     await expectText(page, message);
   }
-  await tap(page, 'Continue');
+  await expect(question(page)).toContainText('Reboot atlas?');
+  await tap(page, 'Cancel');
   await expect(button(page, 'Node actions')).not.toContainText('Pro');
 
   await chooseNodeAction(page, 'Stop all');

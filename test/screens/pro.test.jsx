@@ -33,13 +33,10 @@ test('a build without billing says so, and sells nothing', async () => {
   expect(nodeWrites(standIn)).toEqual([]);
 });
 
-test('Pro is bought, and a node rebooted', async () => {
+test('buying Pro leads on to the action that was asked for', async () => {
   const standIn = await openNode({ billing, replies: { 'POST /nodes/pve1/status': null } });
-  await choose('Reboot');
-  await pressAndSettle('Buy');
-  await press('Continue');
-
   await choose('Stop all');
+  await pressAndSettle('Buy');
   await see('Will stop 1 guest');
   await press('Cancel');
 
@@ -51,13 +48,29 @@ test('Pro is bought, and a node rebooted', async () => {
   expect(nodeWrites(standIn)).toMatchObject([{ params: { command: 'reboot' } }]);
 });
 
-test('Settings show the version and licences, and delete all data', async () => {
+test('an action given up at the paywall does not come back with a later purchase', async () => {
+  await openNode({ billing });
+  await choose('Reboot');
+  await see('Unlock node actions');
+  await press('Back');
+  await choose('Stop all');
+  await pressAndSettle('Buy');
+  await screen.findByRole('button', { name: 'Cancel' });
+  expect(screen.queryByLabelText('Node name')).toBeNull();
+});
+
+test('Settings show the version, privacy policy and licences, and delete all data', async () => {
   await renderApp();
   await press('Settings');
   await see('Version 1.2.3');
   await press('Open-source licences');
   await see(/MPL-2\.0.*github\.com\/novnc\/noVNC/);
-  await see('@expo-google-fonts/inter');
+  await press(/^@expo-google-fonts\/inter/);
+  await see(/^SIL OPEN FONT LICENSE/);
+  await press('Back');
+  await press('Back');
+  await press('Privacy policy');
+  await see('This build of Quorate sends no crash reports.');
   await press('Back');
 
   await press('Delete all data');

@@ -22,10 +22,14 @@ test('the paywall and node actions', async ({ page, startCluster, enter, shoot }
   await playAtStore(page, 'failed');
   await tap(page, 'Buy');
   await shoot('paywall-failed');
+  await playAtStore(page, 'pending');
+  await tap(page, 'Buy');
+  await shoot('paywall-pending');
   await playAtStore(page, 'purchased');
   await tap(page, 'Buy');
+  await question(page).waitFor();
   await shoot('paywall-bought');
-  await tap(page, 'Continue');
+  await tap(page, 'Cancel');
 
   for (const action of ['Start all', 'Stop all']) {
     await chooseNodeAction(page, action);
@@ -82,13 +86,23 @@ test('Settings', async ({ page, startCluster, enter, shoot }) => {
   await shoot('settings-delete');
   await tap(page, 'Cancel');
   await shoot('settings-end');
+  await tap(page, 'Privacy policy');
+  await shoot('settings-privacy');
+  await tap(page, 'Back');
   await tap(page, 'Open-source licences');
   await shoot('settings-licences');
+  await row(page, '@babel/runtime').tap();
+  await shoot('settings-licence');
 
   await playAtStore(page, 'failed');
   await page.clock.install({ time: Date.now() + 8 * 24 * 3_600_000 });
   await page.reload();
   await tap(page, 'Settings');
-  await text(page, 'Pro needs confirming').waitFor();
+  await text(page, 'The store must confirm Pro').waitFor();
   await shoot('settings-pro-lapsed');
+  await playAtStore(page, 'silent');
+  await tap(page, 'Restore');
+  await page.clock.fastForward(30_000);
+  await text(page, 'The store has not answered').waitFor();
+  await shoot('settings-store-silent');
 });

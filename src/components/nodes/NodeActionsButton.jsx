@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, MenuSheet, useSheet } from '@/src/components/kit';
 import ProPill from '@/src/components/pro/ProPill';
+import { useProGate } from '@/src/hooks/pro/useProGate';
 import { useProStanding } from '@/src/hooks/pro/useProStanding';
 import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
 import { useRefresh } from '@/src/hooks/server/useRefresh';
@@ -14,7 +14,7 @@ import NodeActionQuestion from './NodeActionQuestion';
 /** `actions` comes from useNodeActions. */
 export default function NodeActionsButton({ node, actions }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const withPro = useProGate();
   const locked = useProStanding() !== 'active';
   const lacks = useLacksPrivilege();
   const refresh = useRefresh();
@@ -22,13 +22,19 @@ export default function NodeActionsButton({ node, actions }) {
   const question = useSheet();
   const pill = locked && <ProPill />;
 
+  function ask(action) {
+    // Buying Pro can take minutes.
+    if (locked) refresh();
+    question.show(action);
+  }
+
   const items = Object.entries(nodeActionLooks).map(([action, looks]) => ({
     ...looks,
     label: t(`nodeActions.${action}.label`),
     subtitle: t(`nodeActions.${action}.purpose`),
     trailing: pill,
     disabled: !actions.possible,
-    onPress: () => (locked ? navigation.navigate('Paywall') : question.show(action)),
+    onPress: () => withPro(() => ask(action)),
     ...(lacks(nodeActionPrivileges[action]) && {
       subtitle: t('errors.forbidden.lacks', { privilege: nodeActionPrivileges[action] }),
       disabled: true,

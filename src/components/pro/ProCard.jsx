@@ -7,7 +7,7 @@ import { useProStanding } from '@/src/hooks/pro/useProStanding';
 import { size } from '@/src/theme';
 import PurchaseControls from './PurchaseControls';
 
-const tones = { active: 'good', lapsed: 'warning' };
+const tones = { active: 'good', pending: 'accent', lapsed: 'warning' };
 
 export default function ProCard() {
   const { t } = useTranslation();

@@ -9,6 +9,7 @@ const tones = {
   restored: 'good',
   active: 'good',
   pending: 'accent',
+  noAnswer: 'warning',
   cancelled: 'accent',
   nothingToRestore: 'warning',
   lapsed: 'warning',
@@ -18,30 +19,31 @@ const tones = {
 };
 
 /**
- * The price, Buy and Restore, and what came of them. A child is one more button.
- * `brief` leaves an active status unsaid.
+ * The price, Buy and Restore, and their result. A child is one more button.
+ * `brief` shows no notice for an active status.
  */
 export default function PurchaseControls({ standing, brief = false, children }) {
   const { t } = useTranslation();
   const { price, storeCall } = usePro();
   const [outcome, setOutcome] = useState(null);
-  const forSale = standing === 'free' || standing === 'unavailable';
+  const forSale = ['free', 'pending', 'unavailable'].includes(standing);
   const priceMissing = standing === 'free' && !price;
 
   useEffect(() => {
     if (priceMissing) recheckPro();
   }, [priceMissing]);
 
-  // An outcome such as "pending" stops being true when the standing moves on by itself.
+  // An outcome stops being true when the status changes.
   const fresh = outcome?.standing === standing && outcome.name;
   const notice = fresh || (brief && standing === 'active' ? null : standing);
+  const showOutcome = (name) => setOutcome({ name, standing: selectStanding(usePro.getState()) });
   const buttonFor = (name) => ({
     label: t(`pro.${name}`),
     busy: storeCall === name,
     disabled: Boolean(storeCall) || standing === 'unavailable',
-    async onPress() {
+    onPress() {
       setOutcome(null);
-      setOutcome({ name: await askStore(name), standing: selectStanding(usePro.getState()) });
+      askStore(name, showOutcome).then(showOutcome);
     },
   });
 

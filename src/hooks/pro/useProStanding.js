@@ -4,7 +4,7 @@ import { useNow } from '@/src/hooks/server/useNow';
 import { useOnline } from '@/src/hooks/server/useOnline';
 import { selectStanding, usePro } from '@/src/stores/pro';
 
-/** 'free', 'active', 'lapsed' or 'unavailable'. A status that runs out is taken to the store. */
+/** 'free', 'pending', 'active', 'lapsed' or 'unavailable'. Asks the store again when Pro lapses. */
 export function useProStanding() {
   useNow(60_000);
   const standing = usePro((state) => selectStanding(state));

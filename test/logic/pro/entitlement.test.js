@@ -109,7 +109,6 @@ test('a store that never answers holds up neither the launch nor Pro', async () 
 
 test.each([
   ['buy', 'cancelled', 'cancelled'],
-  ['buy', 'pending', 'pending'],
   ['buy', 'failed', 'buyFailed'],
   ['restore', 'failed', 'restoreFailed'],
   ['restore', 'purchased', 'nothingToRestore'],
@@ -117,6 +116,65 @@ test.each([
   await play(played);
   expect(await askStore(storeCall)).toBe(outcome);
   expect(standing()).toBe('free');
+});
+
+describe('a pending purchase', () => {
+  beforeEach(async () => {
+    await play('pending');
+    expect(await askStore('buy')).toBe('pending');
+  });
+
+  test('is what Restore reports, also after a restart', async () => {
+    expect(await launchAfter(DAY)).toBe('pending');
+    expect([await askStore('restore'), hasPro()]).toEqual(['pending', false]);
+  });
+
+  test('gives Pro once it is paid, and does not come back after a refund', async () => {
+    await AsyncStorage.setItem('localBilling.owned', '1');
+    expect(await launchAfter(MINUTE)).toBe('active');
+    await AsyncStorage.removeItem('localBilling.owned');
+    expect(await launchAfter(2 * MINUTE)).toBe('free');
+  });
+
+  test('is forgotten when the store would have given up', async () => {
+    expect(await launchAfter(3 * DAY)).toBe('free');
+    expect(await askStore('restore')).toBe('nothingToRestore');
+  });
+});
+
+describe('a store call that does not answer', () => {
+  const onLateOutcome = jest.fn();
+
+  /** Resolves with the function that answers the call late. */
+  async function waitInVain(storeCall) {
+    let answer;
+    services.billing = { [storeCall]: () => new Promise((resolve) => (answer = resolve)) };
+    const outcome = askStore(storeCall, onLateOutcome);
+    await pass(30_000);
+    expect(await outcome).toBe('noAnswer');
+    services.billing = billing;
+    return (value) => (answer(value), pass(0));
+  }
+
+  test.each(['buy', 'restore'])('%s can be tried again after 30 s', async (storeCall) => {
+    await waitInVain(storeCall);
+    expect(await askStore('buy')).toBe('purchased');
+  });
+
+  test('a slow payment still gives Pro', async () => {
+    const answer = await waitInVain('buy');
+    await recheckPro();
+    await answer('purchased');
+    expect(standing()).toBe('active');
+    expect(onLateOutcome).toHaveBeenLastCalledWith('purchased');
+  });
+
+  test('a late Restore does not undo a purchase made since', async () => {
+    const answer = await waitInVain('restore');
+    await askStore('buy');
+    await answer({ pro: false });
+    expect(standing()).toBe('active');
+  });
 });
 
 test('a second tap starts no second purchase', async () => {
