@@ -1,3 +1,4 @@
+import { requireOptionalNativeModule } from 'expo';
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -5,6 +6,12 @@ import { WebView } from 'react-native-webview';
 // Any other origin would be handed to the phone's browser before it could be refused below.
 const ALL_ORIGINS = ['*'];
 const onlyOwnPage = ({ url }) => url === 'about:blank';
+// The library warns whenever it is given a new array.
+const NO_DETECTORS = ['none'];
+
+// The page types through a password field, which Android would offer to a password manager.
+const turnOffAutofill = ({ nativeEvent }) =>
+  requireOptionalNativeModule('NoAutofill')?.exclude(nativeEvent.target);
 
 /**
  * Hosts a bundled page. Its ref has `send(message)` and `focus()`. `onMessage` gets the page's
@@ -50,6 +57,7 @@ export default function WebPage({ ref, html, label, hidden = false, onMessage })
         originWhitelist={ALL_ORIGINS}
         onShouldStartLoadWithRequest={onlyOwnPage}
         onMessage={({ nativeEvent }) => onMessage(JSON.parse(nativeEvent.data))}
+        onLoad={turnOffAutofill}
         onTouchStart={() => (touched.current = true)}
         onRenderProcessGone={replacePage}
         onContentProcessDidTerminate={replacePage}
@@ -63,7 +71,7 @@ export default function WebPage({ ref, html, label, hidden = false, onMessage })
         setBuiltInZoomControls={false}
         automaticallyAdjustContentInsets={false}
         allowsLinkPreview={false}
-        dataDetectorTypes={['none']}
+        dataDetectorTypes={NO_DETECTORS}
         saveFormDataDisabled
       />
       {Platform.OS === 'android' && !hidden && (

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import TerminalLayer from '@/src/components/terminal/TerminalLayer';
 import ConnectionFormScreen from '@/src/screens/ConnectionFormScreen';
 import ConnectionsScreen from '@/src/screens/ConnectionsScreen';
+import KeyBarScreen from '@/src/screens/KeyBarScreen';
 import LicenceScreen from '@/src/screens/LicenceScreen';
 import LicencesScreen from '@/src/screens/LicencesScreen';
 import PaywallScreen from '@/src/screens/PaywallScreen';
@@ -56,6 +57,7 @@ export default function RootNavigator() {
             options={{ animation: 'none' }}
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="KeyBar" component={KeyBarScreen} />
           <Stack.Screen name="Snippets" component={SnippetsScreen} />
           <Stack.Screen name="SnippetForm" component={SnippetFormScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />

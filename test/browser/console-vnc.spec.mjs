@@ -44,6 +44,13 @@ test('a VM is typed into with a token, behind a path prefix', async ({
   await tap(page.getByRole('dialog'), 'Paste');
   await shows(/\nOne\n.*echo Two\nTwo\n.*#$/);
 
+  await viewer.paste(`echo $((6*7)) # ${'Pass'.repeat(10)}`);
+  await expect(text(page, 'Typing the pasted text')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await shows(/(Pass){10}\n42\n.*#$/);
+
+  await viewer.type('ü');
+  await expect(text(page, 'a US keyboard has no “ü”')).toBeVisible();
   await viewer.paste('naïve');
   await expect(text(page, 'a US keyboard has no “ï”')).toBeVisible();
   await viewer.paste('x'.repeat(2000));
@@ -136,9 +143,11 @@ test('a dropped link returns with a new ticket, and no key is replayed', async (
   let restore;
   cluster.faults.add({ on: /vncproxy/, until: new Promise((resolve) => (restore = resolve)) });
   cluster.cutLinks();
-  await expect(text(page, 'The link dropped')).toBeVisible();
+  await expect(text(page, 'Connection lost')).toBeVisible();
   expect(await viewer.litPixels()).toBeGreaterThan(1000);
+  for (const key of ['Paste', 'Ctrl+Alt+Del']) await expect(button(page, key)).toBeDisabled();
   await viewer.type('lost');
+  await expect(text(page, 'Not sent:')).toBeVisible();
   restore();
 
   await viewer.connected();

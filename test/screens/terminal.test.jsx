@@ -44,7 +44,7 @@ test('key-bar presses and pasted text enter the page as data, and its input reac
   const hostile = '"});window.stolen=1;//</script>\\\u2028`${1}`';
   await press('Esc');
   await fromPage({ type: 'pasteRequest', text: hostile });
-  expect(toPage().slice(-2)).toEqual([
+  expect(toPage().filter(({ type }) => ['key', 'paste'].includes(type))).toEqual([
     { type: 'key', key: 'Escape' },
     { type: 'paste', text: hostile },
   ]);

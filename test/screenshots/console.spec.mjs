@@ -28,7 +28,7 @@ test("a VM's console", async ({ page, startCluster, enter, shoot }) => {
   await shoot('console-typing');
   cluster.faults.add({ on: /vncproxy/, hang: 'before' });
   cluster.cutLinks();
-  await expect(text(page, 'The link dropped')).toBeVisible();
+  await expect(text(page, 'Connection lost')).toBeVisible();
   await shoot('console-reconnecting');
   await page.context().setOffline(true);
   await shoot('console-offline');

@@ -71,6 +71,7 @@ await Promise.allSettled(
 
 listen({
   ...keyboard.handlers,
+  ...selection.handlers,
   look({ look }) {
     const { cursor: accent, background, foreground, yellow: match } = look.theme;
     for (const [name, color] of Object.entries({ accent, background, foreground, match }))
@@ -102,11 +103,7 @@ listen({
     keyboard.commit();
     tabs.active?.paste(text);
   },
-  readSelection({ purpose }) {
-    post('selected', { purpose, text: activeTerminal().getSelection() });
-    activeTerminal().clearSelection();
-  },
-  selectAll: () => activeTerminal().selectAll(),
+  type: ({ text }) => tabs.active?.type(text),
   find: (message) => tabs.active?.find(message),
   live: ({ id, live }) => tabs.get(id).echo.setLive(live),
   toBottom() {

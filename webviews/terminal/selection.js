@@ -1,6 +1,7 @@
 import { post } from '../shared/bridge';
 import { boxOf, cellAt, screenOf } from './geometry';
-import { wordAt } from './wordAt';
+import { lastOutput } from './lastOutput';
+import { lineAt, wordAt } from './wordAt';
 
 const EDGE_SCROLL_MS = 50;
 
@@ -26,7 +27,6 @@ function selectSpanning(terminal, cells) {
 /** Touch selection with two handles. The app draws the menu, where `selection` messages say. */
 export function createSelection(getTerminal) {
   let drag;
-  let hidden = false;
   let lastReport = 'null';
 
   function extendTo(point) {
@@ -70,9 +70,7 @@ export function createSelection(getTerminal) {
 
   function redraw() {
     const terminal = getTerminal();
-    const boxes =
-      (!hidden && terminal && selectedCells(terminal)?.map((cell) => boxOf(terminal, cell))) ||
-      undefined;
+    const boxes = terminal && selectedCells(terminal)?.map((cell) => boxOf(terminal, cell));
     handles.forEach((handle, end) => {
       handle.hidden = !boxes?.[end].visible;
       if (boxes)
@@ -87,12 +85,22 @@ export function createSelection(getTerminal) {
   return {
     redraw,
 
-    /** Find marks its match with xterm's selection, which needs no handles or menu. */
-    setHidden: (value) => (hidden = value),
+    handlers: {
+      readSelection({ purpose }) {
+        post('selected', { purpose, text: getTerminal().getSelection() });
+        getTerminal().clearSelection();
+      },
+      selectLine() {
+        const terminal = getTerminal();
+        const ends = selectedCells(terminal)?.flatMap((cell) => lineAt(terminal, cell));
+        if (ends) selectSpanning(terminal, ends);
+      },
+      selectAll: () => getTerminal().selectAll(),
+      readLastOutput: () => post('lastOutput', lastOutput(getTerminal().buffer.normal)),
+    },
 
     gestures: {
       hold(point) {
-        hidden = false;
         startDrag(wordAt(getTerminal(), cellAt(getTerminal(), point)));
         extendTo(point);
         // xterm reports no change when the same cells are selected again after being cleared.

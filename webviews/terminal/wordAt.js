@@ -19,3 +19,17 @@ export function wordAt({ cols, buffer: { active } }, cell) {
   }
   return [first, last];
 }
+
+/** The first and last cell of the whole line around a cell, however many rows it wraps over. */
+export function lineAt({ cols, buffer: { active } }, cell) {
+  let top = Math.floor(cell / cols);
+  let bottom = top;
+  while (top > 0 && active.getLine(top).isWrapped) top -= 1;
+  while (active.getLine(bottom + 1)?.isWrapped) bottom += 1;
+
+  const lastRow = active.getLine(bottom);
+  const isBlank = (content) => content.getWidth() > 0 && !content.getChars().trim();
+  let column = cols - 1;
+  while (column > 0 && isBlank(lastRow.getCell(column))) column -= 1;
+  return [top * cols, bottom * cols + column];
+}

@@ -1,6 +1,5 @@
 const [SHIFT, CONTROL, ALT] = [0xffe1, 0xffe3, 0xffe9];
 const F1 = 0xffbe;
-const UNICODE = 0x1000000;
 
 const NAMED = {
   Backspace: 0xff08,
@@ -26,10 +25,10 @@ const NAMED = {
 // QEMU presses the key that bears a symbol and nothing else, so "!" alone would arrive as "1".
 const SHIFTED = /^[A-Z~!@#$%^&*()_+{}|:"<>?]$/;
 
-function keysymOf(key) {
-  const code = key.codePointAt(0);
-  return NAMED[key] ?? (code > 0xff ? UNICODE + code : code);
-}
+/** QEMU drops a character that its keyboard layout lacks, and that is US English by default. */
+export const hasKey = (key) => key in NAMED || /^[ -~]$/.test(key);
+
+const keysymOf = (key) => NAMED[key] ?? key.charCodeAt(0);
 
 /** The keysyms to hold down, in order, for one press. */
 export const chordOf = ({ key, ctrl, alt, shift }) =>

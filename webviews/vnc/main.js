@@ -3,6 +3,7 @@ import './vnc.css';
 import { listen, post } from '../shared/bridge';
 import { watchGestures } from '../shared/gestures';
 import { createKeyboard } from '../shared/keyboard';
+import { hasKey } from './keysyms';
 import { createMouse } from './mouse';
 import { touchControls } from './touch';
 import { createTypist } from './typist';
@@ -26,7 +27,11 @@ const typist = createTypist({
 
 // Keys that cannot go now are dropped: sent late, they could land in anything.
 let live = false;
-const keyboard = createKeyboard((press) => live && typist.press(press));
+const keyboard = createKeyboard((press) => {
+  if (!live) post('notConnected');
+  else if (!hasKey(press.key)) post('noKey', { key: press.key });
+  else typist.press(press);
+});
 
 function setLive(now) {
   live = now;
@@ -78,8 +83,7 @@ listen({
     setLive(false);
     viewer.stop();
   },
-  type: ({ text }) =>
-    live ? typist.type(text) : post('typing', { done: 0, total: text.length, stopped: true }),
+  type: ({ text }) => (live ? typist.type(text) : post('notConnected')),
   stopTyping: typist.stopText,
   fit: view.fit,
 });

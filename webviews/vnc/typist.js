@@ -4,9 +4,12 @@ import { chordOf } from './keysyms';
 const MS_PER_KEY = 24;
 const REPORT_EVERY = 10;
 
+const interrupts = ({ key, ctrl, alt }) =>
+  key === 'Escape' || (ctrl && key.toLowerCase() === 'c') || (ctrl && alt && key === 'Delete');
+
 /**
- * Sends keys no faster than a guest takes them.
- * `onProgress({ done, total, stopped })` follows a text that is being typed.
+ * Sends keys and pasted text in order, no faster than a guest takes them.
+ * `onProgress({ done, total, stopped })` follows the pasted text.
  */
 export function createTypist({ sendKey, onProgress }) {
   let waiting = [];
@@ -28,7 +31,7 @@ export function createTypist({ sendKey, onProgress }) {
     chord.forEach((keysym) => sendKey(keysym, true));
     chord.reverse().forEach((keysym) => sendKey(keysym, false));
     timer = setTimeout(sendNext, chord.length * MS_PER_KEY);
-    if (press.ofText) count();
+    if (press.pasted) count();
   }
 
   function add(presses) {
@@ -36,9 +39,10 @@ export function createTypist({ sendKey, onProgress }) {
     if (!timer) sendNext();
   }
 
+  /** The keys behind the text go too: Enter must not send half a password or command. */
   function stopText() {
     if (!progress) return;
-    waiting = waiting.filter(({ ofText }) => !ofText);
+    waiting = [];
     onProgress({ ...progress, stopped: true });
     progress = undefined;
   }
@@ -47,14 +51,14 @@ export function createTypist({ sendKey, onProgress }) {
     stopText,
 
     press(press) {
-      stopText();
+      if (interrupts(press)) stopText();
       add([press]);
     },
 
     type(text) {
-      stopText();
-      const presses = [...text].map((key) => ({ key, ofText: true }));
-      progress = { done: 0, total: presses.length };
+      const presses = [...text].map((key) => ({ key, pasted: true }));
+      progress ??= { done: 0, total: 0 };
+      progress.total += presses.length;
       add(presses);
     },
 

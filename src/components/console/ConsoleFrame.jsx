@@ -10,12 +10,15 @@ export default function ConsoleFrame({ keyboard, children }) {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
 
-  // On Android a web view must put away its own keyboard.
+  // The keyboard makes way for a sheet, and comes back after it.
   const covered = useContext(CoveredBySheet);
-  const hideKeyboard = useEffectEvent(() => keyboard.setShown(false));
-  useEffect(() => {
-    if (covered) hideKeyboard();
-  }, [covered]);
+  const showKeyboard = useEffectEvent(() => keyboard.show());
+  const hideKeyboard = useEffectEvent(() => {
+    const wasInUse = keyboard.isInUse();
+    keyboard.hide();
+    return wasInUse;
+  });
+  useEffect(() => (covered && hideKeyboard() ? () => showKeyboard() : undefined), [covered]);
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.ground}>

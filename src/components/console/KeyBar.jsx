@@ -1,64 +1,76 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { keyNamed } from '@/src/console/shared/keyLayouts';
+import { useKeyLayout } from '@/src/hooks/console/useKeyLayout';
 import { size, space, themedStyles } from '@/src/theme';
 import KeyCap from './KeyCap';
+import KeyRows from './KeyRows';
+
+const SEND_NOTHING = ['nextPage', 'keyboard', 'compose', 'copyOutput'];
 
 // In a browser, a press would otherwise take the focus from the page.
 const keepFocus = (event) => event.preventDefault();
 
-/** The keys that a phone lacks. `keyboard` is usePageKeyboard's; `actions` are the screen's own. */
-export default function KeyBar({ layout, keyboard, actions }) {
+/**
+ * The keys that a phone lacks. `keyboard` is usePageKeyboard's; `actions` are the screen's own.
+ * While `disabled`, the keys that would send something are dimmed.
+ */
+export default function KeyBar({ substitutes, keyboard, actions, disabled }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const layout = useKeyLayout(substitutes);
   const [pageIndex, setPageIndex] = useState(0);
   const page = layout[pageIndex];
-  const rows = width > height ? [page.flat()] : page;
   const allActions = {
     ...actions,
     keyboard: keyboard.toggle,
-    moreKeys: () => setPageIndex((pageIndex + 1) % layout.length),
+    nextPage: () => setPageIndex((pageIndex + 1) % layout.length),
   };
   const roomy = width >= page[0].length * size.target + space.xl;
 
-  function press({ key, modifier, action }) {
+  function onKey(name) {
+    const { action, modifier, press } = keyNamed(name);
     if (action) allActions[action]();
     else if (modifier) keyboard.pressModifier(modifier);
-    else keyboard.pressKey({ key });
+    else keyboard.pressKey(press);
   }
 
-  return (
-    <View
-      role="toolbar"
-      aria-label={t('terminal.keys.bar')}
-      style={[styles.bar, roomy && styles.inset]}
-      onMouseDown={keepFocus}
-    >
-      {rows.map((caps, row) => (
-        <View key={row} style={styles.row}>
-          {caps.map((cap) => (
-            <KeyCap
-              key={cap.key ?? cap.modifier ?? cap.action}
-              cap={cap}
-              state={keyboard.held[cap.modifier]}
-              onPress={() => press(cap)}
-            />
-          ))}
-        </View>
+  const pageDots = (
+    <View style={styles.dots}>
+      {layout.map((_, index) => (
+        <View key={index} style={[styles.dot, index === pageIndex && styles.currentDot]} />
       ))}
     </View>
+  );
+
+  return (
+    <KeyRows
+      role="toolbar"
+      aria-label={t('terminal.keyBar.pageOf', { page: pageIndex + 1, pages: layout.length })}
+      style={[styles.bar, roomy && styles.inset]}
+      onMouseDown={keepFocus}
+      rows={width > height ? [page.flat()] : page}
+      renderCap={(cap) => (
+        <KeyCap
+          cap={cap}
+          state={keyboard.held[cap.tap] ?? keyboard.held[cap.swipe]}
+          disabled={disabled && !SEND_NOTHING.includes(cap.tap)}
+          onKey={onKey}
+        >
+          {cap.tap === 'nextPage' && pageDots}
+        </KeyCap>
+      )}
+    />
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  bar: {
-    padding: 3,
-    borderRadius: 20,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.bar,
-  },
+  // A browser would take a swipe for scrolling.
+  bar: Platform.select({ web: { touchAction: 'none' }, default: {} }),
   inset: { marginHorizontal: space.sm },
-  row: { flexDirection: 'row' },
+  dots: { flexDirection: 'row', gap: 3, marginTop: 2 },
+  dot: { width: 4, height: 4, borderRadius: 2, backgroundColor: colors.muted, opacity: 0.6 },
+  currentDot: { width: 9, backgroundColor: colors.accent, opacity: 1 },
 }));

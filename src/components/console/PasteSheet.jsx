@@ -22,7 +22,7 @@ export default function PasteSheet({ paste: { preview, deliver } }) {
       icon={ClipboardPasteIcon}
       tone="warning"
       title={t('terminal.paste.title', { count: lines.length })}
-      message={t('terminal.paste.message')}
+      message={t('terminal.paste.message', { count: lines.length })}
       confirmLabel={t('terminal.keys.paste')}
       onConfirm={() => deliver(text)}
       {...preview.props}

@@ -1,26 +1,26 @@
 import { getStringAsync } from 'expo-clipboard';
-import { useTranslation } from 'react-i18next';
 import { showToast, useSheet } from '@/src/components/kit';
 import { preparePaste } from '@/src/console/shared/paste';
+import { t } from '@/src/strings';
 
-/** The one way that text reaches a console in bulk. Render a PasteSheet with the result. */
-export function usePaste(deliver, prepare = preparePaste) {
-  const { t } = useTranslation();
+/** Says why a key or a text did not go to a console. */
+export const showRefusal = ({ refused, facts }) =>
+  showToast(t(`terminal.refused.${refused}`, facts), 'warning');
+
+/** Checks a paste, and asks first if it has line breaks. Render a PasteSheet with the result. */
+export function usePaste({ connected, prepare = preparePaste, onPaste }) {
   const preview = useSheet();
+  // The link can drop while the question is open.
+  const deliver = (text) => (connected ? onPaste(text) : showRefusal({ refused: 'notConnected' }));
 
-  /** Returns whether the text went at once. */
   function offer(pasted) {
-    const { refused, facts, text, needsPreview } = prepare(pasted);
-    if (refused) showToast(t(`terminal.paste.${refused}`, facts), 'warning');
-    else if (needsPreview) preview.show(text);
-    else deliver(text);
-    return !refused && !needsPreview;
+    const prepared = prepare(pasted);
+    if (prepared.refused) showRefusal(prepared);
+    else if (prepared.needsPreview && connected) preview.show(prepared.text);
+    else deliver(prepared.text);
   }
 
-  return {
-    offer,
-    deliver,
-    preview,
-    fromClipboard: async () => offer(await getStringAsync().catch(() => '')),
-  };
+  return { offer, deliver, preview };
 }
+
+export const readClipboard = () => getStringAsync().catch(() => '');

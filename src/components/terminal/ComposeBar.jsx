@@ -1,33 +1,28 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/kit';
 import { size } from '@/src/theme';
 import InputBar from './InputBar';
 
-/** The phone's ordinary keyboard, for CJK, emoji and long commands. Its Enter also sends Enter. */
-export default function ComposeBar({ connected, onInsert, onEnter, onClose }) {
+/** A line to write with the phone's ordinary keyboard before it is sent. `compose` is useCompose's. */
+export default function ComposeBar({ compose, connected, ...bar }) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
 
   function insert() {
-    const sent = connected && (!text || onInsert(text));
-    if (sent) setText('');
-    return sent;
+    compose.send();
+    compose.focus();
   }
 
   return (
     <InputBar
       label={t('terminal.keys.compose')}
       enterKeyHint="send"
-      value={text}
-      onChangeText={setText}
-      onSubmitEditing={() => insert() && onEnter()}
-      onClose={onClose}
+      {...bar}
+      {...compose.inputProps}
     >
       <Button
         label={t('terminal.compose.insert')}
-        disabled={!connected || !text}
+        disabled={!connected || !compose.text}
         style={styles.insert}
         onPress={insert}
       />

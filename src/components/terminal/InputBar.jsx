@@ -5,7 +5,7 @@ import { FloatingBar, IconButton, Input } from '@/src/components/kit';
 import { undoSmartPunctuation } from '@/src/console/shared/paste';
 import { space } from '@/src/theme';
 
-/** A field that takes the key bar's place. Children are its buttons. */
+/** A field below the terminal. Children are its buttons. */
 export default function InputBar({ label, onChangeText, onClose, children, ...input }) {
   const { t } = useTranslation();
   return (

@@ -55,7 +55,7 @@ export default function SnippetForm({ snippet, onDone }) {
         mono: true,
         multiline: true,
         keyboardType: 'ascii-capable',
-        hint: t('terminal.snippets.notSecret'),
+        hint: t('terminal.snippets.hint'),
       })}
       <ButtonRow>
         {snippet.id && (

@@ -1,7 +1,7 @@
-import FlashIcon from '@hugeicons/core-free-icons/FlashIcon';
 import PlusSignIcon from '@hugeicons/core-free-icons/PlusSignIcon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { keyIcons } from '@/src/components/console/keyLooks';
 import { Button, EmptyState, Row, RowGroup, Section } from '@/src/components/kit';
 import { STOCK_SNIPPETS } from '@/src/domain/snippet';
 import { useSnippets } from '@/src/stores/snippets';
@@ -24,7 +24,7 @@ export default function SnippetManager() {
     <>
       {snippets.length === 0 ? (
         <EmptyState
-          icon={FlashIcon}
+          icon={keyIcons.snippets}
           title={t('terminal.snippets.emptyTitle')}
           message={t('terminal.snippets.emptyMessage')}
         >
@@ -36,7 +36,7 @@ export default function SnippetManager() {
             {snippets.map((snippet) => (
               <Row
                 key={snippet.id}
-                icon={FlashIcon}
+                icon={keyIcons.snippets}
                 title={snippet.name}
                 subtitle={<Command text={snippet.command} />}
                 onPress={() => edit(snippet)}

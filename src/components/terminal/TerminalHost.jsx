@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import ConsoleFrame from '@/src/components/console/ConsoleFrame';
+import { keyIcons } from '@/src/components/console/keyLooks';
 import PasteSheet from '@/src/components/console/PasteSheet';
-import { usePaste } from '@/src/components/console/usePaste';
 import {
   copyText,
   JumpToBottom,
@@ -14,18 +14,17 @@ import {
   useSheet,
 } from '@/src/components/kit';
 import WebPage from '@/src/device/WebPage';
-import { usePageKeyboard } from '@/src/hooks/console/usePageKeyboard';
 import { useTerminalPage } from '@/src/hooks/terminal/useTerminalPage';
 import { useShells } from '@/src/stores/shells';
 import { useTerminalOptions } from '@/src/stores/terminalOptions';
 import ComposeBar from './ComposeBar';
+import { copyOutput, shareText } from './exportText';
 import FindBar from './FindBar';
 import SelectionMenu from './SelectionMenu';
 import ShellNotice from './ShellNotice';
 import TerminalHeader from './TerminalHeader';
 import TerminalKeys from './TerminalKeys';
-
-const KEYS = { name: 'keys' };
+import { useTerminalInput } from './useTerminalInput';
 
 /** The terminal, above the navigator. Hidden, it keeps only its page, which holds the scrollback. */
 export default function TerminalHost() {
@@ -35,67 +34,73 @@ export default function TerminalHost() {
   const shell = useShells(({ shells, activeId, visible }) =>
     visible ? shells.find(({ id }) => id === activeId) : undefined,
   );
-  const [bar, setBar] = useState(KEYS);
+  const [search, setSearch] = useState({});
   const [selection, setSelection] = useState(null);
   const [atBottom, setAtBottom] = useState(true);
-  const keyboard = usePageKeyboard(page);
-  const paste = usePaste((text) => send('paste', { text }));
+  const input = useTerminalInput(page, shell);
   const urlSheet = useSheet();
+  const readLastOutput = () => send('readLastOutput');
 
-  function backToKeys() {
-    setBar(KEYS);
-    if (bar !== KEYS || !KeyboardController.isVisible()) keyboard.setShown(true);
+  function openFind(text) {
+    setSearch({ text });
+    input.setMode('find');
   }
 
+  const selectionUses = { copy: copyText, share: shareText, find: openFind };
   const onMessage = useTerminalPage(page, {
-    ready: keyboard.release,
-    modifiers: keyboard.onModifiers,
-    keyboardRequest: backToKeys,
-    pasteRequest: ({ text }) => paste.offer(text),
+    ...input.pageHandlers,
     link: ({ url }) => urlSheet.show(url),
     selection: ({ area }) => setSelection(area),
     scrolled: (message) => setAtBottom(message.atBottom),
-    selected: ({ purpose, text }) =>
-      purpose === 'copy' ? copyText(text) : setBar({ name: 'find', text }),
-    found: (found) => setBar((now) => (now.name === 'find' ? { ...now, found } : now)),
+    selected: ({ purpose, text }) => selectionUses[purpose](text),
+    lastOutput: copyOutput,
+    found: (found) => setSearch((now) => ({ ...now, found })),
     fontSize: ({ fontSize }) => reportSave(useTerminalOptions.save({ fontSize })),
   });
 
-  // Nothing half done in one tab may carry over into another.
-  const leaveTab = useEffectEvent(() => {
-    setBar(KEYS);
-    keyboard.release();
-    if (!useShells.getState().visible) keyboard.setShown(false);
-  });
-  const shownId = shell?.id;
-  useEffect(() => (shownId ? () => leaveTab() : undefined), [shownId]);
+  const menuItems = [
+    { icon: Search01Icon, label: t('terminal.find.label'), onPress: () => openFind() },
+    {
+      icon: keyIcons.compose,
+      label: t('terminal.keys.compose'),
+      subtitle: t('terminal.compose.purpose'),
+      onPress: input.openCompose,
+    },
+    { icon: keyIcons.copyOutput, label: t('terminal.keys.copyOutput'), onPress: readLastOutput },
+  ];
 
-  const bars = {
-    keys: (
-      <TerminalKeys
-        keyboard={keyboard}
-        paste={paste}
-        onCompose={() => setBar({ name: 'compose' })}
-      />
-    ),
-    find: (
+  const bars =
+    input.mode === 'find' ? (
       <FindBar
-        key={bar.text}
-        initialText={bar.text}
-        found={bar.found}
-        onFind={(search) => send('find', search)}
-        onClose={() => setBar(KEYS)}
+        key={search.text}
+        initialText={search.text}
+        found={search.found}
+        onFind={(wanted) => send('find', wanted)}
+        onClose={() => input.setMode('shell')}
       />
-    ),
-    compose: (
-      <ComposeBar
-        connected={shell?.status === 'connected'}
-        onInsert={paste.offer}
-        onEnter={() => keyboard.pressKey({ key: 'Enter' })}
-        onClose={backToKeys}
-      />
-    ),
-  };
+    ) : (
+      <>
+        {input.mode !== 'shell' && (
+          <ComposeBar
+            compose={input.compose}
+            connected={input.connected}
+            autoFocus={input.mode === 'compose'}
+            onFocus={() => input.setMode('compose')}
+            onClose={input.closeCompose}
+          />
+        )}
+        <TerminalKeys
+          keyboard={input.keyboard}
+          disabled={!input.connected && input.mode !== 'compose'}
+          actions={{
+            paste: input.pasteClipboard,
+            compose: input.openCompose,
+            copyOutput: readLastOutput,
+          }}
+          onSnippet={input.insert}
+        />
+      </>
+    );
 
   return (
     <View
@@ -104,8 +109,10 @@ export default function TerminalHost() {
       style={[StyleSheet.absoluteFill, !shell && styles.hidden]}
     >
       <SheetHost>
-        <ConsoleFrame keyboard={keyboard}>
-          {shell && <TerminalHeader shell={shell} onOpenBar={(name) => setBar({ name })} />}
+        <ConsoleFrame keyboard={input.keyboard}>
+          {shell && (
+            <TerminalHeader shell={shell} menuItems={menuItems} onOpenBar={input.setMode} />
+          )}
           <View style={styles.page}>
             <WebPage
               ref={page}
@@ -116,14 +123,14 @@ export default function TerminalHost() {
             />
             {!atBottom && <JumpToBottom onPress={() => send('toBottom')} />}
             {selection && (
-              <SelectionMenu area={selection} onPaste={paste.fromClipboard} send={send} />
+              <SelectionMenu area={selection} onPaste={input.pasteClipboard} send={send} />
             )}
           </View>
           {/* An offer that was hidden on one link is made again on the next. */}
           {shell && <ShellNotice key={`${shell.id} ${shell.status}`} shell={shell} />}
-          {shell && bars[bar.name]}
+          {shell && bars}
         </ConsoleFrame>
-        <PasteSheet paste={paste} />
+        <PasteSheet paste={input.paste} />
         <OpenUrlSheet url={urlSheet.subject} {...urlSheet.props} />
       </SheetHost>
     </View>

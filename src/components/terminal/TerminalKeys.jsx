@@ -1,15 +1,15 @@
-import FlashIcon from '@hugeicons/core-free-icons/FlashIcon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import KeyBar from '@/src/components/console/KeyBar';
+import { keyIcons } from '@/src/components/console/keyLooks';
 import { MenuSheet, useSheet } from '@/src/components/kit';
-import { TERMINAL_KEYS } from '@/src/console/shared/keyLayouts';
 import { STOCK_SNIPPETS } from '@/src/domain/snippet';
 import { useSnippets } from '@/src/stores/snippets';
 import Command from './Command';
 
-export default function TerminalKeys({ keyboard, paste, onCompose }) {
+/** The key bar with its list of snippets. Other props are the KeyBar's. */
+export default function TerminalKeys({ actions, onSnippet, ...bar }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { snippets } = useSnippets();
@@ -20,10 +20,7 @@ export default function TerminalKeys({ keyboard, paste, onCompose }) {
       label: name,
       subtitle: <Command text={command} />,
       lines: 1,
-      onPress() {
-        paste.offer(command);
-        keyboard.setShown(true);
-      },
+      onPress: () => onSnippet(command),
     })),
     {
       icon: Settings01Icon,
@@ -34,13 +31,9 @@ export default function TerminalKeys({ keyboard, paste, onCompose }) {
 
   return (
     <>
-      <KeyBar
-        layout={TERMINAL_KEYS}
-        keyboard={keyboard}
-        actions={{ paste: paste.fromClipboard, snippets: picker.show, compose: onCompose }}
-      />
+      <KeyBar actions={{ ...actions, snippets: picker.show }} {...bar} />
       <MenuSheet
-        icon={FlashIcon}
+        icon={keyIcons.snippets}
         title={t('terminal.snippets.title')}
         items={items}
         {...picker.props}

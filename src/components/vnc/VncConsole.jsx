@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import ConsoleFrame from '@/src/components/console/ConsoleFrame';
 import ConsoleNotice from '@/src/components/console/ConsoleNotice';
 import PasteSheet from '@/src/components/console/PasteSheet';
-import { usePaste } from '@/src/components/console/usePaste';
+import { showRefusal, usePaste } from '@/src/components/console/usePaste';
 import { DiscardGuard, showToast, useIsShortScreen } from '@/src/components/kit';
-import { prepareTyping } from '@/src/console/vnc/typing';
+import { noKeyFor, prepareTyping } from '@/src/console/vnc/typing';
 import WebPage from '@/src/device/WebPage';
 import { usePageKeyboard } from '@/src/hooks/console/usePageKeyboard';
 import { useStayAwake } from '@/src/hooks/console/useStayAwake';
@@ -38,13 +38,14 @@ export default function VncConsole({ target, graphical = false, children }) {
   const [view, setView] = useState(null);
   const [typing, setTyping] = useState(null);
   const keyboard = usePageKeyboard(page);
-  const paste = usePaste((text) => send('type', { text }), prepareTyping);
 
   const { status, error, reconnect, onMessage } = useVncConsole(page, target, {
     ready: keyboard.release,
     lost: () => setTyping(null),
     modifiers: keyboard.onModifiers,
-    keyboardRequest: () => keyboard.setShown(true),
+    keyboardRequest: keyboard.show,
+    noKey: ({ key }) => showRefusal(noKeyFor(key)),
+    notConnected: () => showRefusal({ refused: 'notConnected' }),
     pasteRequest: ({ text }) => paste.offer(text),
     held: () => selectionAsync(),
     view: setView,
@@ -54,6 +55,14 @@ export default function VncConsole({ target, graphical = false, children }) {
     },
   });
   const connected = status === 'connected';
+  const paste = usePaste({
+    connected,
+    prepare: prepareTyping,
+    onPaste(text) {
+      send('type', { text });
+      keyboard.show();
+    },
+  });
   const lost = !connected && status !== 'connecting' && !error?.consoleBlocker;
   useGuestStatusWatch(target, Boolean(target.vmid) && lost);
   useStayAwake(useTerminalOptions(({ keepAwake }) => keepAwake) && connected);
@@ -93,7 +102,13 @@ export default function VncConsole({ target, graphical = false, children }) {
           actions={[{ label: t('console.typing.stop'), onPress: () => send('stopTyping') }]}
         />
       )}
-      <VncKeys name={target.name} graphical={graphical} keyboard={keyboard} paste={paste} />
+      <VncKeys
+        name={target.name}
+        graphical={graphical}
+        connected={connected}
+        keyboard={keyboard}
+        paste={paste}
+      />
       <PasteSheet paste={paste} />
       {!target.vmid && (
         <DiscardGuard when={connected || status === 'stalled'} {...endShellWords(t)} />

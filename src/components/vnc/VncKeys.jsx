@@ -1,18 +1,23 @@
 import KeyboardIcon from '@hugeicons/core-free-icons/KeyboardIcon';
 import { useTranslation } from 'react-i18next';
 import KeyBar from '@/src/components/console/KeyBar';
+import { readClipboard } from '@/src/components/console/usePaste';
 import { ConfirmSheet, useSheet } from '@/src/components/kit';
-import { VM_KEYS, VNC_SHELL_KEYS } from '@/src/console/shared/keyLayouts';
+import { ON_A_VM, ON_A_VNC_SHELL } from '@/src/console/shared/keyLayouts';
 
-export default function VncKeys({ name, graphical, keyboard, paste }) {
+export default function VncKeys({ name, graphical, connected, keyboard, paste }) {
   const { t } = useTranslation();
   const question = useSheet();
   return (
     <>
       <KeyBar
-        layout={graphical ? VM_KEYS : VNC_SHELL_KEYS}
+        substitutes={graphical ? ON_A_VM : ON_A_VNC_SHELL}
+        disabled={!connected}
         keyboard={keyboard}
-        actions={{ paste: paste.fromClipboard, ctrlAltDel: question.show }}
+        actions={{
+          paste: async () => paste.offer(await readClipboard()),
+          ctrlAltDel: question.show,
+        }}
       />
       <ConfirmSheet
         icon={KeyboardIcon}

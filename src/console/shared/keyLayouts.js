@@ -1,32 +1,98 @@
-// A layout is pages of two rows. Each cap is a `key` for the page (one character or a DOM key
-// name), a `modifier`, or an `action` for the screen.
+const CONTROL_KEYS = [...'CDZRLAEKUWXOB'].map((letter) => [
+  `Ctrl+${letter}`,
+  { key: letter.toLowerCase(), ctrl: true },
+]);
+const SHORTCUTS = {
+  ...Object.fromEntries(CONTROL_KEYS),
+  'Alt+.': { key: '.', alt: true },
+  'Shift+Tab': { key: 'Tab', shift: true },
+};
+const MODIFIERS = ['ctrl', 'alt'];
+const ACTIONS = [
+  'paste',
+  'snippets',
+  'compose',
+  'copyOutput',
+  'ctrlAltDel',
+  'nextPage',
+  'keyboard',
+];
+const REPEATING = /^(Arrow|Page|Delete|Backspace)/;
 
-const keys = (...names) => names.map((key) => ({ key, repeats: /^(Arrow|Page|Delete)/.test(key) }));
-const actions = (...names) => names.map((action) => ({ action }));
-const MODIFIERS = [{ modifier: 'ctrl' }, { modifier: 'alt' }];
-const PAGE_END = actions('moreKeys', 'keyboard');
+const names = (text) => text.split(' ');
 
-/** Three caps are each screen's own: two on the first page and one on the second. */
-const keyLayout = ([first, second, third]) => [
-  [
-    [...keys('Escape', '/', '|', '-', 'ArrowUp', '~'), first, second],
-    [...keys('Tab'), ...MODIFIERS, ...keys('ArrowLeft', 'ArrowDown', 'ArrowRight'), ...PAGE_END],
-  ],
-  [
-    [...keys('Home', 'PageUp', 'Insert', '<', '>', '&', '\\'), third],
-    [...keys('End', 'PageDown', 'Delete', '*', '$', '_'), ...PAGE_END],
-  ],
-  [
-    [...keys('F1', 'F2', 'F3', 'F4', 'F5', 'F6'), ...MODIFIERS],
-    [...keys('F7', 'F8', 'F9', 'F10', 'F11', 'F12'), ...PAGE_END],
-  ],
+/** The keys that a user can put on the bar. */
+export const KEY_CHOICES = {
+  keys: names(
+    'ArrowLeft ArrowDown ArrowUp ArrowRight Home End PageUp PageDown Insert Delete Backspace Enter alt',
+  ),
+  tools: names('paste snippets compose copyOutput'),
+  symbols: [...'/|-~:;_\\<>&*$#!?=+%@^.\'"`()[]{}'],
+  shortcuts: Object.keys(SHORTCUTS),
+  functionKeys: Array.from({ length: 12 }, (_, index) => `F${index + 1}`),
+};
+
+/** What a key does: it holds a `modifier`, runs an `action`, or sends the page a `press`. */
+export function keyNamed(name) {
+  if (MODIFIERS.includes(name)) return { modifier: name };
+  if (ACTIONS.includes(name)) return { action: name };
+  return { press: SHORTCUTS[name] ?? { key: name }, repeats: REPEATING.test(name) };
+}
+
+const cap = (tap, swipe) => ({ tap, swipe });
+const caps = (text) => names(text).map((name) => cap(name));
+const fixed = (tap, swipe) => ({ tap, swipe, fixed: true });
+
+const page = (top, bottom) => [
+  [fixed('Escape'), fixed('Ctrl+C', 'Ctrl+R'), ...top],
+  [fixed('Tab'), fixed('ctrl'), ...bottom, fixed('nextPage'), fixed('keyboard', 'compose')],
 ];
 
-export const TERMINAL_KEYS = keyLayout(actions('paste', 'snippets', 'compose'));
-export const VM_KEYS = keyLayout([...actions('paste', 'ctrlAltDel'), ...keys('Meta')]);
-export const VNC_SHELL_KEYS = keyLayout([...actions('paste'), ...keys(':', ';')]);
+const STANDARD_PAGES = [
+  page(
+    [
+      cap('/', '~'),
+      cap('|', ':'),
+      cap('ArrowUp', 'PageUp'),
+      cap('-', '_'),
+      ...caps('paste snippets'),
+    ],
+    [cap('alt'), cap('ArrowLeft', 'Home'), cap('ArrowDown', 'PageDown'), cap('ArrowRight', 'End')],
+  ),
+  page(
+    [...caps('Home PageUp'), cap(':', ';'), cap('>', '<'), cap('&', '\\'), cap('compose')],
+    [...caps('End PageDown'), cap('Delete', 'Insert'), cap('*', '$')],
+  ),
+  page(caps('F1 F2 F3 F4 F5 F6'), [
+    cap('alt'),
+    cap('F7', 'F10'),
+    cap('F8', 'F11'),
+    cap('F9', 'F12'),
+  ]),
+];
 
-/** A tap latches a modifier for one key, a second locks it, and a third lets go. */
+// A remote screen lacks the terminal's tools, so other keys take their places.
+export const ON_A_VM = { snippets: 'ctrlAltDel', compose: 'Meta', copyOutput: 'Enter' };
+export const ON_A_VNC_SHELL = { snippets: ':', compose: '=', copyOutput: 'Enter' };
+
+/**
+ * Pages of two rows of caps. A cap names the key for a `tap`, and may name one for a `swipe` up.
+ * `changedKeys` holds the user's own caps, by `place`.
+ */
+export function keyLayout(changedKeys, substitutes = {}) {
+  const available = (name) => substitutes[name] ?? name;
+  return STANDARD_PAGES.map((rows, pageIndex) =>
+    rows.map((row, rowIndex) =>
+      row.map((standard, column) => {
+        const place = [pageIndex, rowIndex, column].join('.');
+        const { tap, swipe } = (!standard.fixed && changedKeys[place]) || standard;
+        return { ...standard, place, tap: available(tap), swipe: available(swipe) };
+      }),
+    ),
+  );
+}
+
+/** A tap holds a modifier for one key, a second locks it, and a third releases it. */
 export function tapModifier(held, name) {
   const { [name]: state, ...others } = held;
   return state === 'locked' ? others : { ...others, [name]: state ? 'locked' : 'once' };

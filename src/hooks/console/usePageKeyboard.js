@@ -1,15 +1,27 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 import { tapModifier } from '@/src/console/shared/keyLayouts';
 
 /** The app's half of webviews/shared/keyboard.js. `page` is a WebPage's ref. */
 export function usePageKeyboard(page) {
   const { t } = useTranslation();
   const [held, setHeld] = useState({});
+  // Unlike isVisible(), this is also true of a hardware keyboard, and hiding always clears it.
+  const inUse = useRef(false);
+
+  useEffect(() => {
+    const subscriptions = [
+      KeyboardEvents.addListener('keyboardDidShow', () => (inUse.current = true)),
+      KeyboardEvents.addListener('keyboardDidHide', () => (inUse.current = false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
 
   function setShown(show) {
+    inUse.current = show;
     if (show) page.current?.focus();
+    else KeyboardController.dismiss();
     page.current?.send({ type: 'keyboard', show, label: t('terminal.input') });
   }
 
@@ -20,10 +32,12 @@ export function usePageKeyboard(page) {
 
   return {
     held,
-    setShown,
+    isInUse: () => inUse.current,
+    show: () => setShown(true),
+    hide: () => setShown(false),
+    toggle: () => setShown(!(inUse.current && KeyboardController.isVisible())),
     release: () => hold({}),
     onModifiers: (message) => setHeld(message.held),
-    toggle: () => setShown(!KeyboardController.isVisible()),
     pressKey: (press) => page.current?.send({ type: 'key', ...press }),
     pressModifier: (name) => hold(tapModifier(held, name)),
   };

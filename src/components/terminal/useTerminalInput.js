@@ -1,0 +1,111 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { readClipboard, usePaste } from '@/src/components/console/usePaste';
+import { usePageKeyboard } from '@/src/hooks/console/usePageKeyboard';
+import { useShells } from '@/src/stores/shells';
+import { useCompose } from './useCompose';
+
+/**
+ * Where the keyboard, the key bar, Paste and snippets go. `mode` is one of:
+ * - shell: straight to the shell
+ * - compose: into Compose
+ * - draft: to the shell, while Compose stays in view with its text
+ * - find: into Find
+ */
+export function useTerminalInput(page, shell) {
+  const send = (type, facts) => page.current?.send({ type, ...facts });
+  const [mode, setMode] = useState('shell');
+  const [pageReady, setPageReady] = useState(false);
+  const shellId = shell?.id;
+  const connected = shell?.status === 'connected';
+  const composing = mode === 'compose';
+
+  const keyboard = usePageKeyboard(page);
+  const compose = useCompose({
+    shellId,
+    connected,
+    keyboard,
+    onType: (text) => send('type', { text }),
+  });
+
+  function toShell() {
+    setMode(['compose', 'draft'].includes(mode) && compose.text ? 'draft' : 'shell');
+    keyboard.show();
+  }
+
+  const paste = usePaste({
+    connected,
+    onPaste(text) {
+      send('paste', { text });
+      toShell();
+    },
+  });
+
+  // Compose holds one line, so more than that goes to the shell in any mode.
+  const insert = (text) =>
+    composing && /^.+\r?\n?$/.test(text)
+      ? compose.insert(text.split(/[\r\n]/)[0])
+      : paste.offer(text);
+
+  // A held Ctrl or an open field must not carry over into another tab.
+  const leaveTab = useEffectEvent(() => {
+    setMode('shell');
+    keyboard.release();
+    if (!useShells.getState().visible) keyboard.hide();
+  });
+  const visited = useRef(new Set());
+  const enterTab = useEffectEvent(() => {
+    if (!visited.current.has(shellId) || keyboard.isInUse()) keyboard.show();
+    visited.current.add(shellId);
+  });
+  useEffect(() => {
+    if (!shellId || !pageReady) return undefined;
+    enterTab();
+    return () => leaveTab();
+  }, [shellId, pageReady]);
+
+  // The keyboard would leave little room for the reason.
+  const failed = shell?.status === 'failed';
+  const hideKeyboard = useEffectEvent(keyboard.hide);
+  useEffect(() => {
+    if (failed && pageReady) hideKeyboard();
+  }, [failed, pageReady]);
+
+  return {
+    mode,
+    setMode,
+    connected,
+    compose,
+    paste,
+    insert,
+    pasteClipboard: async () => insert(await readClipboard()),
+
+    openCompose() {
+      setMode('compose');
+      compose.focus();
+    },
+
+    closeCompose() {
+      setMode('shell');
+      keyboard.show();
+    },
+
+    keyboard: {
+      ...keyboard,
+      pressKey: composing ? compose.pressKey : keyboard.pressKey,
+      show() {
+        if (composing) compose.focus();
+        else if (shell && mode !== 'find') keyboard.show();
+      },
+    },
+
+    pageHandlers: {
+      ready() {
+        keyboard.release();
+        setPageReady(true);
+      },
+      modifiers: keyboard.onModifiers,
+      keyboardRequest: toShell,
+      pasteRequest: ({ text }) => paste.offer(text),
+    },
+  };
+}
