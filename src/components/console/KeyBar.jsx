@@ -25,7 +25,7 @@ export default function KeyBar({ substitutes, keyboard, actions, disabled }) {
   const page = layout[pageIndex];
   const allActions = {
     ...actions,
-    keyboard: keyboard.toggle,
+    keyboard: () => (keyboard.isShown() ? keyboard.hide() : keyboard.show()),
     nextPage: () => setPageIndex((pageIndex + 1) % layout.length),
   };
   const roomy = width >= page[0].length * size.target + space.xl;

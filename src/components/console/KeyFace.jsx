@@ -3,34 +3,44 @@ import { Icon, Text } from '@/src/components/kit';
 import { radius, size, themedStyles } from '@/src/theme';
 import { keyIcons, shortKeyLabel } from './keyLooks';
 
-/** How a cap looks: its key, and above it in small the key that a swipe up sends. */
-export default function KeyFace({ tap, swipe, lit = false, children }) {
+const TAP_SIZES = { icon: 20, sign: 15, word: 13, wideWord: 11 };
+const SWIPE_SIZES = { icon: 10, sign: 12, word: 10, wideWord: 9.5 };
+
+function kindOf(name) {
+  if (keyIcons[name]) return 'icon';
+  const { length } = shortKeyLabel(name);
+  if (length === 1) return 'sign';
+  return length <= 3 || name === 'ctrl' ? 'word' : 'wideWord';
+}
+
+function legend(name, sizes, tone) {
+  const fontSize = sizes[kindOf(name)];
+  return keyIcons[name] ? (
+    <Icon icon={keyIcons[name]} tone={tone} size={fontSize} />
+  ) : (
+    <Text
+      variant="label"
+      tone={tone}
+      centered
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: fontSize + 3 }}
+    >
+      {shortKeyLabel(name)}
+    </Text>
+  );
+}
+
+/** How a cap looks: its key, and in small the key that a swipe up sends. */
+export default function KeyFace({ tap, swipe, lit = false, style, children }) {
   const styles = useStyles();
-
-  function legend(name, tone, iconSize, textStyle) {
-    if (keyIcons[name]) return <Icon icon={keyIcons[name]} tone={tone} size={iconSize} />;
-    const text = shortKeyLabel(name);
-    return (
-      <Text
-        variant={text.length > 3 ? 'tiny' : 'detailStrong'}
-        tone={tone}
-        centered
-        allowFontScaling={false}
-        style={textStyle(text.length === 1)}
-      >
-        {text}
-      </Text>
-    );
-  }
-
   return (
-    <View aria-hidden style={[styles.face, lit && styles.lit]}>
-      {swipe &&
-        legend(swipe, lit ? 'onFill' : 'muted', 12, (sign) => [
-          styles.small,
-          sign && styles.smallSign,
-        ])}
-      {legend(tap, lit ? 'onFill' : 'text', 20, (sign) => sign && styles.sign)}
+    <View aria-hidden style={[styles.face, lit && styles.lit, style]}>
+      {swipe && (
+        <View style={['icon', 'sign'].includes(kindOf(swipe)) ? styles.corner : styles.top}>
+          {legend(swipe, SWIPE_SIZES, lit ? 'onFill' : 'muted')}
+        </View>
+      )}
+      {legend(tap, TAP_SIZES, lit ? 'onFill' : 'text')}
       {children}
     </View>
   );
@@ -38,17 +48,18 @@ export default function KeyFace({ tap, swipe, lit = false, children }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   face: {
-    height: size.target - 2,
+    height: size.target,
     margin: 2,
+    paddingTop: 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.key,
     backgroundColor: colors.raised,
-    // A touch that began on a legend would be lost in a browser when that legend is redrawn.
+    // In a browser, a touch that began on a legend would be lost when that legend is replaced.
     pointerEvents: 'none',
   },
   lit: { backgroundColor: colors.accent },
-  sign: { fontSize: 15 },
-  small: { fontSize: 10, lineHeight: 14 },
-  smallSign: { fontSize: 13 },
+  top: { position: 'absolute', top: 2 },
+  // One sign straight above another reads as a third.
+  corner: { position: 'absolute', top: 3, right: 4, width: 10, alignItems: 'center' },
 }));

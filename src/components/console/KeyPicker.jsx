@@ -5,9 +5,20 @@ import { Button, Segments, Text, Touchable } from '@/src/components/kit';
 import { KEY_CHOICES } from '@/src/console/shared/keyLayouts';
 import { size, space } from '@/src/theme';
 import KeyFace from './KeyFace';
-import { keyLabel } from './keyLooks';
+import { keyIcons, keyLabel } from './keyLooks';
 
 const GESTURES = ['tap', 'swipe'];
+
+/** There is room here to name an icon. */
+const face = (name, lit) => (
+  <KeyFace tap={name} lit={lit} style={styles.face}>
+    {keyIcons[name] && (
+      <Text variant="tiny" tone={lit ? 'onFill' : 'text'} allowFontScaling={false}>
+        {keyLabel(name)}
+      </Text>
+    )}
+  </KeyFace>
+);
 
 /** Chooses the key that a tap on `cap` sends, or the one that a swipe up sends. */
 export default function KeyPicker({ cap, onChange }) {
@@ -37,10 +48,10 @@ export default function KeyPicker({ cap, onChange }) {
                 role="radio"
                 aria-label={keyLabel(name)}
                 aria-checked={name === cap[gesture]}
-                style={{ width }}
+                style={{ width: keyIcons[name] ? '50%' : width }}
                 onPress={() => choose(name)}
               >
-                <KeyFace tap={name} lit={name === cap[gesture]} />
+                {face(name, name === cap[gesture])}
               </Touchable>
             ))}
           </View>
@@ -58,6 +69,7 @@ export default function KeyPicker({ cap, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  face: { flexDirection: 'row', gap: 6 },
   group: { gap: space.xs },
   caption: { paddingHorizontal: space.xs },
   keys: { flexDirection: 'row', flexWrap: 'wrap' },

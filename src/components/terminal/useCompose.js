@@ -62,6 +62,7 @@ export function useCompose({ shellId, connected, keyboard, onType }) {
     pressKey,
     insert: (text) => accept({ ...insertInDraft(draft, text), moved: true }),
     focus: () => field.current?.focus(),
+    blur: () => field.current?.blur(),
     inputProps: {
       ref: field,
       value: draft.text,

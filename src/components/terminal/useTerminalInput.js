@@ -92,7 +92,13 @@ export function useTerminalInput(page, shell) {
     keyboard: {
       ...keyboard,
       pressKey: composing ? compose.pressKey : keyboard.pressKey,
+      hide() {
+        compose.blur();
+        keyboard.hide();
+      },
       show() {
+        // Android's back button hides the keyboard and leaves the focus.
+        compose.blur();
         if (composing) compose.focus();
         else if (shell && mode !== 'find') keyboard.show();
       },

@@ -1,4 +1,4 @@
-const CONTROL_KEYS = [...'CDZRLAEKUWXOB'].map((letter) => [
+const CONTROL_KEYS = [...'ABCDEKLORUWXZ'].map((letter) => [
   `Ctrl+${letter}`,
   { key: letter.toLowerCase(), ctrl: true },
 ]);

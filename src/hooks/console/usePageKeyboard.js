@@ -21,7 +21,6 @@ export function usePageKeyboard(page) {
   function setShown(show) {
     inUse.current = show;
     if (show) page.current?.focus();
-    else KeyboardController.dismiss();
     page.current?.send({ type: 'keyboard', show, label: t('terminal.input') });
   }
 
@@ -33,9 +32,9 @@ export function usePageKeyboard(page) {
   return {
     held,
     isInUse: () => inUse.current,
+    isShown: () => inUse.current && KeyboardController.isVisible(),
     show: () => setShown(true),
     hide: () => setShown(false),
-    toggle: () => setShown(!(inUse.current && KeyboardController.isVisible())),
     release: () => hold({}),
     onModifiers: (message) => setHeld(message.held),
     pressKey: (press) => page.current?.send({ type: 'key', ...press }),
