@@ -7,6 +7,8 @@ import InputBar from './InputBar';
 
 const LONGEST_SEARCH = 200;
 const TYPING_PAUSE_MS = 120;
+// Longer numbers would leave a small phone no room for the field.
+const MOST_SHOWN = 999;
 
 export default function FindBar({ initialText = '', found, onFind, onClose }) {
   const { t } = useTranslation();
@@ -21,8 +23,12 @@ export default function FindBar({ initialText = '', found, onFind, onClose }) {
   }, [text]);
   useEffect(() => () => search({ text: '' }), []);
 
-  const tally = ({ index, count }) =>
-    count === 0 ? t('terminal.find.none') : t('common.partOf', { part: index + 1, whole: count });
+  function tally({ index, count }) {
+    if (count === 0) return t('terminal.find.none');
+    return count > MOST_SHOWN
+      ? `${MOST_SHOWN}+`
+      : t('common.partOf', { part: index + 1, whole: count });
+  }
 
   return (
     <InputBar

@@ -25,6 +25,26 @@ describe('at a shell prompt', () => {
     expect(screen.row()).toBe('root@pve:/# ls|');
   });
 
+  test('it does not matter where the link cuts the output', () => {
+    const screen = atKnownPrompt();
+    screen.type('ls\r');
+    screen.wait(300);
+    [...`ls${ACCEPTED}a b\r\n${READING}${PROMPT}`].forEach(screen.output);
+    screen.type('df');
+    expect(screen.guessed()).toBe('df');
+  });
+
+  test('after an unknown program, the prompt waits for one echo again', () => {
+    const screen = atKnownPrompt();
+    screen.exchange('./fix\r', `./fix${ACCEPTED}${READING}${PROMPT}`);
+    screen.type('f');
+    expect(screen.guessed()).toBe('');
+    screen.wait(300);
+    screen.output('f');
+    screen.type('ree');
+    expect(screen.guessed()).toBe('ree');
+  });
+
   test('a guess gives way to the echo key by key, and never enters the buffer', () => {
     const screen = atKnownPrompt();
     screen.type('größe');

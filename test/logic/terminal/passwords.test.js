@@ -67,20 +67,24 @@ const SITUATIONS = {
 
   'after a click on another pane': (screen) => screen.type('\x1b[<0;5;5M'),
 
-  'at a copy of the prompt': (screen) => screen.exchange('ask\r', `ask${ACCEPTED}${PROMPT}`),
+  'at a copy of the prompt': (screen) => screen.exchange('git\r', `git${ACCEPTED}${PROMPT}`),
 
   'at a copy of the prompt that echoes at first'(screen) {
-    screen.exchange('ask\r', `ask${ACCEPTED}${PROMPT}`);
+    screen.exchange('git\r', `git${ACCEPTED}${PROMPT}`);
     screen.exchange('hunter');
   },
 
   'at a new prompt that echoes at first'(screen) {
-    screen.exchange('ask\r', `ask${ACCEPTED}admin@switch# `);
+    screen.exchange('git\r', `git${ACCEPTED}admin@switch# `);
     screen.exchange('hunter');
   },
 
-  'at a copy of the prompt that readline prints'(screen) {
-    screen.exchange('read -esp "$P"\r', `read -esp "$P"${ACCEPTED}${NEXT_PROMPT}`);
+  'at an exact copy of the prompt, as read -es prints it'(screen) {
+    screen.exchange('ask\r', `ask${ACCEPTED}${NEXT_PROMPT}`);
+  },
+
+  'at an exact copy of the prompt, from inside an everyday command'(screen) {
+    screen.exchange('echo $(ask)\r', `echo $(ask)${ACCEPTED}${NEXT_PROMPT}`);
   },
 
   'at any prompt after stty -echo'(screen) {
@@ -103,7 +107,7 @@ test.each(Object.keys(SITUATIONS))('a password is not shown %s', (name) => {
 
 test('half a password is not shown at the prompt that follows a timeout', () => {
   const screen = atKnownPrompt();
-  screen.exchange('su\r', `su${ACCEPTED}Password: `);
+  screen.exchange('sudo ls\r', `sudo ls${ACCEPTED}Password: `);
   screen.type('topSECRET');
   screen.output(`\r\n${NEXT_PROMPT}`);
   screen.type('to');

@@ -77,10 +77,12 @@ function readInputLine(terminal, isKnownPrompt) {
  *
  * After any output, `onLine` gets `{ id, cell, head, tail, prompt, inEditor, bracketedPaste }` or
  * nothing. `id` stays the same for one command or one stay in an editor. `onCommand` gets the
- * text of each line that a shell accepts.
+ * text of each line that a shell accepts, and that line as `onLine` last had it.
  */
 export function watchInputLine(terminal, { isKnownPrompt, onLine, onCommand }) {
   let line;
+  /** The line that a shell is reading. It outlasts the line break that comes before the command runs. */
+  let commandLine;
   let id = 0;
   let cursorVisible = true;
   let lineFed = false;
@@ -94,15 +96,16 @@ export function watchInputLine(terminal, { isKnownPrompt, onLine, onCommand }) {
     lineFed = false;
     pasteModeSwitched = false;
     line = next && { ...next, id };
+    if (line) commandLine = line.bracketedPaste && !line.inEditor ? line : undefined;
     onLine(line);
   }
 
   // Shells turn bracketed paste on while they read a command, and off before they run it.
   function reportCommand() {
-    if (!line?.bracketedPaste || line.inEditor || pasteModeSwitched) return;
+    if (!commandLine) return;
     const { baseY, cursorX, cursorY } = terminal.buffer.active;
-    const row = baseY + cursorY - (cursorX === 0 && lineFed ? 1 : 0);
-    onCommand(wrappedLine(terminal, Math.max(0, row))?.text ?? '');
+    const row = baseY + cursorY - (cursorX === 0 ? 1 : 0);
+    onCommand(wrappedLine(terminal, Math.max(0, row))?.text ?? '', commandLine);
   }
 
   for (const final of ['h', 'l']) {
@@ -110,6 +113,7 @@ export function watchInputLine(terminal, { isKnownPrompt, onLine, onCommand }) {
       if (modes.includes(CURSOR_VISIBLE)) cursorVisible = final === 'h';
       if (modes.includes(BRACKETED_PASTE)) {
         if (final === 'l') reportCommand();
+        commandLine = undefined;
         pasteModeSwitched = true;
       }
       return false;
@@ -117,6 +121,7 @@ export function watchInputLine(terminal, { isKnownPrompt, onLine, onCommand }) {
   }
   function onReset() {
     cursorVisible = true;
+    commandLine = undefined;
     pasteModeSwitched = true;
     return false;
   }

@@ -1,4 +1,5 @@
 import { findEcho, isUsualAnswer, lettersPassed } from './answers';
+import { keepsEchoOn } from './commands';
 import { promptName, watchInputLine } from './inputLine';
 import { applyKey, isPredictable, keysIn, maySubmit } from './keys';
 import { layOut } from './layout';
@@ -10,8 +11,6 @@ const OVERDUE_AFTER_ROUND_TRIPS = 1.3;
 const MOST_PENDING_KEYS = 200;
 // When an echo could be chance, such as a command from the history that begins like the password.
 const LETTERS_TO_RULE_OUT_CHANCE = 4;
-// These can leave a prompt that looks the same and does not echo, so their Enter stays pending.
-const MAY_TURN_ECHO_OFF = /\b(stty|read)\b/;
 
 /**
  * Guesses what the server will echo. It only reads `terminal`, and needs no browser.
@@ -103,14 +102,16 @@ export function createPredictor(terminal, now = () => performance.now()) {
       else enterLine();
     },
 
-    /** Answers one Enter. Any other, such as the one after a password, stays unanswered. */
-    onCommand(command) {
+    /** Answers the Enter of an everyday command. Any other stays pending until a later key echoes. */
+    onCommand(command, lastSeen) {
       const submitted = pending.findIndex(maySubmit);
       if (submitted < 0) return;
       const predictable = pending.findIndex((key) => !isPredictable(key));
-      const { head } = pending.slice(0, predictable).reduce(applyKey, line);
+      const { head } = pending.slice(0, predictable).reduce(applyKey, lastSeen);
       if (!command.startsWith(head)) return;
-      pending = pending.slice(MAY_TURN_ECHO_OFF.test(command) ? submitted : submitted + 1);
+      pending = pending.slice(
+        submitted + (keepsEchoOn(command.slice(lastSeen.prompt.length)) ? 1 : 0),
+      );
     },
   });
 
