@@ -2,7 +2,7 @@ import { useContext, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CoveredBySheet } from '@/src/components/kit';
+import { BehindLock, CoveredBySheet } from '@/src/components/kit';
 import { themedStyles } from '@/src/theme';
 
 /** A console's full-screen ground. Its content stays clear of the notch and above the keyboard. */
@@ -10,8 +10,9 @@ export default function ConsoleFrame({ keyboard, children }) {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
 
-  // The keyboard makes way for a sheet, and comes back after it.
-  const covered = useContext(CoveredBySheet);
+  // The keyboard is hidden under a sheet or the app lock, and comes back afterwards.
+  const locked = useContext(BehindLock);
+  const covered = useContext(CoveredBySheet) || locked;
   const showKeyboard = useEffectEvent(() => keyboard.show());
   const hideKeyboard = useEffectEvent(() => {
     const wasInUse = keyboard.isInUse();
