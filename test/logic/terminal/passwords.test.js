@@ -31,6 +31,20 @@ const SITUATIONS = {
     [...'su'].forEach(screen.output);
   },
 
+  'when it begins like a command whose first keys are long overdue'(screen) {
+    screen.exchange('w\r', `w${ACCEPTED}`);
+    screen.type('s');
+    screen.wait(5000);
+    screen.output(NEXT_PROMPT);
+    screen.type('u\rs');
+    screen.output('s');
+  },
+
+  'when it is asked for on a line that begins like a prompt'(screen) {
+    screen.exchange('git\r', 'git\r\n# Password for bob: ');
+    screen.exchange('hunter');
+  },
+
   'when it begins like a command from the history'(screen) {
     screen.type('w\r', UP, '\rsu');
     screen.wait(300);

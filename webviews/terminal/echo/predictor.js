@@ -59,8 +59,8 @@ export function createPredictor(terminal, now = () => performance.now()) {
     if (atEmptyPrompt && earlierEcho()?.bracketedPaste && !mayBeAhead) lettersEchoed = 1;
   }
 
-  /** Drops keys that had no echo of their own, because a later key has one. */
-  function skip(keys) {
+  /** An echo proves less if keys before it had none, above all an Enter. */
+  function weighSkipped(keys) {
     if (keys.some(maySubmit)) {
       const unknownText = keys.some((key) => !isPredictable(key) && !maySubmit(key));
       const fromFirstKey = line.inEditor || maySubmit(keys.at(-1));
@@ -73,7 +73,7 @@ export function createPredictor(terminal, now = () => performance.now()) {
 
   function confirm({ start, end }, before) {
     roundTrips = [...roundTrips, now() - pending[end - 1].pressedAt].slice(-ROUND_TRIPS_KEPT);
-    skip(pending.slice(0, start));
+    weighSkipped(pending.slice(0, start));
     pending = pending.slice(end);
     lettersEchoed += lettersPassed(before, line);
     if (lettersEchoed >= LETTERS_TO_RULE_OUT_CHANCE && !pending.some(maySubmit)) mayBeAhead = false;
