@@ -12,6 +12,14 @@ const variant = process.env.APP_VARIANT || 'production';
 const identity = identities[variant];
 if (!identity) throw new Error(`APP_VARIANT must be one of: ${Object.keys(identities).join(', ')}`);
 
+// Raise this, up to 99, to upload the same version to a store again.
+const REBUILD = 0;
+// Two digits for each part: 1.1.0 gives 1010000.
+const versionCode = [...version.split('.'), REBUILD].reduce(
+  (code, part) => code * 100 + Number(part),
+  0,
+);
+
 // The default theme's backdrop, shown until the saved theme has been read.
 const BACKDROP = '#012A6B';
 
@@ -24,14 +32,22 @@ const crashReports =
   variant !== 'development' &&
   Object.values(firebaseFiles).some((file) => existsSync(path.resolve(__dirname, file)));
 
+const firebasePlugins = [
+  // As a Swift package, Crashlytics 26 looks for its plist in the wrong folder and fails the build.
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+];
+
 // The template and the libraries ask for these, and the app uses none.
+// DETECT_SCREEN_CAPTURE must stay: expo-screen-capture uses it at launch from Android 14.
 const unusedPermissions = [
   'READ_EXTERNAL_STORAGE',
   'WRITE_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',
-  'USE_BIOMETRIC',
-  'USE_FINGERPRINT',
+  'READ_MEDIA_IMAGES',
 ];
+
+const faceIDPermission = 'Quorate uses Face ID to keep other people out of your servers.';
 
 module.exports = {
   name: identity.name,
@@ -44,6 +60,9 @@ module.exports = {
   backgroundColor: BACKDROP,
   ios: {
     bundleIdentifier: identity.id,
+    buildNumber: String(versionCode),
+    // The app encrypts only with the system's TLS, and for VNC authentication.
+    config: { usesNonExemptEncryption: false },
     supportsTablet: true,
     googleServicesFile: crashReports ? firebaseFiles.ios : undefined,
     infoPlist: {
@@ -55,6 +74,7 @@ module.exports = {
   },
   android: {
     package: identity.id,
+    versionCode,
     googleServicesFile: crashReports ? firebaseFiles.android : undefined,
     allowBackup: false,
     blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
@@ -70,7 +90,9 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 200, backgroundColor: BACKDROP },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission }],
+    ['expo-local-authentication', { faceIDPermission }],
+    './plugins/withReleaseSigning',
     ['expo-dev-client', { addGeneratedScheme: variant === 'development' }],
     [
       'expo-build-properties',
@@ -79,13 +101,15 @@ module.exports = {
         ios: {
           // Built by Xcode 27, an app without scenes crashes at launch.
           enableSceneSupport: true,
-          // Firebase comes as Swift packages, which need dynamic frameworks.
-          ...(crashReports && { useFrameworks: 'dynamic' }),
+          ...(crashReports && {
+            useFrameworks: 'static',
+            forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+          }),
         },
       },
     ],
     // Without Google's files these two fail the build.
-    ...(crashReports ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+    ...(crashReports ? firebasePlugins : []),
   ],
   extra: { crashReports },
 };

@@ -6,6 +6,7 @@ import { prebuild } from './support/prebuild.mjs';
 import { expo, ROOT } from './support/project.mjs';
 
 const FIREBASE_PACKAGES = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+const { version } = JSON.parse(readFileSync(path.join(ROOT, 'package.json'), 'utf8'));
 
 const plain = await prebuild('production');
 const withFirebase = await prebuild('production', {
@@ -46,12 +47,16 @@ for (const [name, project] of Object.entries({ without: plain, with: withFirebas
     });
 
     test('Android asks for no stray permission', () => {
-      assert.deepEqual(permissions(manifest, { removed: false }), ['INTERNET', 'VIBRATE']);
-      assert.deepEqual(permissions(manifest, { removed: true }), [
-        'READ_EXTERNAL_STORAGE',
-        'SYSTEM_ALERT_WINDOW',
+      assert.deepEqual(permissions(manifest, { removed: false }), [
+        'INTERNET',
         'USE_BIOMETRIC',
         'USE_FINGERPRINT',
+        'VIBRATE',
+      ]);
+      assert.deepEqual(permissions(manifest, { removed: true }), [
+        'READ_EXTERNAL_STORAGE',
+        'READ_MEDIA_IMAGES',
+        'SYSTEM_ALERT_WINDOW',
         'WRITE_EXTERNAL_STORAGE',
       ]);
     });
@@ -63,11 +68,37 @@ for (const [name, project] of Object.entries({ without: plain, with: withFirebas
       assert.doesNotMatch(appDelegate, /startReactNative/);
     });
 
-    test('iOS explains the local network, and asks for nothing else', () => {
-      assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g), [
+    test('iOS explains Face ID and the local network, and asks for nothing else', () => {
+      assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g).sort(), [
+        'NSFaceIDUsageDescription',
         'NSLocalNetworkUsageDescription',
       ]);
       assertHas(infoPlist, 'UsageDescription</key><string>Quorate connects to');
+      assertHas(infoPlist, 'NSFaceIDUsageDescription</key><string>Quorate uses Face ID');
+    });
+
+    test('both carry the version, and a version code made from it', () => {
+      const gradle = read('android/app/build.gradle');
+      const [, code] = /versionCode (\d+)/.exec(gradle);
+      const parts = /^(\d+)(\d\d)(\d\d)\d\d$/.exec(code).slice(1);
+      assert.equal(parts.map(Number).join('.'), version);
+      assertHas(gradle, `versionName "${version}"`);
+      assertHas(infoPlist, `<key>CFBundleShortVersionString</key><string>${version}<`);
+      assertHas(infoPlist, `<key>CFBundleVersion</key><string>${code}<`);
+    });
+
+    test("Android releases take the publisher's key, named as in the manual", () => {
+      const gradle = read('android/app/build.gradle');
+      const lastChoice = gradle.match(/\S*signingConfig\b.*/g).at(-1);
+      assert.equal(lastChoice, 'buildTypes.release.signingConfig = signingConfigs.release');
+      const manual = readFileSync(path.join(ROOT, 'docs/building.md'), 'utf8');
+      const properties = (text) => new Set(text.match(/QUORATE_KEY\w+/g));
+      assert.equal(properties(gradle).size, 4);
+      assert.deepEqual(properties(gradle), properties(manual));
+    });
+
+    test('iOS answers the export compliance question', () => {
+      assertHas(infoPlist, '<key>ITSAppUsesNonExemptEncryption</key><false/>');
     });
 
     test('iOS leaves trust to the module, with no key that would undo that', () => {
@@ -97,13 +128,37 @@ for (const [name, project] of Object.entries({ without: plain, with: withFirebas
         on,
       );
       const pods = JSON.parse(read('ios/Podfile.properties.json'));
-      assert.equal(pods['ios.useFrameworks'], on ? 'dynamic' : undefined);
+      assert.equal(pods['ios.useFrameworks'], on ? 'static' : undefined);
       for (const platform of ['android', 'ios']) {
         assert.deepEqual(await linkedFirebase(project, platform), on ? FIREBASE_PACKAGES : []);
       }
     });
   });
 }
+
+describe('Firebase on iOS', () => {
+  const { read, iosApp } = withFirebase;
+
+  test('comes from CocoaPods, whose Crashlytics finds the plist inside the built app', () => {
+    assert.match(read('ios/Podfile'), /^\$RNFirebaseDisableSPM = true$[^]*^target /m);
+    assertHas(read(`${iosApp}.xcodeproj/project.pbxproj`), 'GoogleService-Info.plist in Resources');
+  });
+
+  test('links each of its pods statically', async () => {
+    const { dependencies } = await withFirebase.autolinking('react-native-config', 'ios');
+    const pods = FIREBASE_PACKAGES.map(
+      (name) => path.parse(dependencies[name].platforms.ios.podspecPath).name,
+    );
+    const properties = JSON.parse(read('ios/Podfile.properties.json'));
+    assert.deepEqual(JSON.parse(properties['ios.forceStaticLinking']), pods);
+  });
+
+  test('would still fail as a Swift package (once this changes, disableSPM can go)', () => {
+    const script = read('node_modules/@react-native-firebase/crashlytics/ios_config.sh');
+    assertHas(script, '-gsp "${PROJECT_DIR}/GoogleService-Info.plist"');
+    assert.throws(() => read('ios/GoogleService-Info.plist'), { code: 'ENOENT' });
+  });
+});
 
 test('the network module is autolinked', async () => {
   const resolved = async (platform) => JSON.stringify(await plain.autolinking('resolve', platform));

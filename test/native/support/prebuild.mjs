@@ -9,6 +9,7 @@ const INPUTS = [
   'index.js',
   'modules',
   'package.json',
+  'plugins',
   'react-native.config.js',
 ];
 const AUTOLINKING = path.join(ROOT, 'node_modules/expo/bin/autolinking');
