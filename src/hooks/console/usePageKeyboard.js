@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 import { tapModifier } from '@/src/console/shared/keyLayouts';
+import { selectLocked, useAppLock } from '@/src/stores/appLock';
 
 /** The app's half of webviews/shared/keyboard.js. `page` is a WebPage's ref. */
 export function usePageKeyboard(page) {
@@ -19,6 +20,8 @@ export function usePageKeyboard(page) {
   }, []);
 
   function setShown(show) {
+    // A page that has the focus gets the keys, even behind the lock screen.
+    if (show && selectLocked(useAppLock.getState())) return;
     inUse.current = show;
     if (show) page.current?.focus();
     page.current?.send({ type: 'keyboard', show, label: t('terminal.input') });
