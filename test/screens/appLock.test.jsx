@@ -214,7 +214,7 @@ describe('on return', () => {
     await press(/^Lab/);
     await dashboard();
     await press('Settings');
-    expect(await screen.findByText(/set a screen lock on this phone/)).toBeOnTheScreen();
+    expect(await screen.findByText('Off until you set a screen lock')).toBeOnTheScreen();
   });
 });
 
