@@ -1,5 +1,6 @@
 import { can } from './accounts.mjs';
 import { ApiFailure, refusedParameters } from './ApiFailure.mjs';
+import { inServerOrder } from './listOrder.mjs';
 import { routes } from './routes/index.mjs';
 
 const matchers = routes.map((route) => ({
@@ -66,5 +67,5 @@ export function answerRequest({ world, accounts }, request) {
 
   const beside = {};
   const data = route.answer({ world, accounts, grant, user: grant.account, params, beside });
-  return { data: data ?? null, ...beside };
+  return { data: inServerOrder(world, route, data) ?? null, ...beside };
 }

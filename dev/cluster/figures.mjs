@@ -13,10 +13,10 @@ export const nodeFigures = ({ seed, load, memory, maxmem }, time) => ({
   netout: traffic(seed + 3, time, 4e6),
 });
 
-export const guestUsage = ({ seed, load, maxmem, maxdisk, type, status }, time) => ({
+export const guestUsage = ({ seed, load, maxmem, maxdisk, diskShare, type, status }, time) => ({
   cpu: status === 'running' ? Math.min(1, load * drift(seed, time, 1)) : 0,
   mem: Math.round(maxmem * (0.3 + noise(seed, 1) * 0.45) * drift(seed + 1, time, 0.08)),
-  disk: type === 'lxc' ? Math.round(maxdisk * (0.2 + noise(seed, 2) * 0.5)) : 0,
+  disk: type === 'lxc' ? Math.round(maxdisk * (diskShare ?? 0.2 + noise(seed, 2) * 0.5)) : 0,
 });
 
 export const guestRates = ({ seed, load }, time) => ({

@@ -62,6 +62,8 @@ export const formatDuration = whenKnown((seconds, unitCount = 2) => {
 
 /** How long ago a moment was, from milliseconds since 1970: "just now", "3 min ago". */
 export const formatAge = whenKnown((atMs, nowMs = Date.now()) => {
+  // The phone's clock has been set back since then.
+  if (atMs - Math.max(nowMs, Date.now()) > 15_000) return t('common.unknownAge');
   const seconds = (nowMs - atMs) / 1000;
   return seconds < 15
     ? t('common.justNow')

@@ -12,6 +12,10 @@ export function peakOf(points, fields) {
   return values.reduce((peak, value) => (value === null ? peak : Math.max(peak, value)), null);
 }
 
+/** A field's value in the newest of the last three points that has one. The very last is often a gap. */
+export const latestOf = (points, field) =>
+  points.slice(-3).reduce((latest, point) => point[field] ?? latest, null);
+
 /** The first round number from `value` up whose half is round too. */
 export function roundCeiling(value) {
   const magnitude = 10 ** Math.floor(Math.log10(value));
@@ -24,6 +28,9 @@ export const nearestPoint = (points, time) =>
   );
 
 export const formatLoad = (load) => load?.toFixed(2) ?? NO_VALUE;
+
+export const formatIoDelay = (fraction) =>
+  fraction === null ? NO_VALUE : `${(fraction * 100).toFixed(1)}%`;
 
 const TIME_FORMS = { hour: 'HH:mm', day: 'ddd HH:mm', week: 'D MMM' };
 

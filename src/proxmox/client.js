@@ -44,12 +44,28 @@ function failureAt({ trustedByPhone }, thrown) {
  * The API at one address. Calls resolve with the reply's `data` and reject with a ProxmoxError.
  *
  * `getCredentials` gives `{ token }` or `{ ticket, csrfToken }`, and is awaited before each call.
- * `onError` sees every failure before the caller does.
+ * `onError` sees every failure before the caller does. `onServerTime` gets each reply's date.
  */
-export function createClient({ address, serverVersion, getCredentials, onError, signal }) {
+export function createClient({
+  address,
+  serverVersion,
+  getCredentials,
+  onError,
+  onServerTime,
+  signal,
+}) {
   const baseURL = apiBaseUrl(address);
   const pin = address.certFingerprint ?? null;
   const http = axios.create({ baseURL, pin, signal, adapter: pinnedAdapter, timeout: TIMEOUT_MS });
+
+  let clockOffset = 0;
+
+  function readClock({ headers }) {
+    const time = Date.parse(headers.date);
+    if (!time) return;
+    clockOffset = time - Date.now();
+    onServerTime?.(time);
+  }
 
   async function authorized(method, call) {
     try {
@@ -71,6 +87,7 @@ export function createClient({ address, serverVersion, getCredentials, onError, 
       );
       if (reply.status >= 300) throw errorFromReply(reply);
       if (reply.data?.data === undefined) throw new ProxmoxError('notProxmox');
+      readClock(reply);
       return reply.data;
     });
 
@@ -86,6 +103,8 @@ export function createClient({ address, serverVersion, getCredentials, onError, 
       authorized('get', (headers) =>
         openPinnedSocket({ url: baseURL + withQuery(path, params), headers, pin, signal }),
       ),
+    /** The time on the server's clock, once it has replied. */
+    now: () => Date.now() + clockOffset,
     /** Whether the server is this version or later: `since('6.2')`. */
     since: (version) => versionAtLeast(serverVersion, version),
   };

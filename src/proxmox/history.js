@@ -12,6 +12,8 @@ const readPoint = (row) => ({
   diskread: asNumber(row.diskread),
   diskwrite: asNumber(row.diskwrite),
   load: asNumber(row.loadavg),
+  ioDelay: asNumber(row.iowait),
+  zfsCache: asNumber(row.arcsize),
 });
 
 /** A node's past, or with `type` and `vmid` a guest's, oldest first. A gap's figures are null. */

@@ -14,6 +14,7 @@ export async function fetchNodeStatus(client, node) {
     loadAverage: Array.isArray(reply.loadavg) ? reply.loadavg.slice(0, 3).map(asNumber) : [],
     swap: asNumber(swap.used),
     maxswap: asNumber(swap.total),
+    kernel: /^Linux (\S+)/.exec(asText(reply.kversion))?.[1] ?? null,
     version: /^pve-manager\/([^/]+)/.exec(asText(reply.pveversion))?.[1] ?? null,
   };
 }

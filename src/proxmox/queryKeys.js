@@ -15,7 +15,7 @@ export const guestStateKey = ({ vmid, node }) => [...guestKey(vmid), 'state', no
 export const guestTasksKey = ({ vmid, node }) => [...guestKey(vmid), 'tasks', node];
 export const lostActionKey = (vmid) => ['lostAction', vmid];
 
-export const unmarkedSharedStoragesKey = () => ['unmarkedSharedStorages'];
+export const storageConfigsKey = () => ['storageConfigs'];
 export const nodeStoragesKey = (node) => ['nodeStorages', node];
 export const disksKey = (node) => ['disks', node];
 export const smartKey = (node, devpath) => ['smart', node, devpath];
@@ -31,7 +31,15 @@ export const earlierLogKey = (upid, end) => ['earlierLog', upid, end];
 
 export const clusterTaskResultsKey = () => ['clusterTaskResults'];
 export const nodeTaskResultsKey = (node, type) => ['nodeTaskResults', node, type];
-export const backupJobKey = (upid) => ['backupJob', upid];
+export const backupRequestKey = (upid) => ['backupRequest', upid];
+export const backupJobsKey = () => ['backupJobs'];
+export const cephHealthKey = (node) => ['cephHealth', node];
+export const certificateKey = (node) => ['certificate', node];
+export const haNodesKey = () => ['haNodes'];
+export const reachabilityKey = () => ['reachability'];
+export const replicatedGuestsKey = () => ['replicatedGuests'];
+export const replicationJobsKey = (node) => ['replicationJobs', node];
+export const stoppedGuestTasksKey = ({ vmid, node }) => [...guestKey(vmid), 'whyStopped', node];
 
 export const allBackupsKey = () => ['backups'];
 export const backupsKey = ({ node, storage, vmid }) => [...allBackupsKey(), node, storage, vmid];

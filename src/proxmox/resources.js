@@ -1,6 +1,5 @@
 import { naturalKey } from '@/src/domain/naturalKey';
 import { asFlag, asNumber, asText, expectRows } from './fields';
-import { fetchNodeStorages } from './nodeStorages';
 
 const readUsage = (row, live) => ({
   cpu: live ? asNumber(row.cpu) : null,
@@ -79,11 +78,4 @@ export async function fetchResources(client) {
   }
   resources.guests.sort((a, b) => a.vmid - b.vmid);
   return resources;
-}
-
-/** Old servers do not mark shared storage among the resources, so a node is asked. */
-export async function fetchUnmarkedSharedStorages(client, node) {
-  if (client.since('5.4')) return [];
-  const storages = await fetchNodeStorages(client, node);
-  return storages.filter(({ shared }) => shared).map(({ name }) => name);
 }

@@ -1,11 +1,10 @@
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import { useTranslation } from 'react-i18next';
-import ClusterOverview from '@/src/components/cluster/ClusterOverview';
+import DashboardList from '@/src/components/cluster/DashboardList';
 import NoPrivileges from '@/src/components/cluster/NoPrivileges';
 import UpdatedAge from '@/src/components/cluster/UpdatedAge';
 import { IconButton, ScrollBody, Skeleton } from '@/src/components/kit';
-import NodeList from '@/src/components/nodes/NodeList';
 import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import { showsNothing } from '@/src/domain/clusterTotals';
@@ -30,18 +29,6 @@ export default function DashboardScreen({ navigation }) {
   const refresh = useRefresh();
   const unprivileged = resources.data && showsNothing(resources.data);
 
-  const overview = (
-    <QueryView query={resources} skeleton={skeleton}>
-      {(data) =>
-        unprivileged ? (
-          <NoPrivileges onCheck={refresh} />
-        ) : (
-          <ClusterOverview resources={data} status={status} />
-        )
-      }
-    </QueryView>
-  );
-
   return (
     <ServerScreen
       title={connection?.name}
@@ -64,14 +51,13 @@ export default function DashboardScreen({ navigation }) {
       }
     >
       {resources.data && !unprivileged ? (
-        <NodeList
-          nodes={resources.data.nodes}
-          stale={resources.isError}
-          header={overview}
-          onRefresh={refresh}
-        />
+        <DashboardList resources={resources} status={status} onRefresh={refresh} />
       ) : (
-        <ScrollBody onRefresh={refresh}>{overview}</ScrollBody>
+        <ScrollBody onRefresh={refresh}>
+          <QueryView query={resources} skeleton={skeleton}>
+            {() => <NoPrivileges onCheck={refresh} />}
+          </QueryView>
+        </ScrollBody>
       )}
     </ServerScreen>
   );

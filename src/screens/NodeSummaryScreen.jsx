@@ -29,7 +29,9 @@ export default function NodeSummaryScreen({ route }) {
     >
       <ScrollBody topNotice={outage?.sentAt} onRefresh={refresh}>
         {outage && <OutageNotice outage={outage} />}
-        <QueryView query={resources}>{() => <NodeSummary name={name} node={node} />}</QueryView>
+        <QueryView query={resources}>
+          {() => <NodeSummary resources={resources} name={name} node={node} />}
+        </QueryView>
       </ScrollBody>
     </ServerScreen>
   );

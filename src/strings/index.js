@@ -10,6 +10,7 @@ import crash from './en/crash.json';
 import errors from './en/errors.json';
 import gateway from './en/gateway.json';
 import guests from './en/guests.json';
+import health from './en/health.json';
 import lock from './en/lock.json';
 import nodeActions from './en/nodeActions.json';
 import pro from './en/pro.json';
@@ -31,6 +32,7 @@ const translation = {
   errors,
   gateway,
   guests,
+  health,
   lock,
   nodeActions,
   pro,

@@ -16,7 +16,6 @@ test('problems come worst first, and lead to their place', async ({
   cluster.world.guest('postgres-01').status = 'io-error';
   await enter(cluster);
   await expect(text(page, 'No quorum')).toBeVisible();
-  await tap(page, 'Show 1 more');
   await expect(text(page, /lost quorum|is offline|I\/O error|% full|failed$/)).toHaveText([
     'The cluster has lost quorum',
     'borealis is offline',
@@ -40,7 +39,7 @@ test('a failure is cleared by a success that neither list shows, and by nothing 
   const cluster = await startCluster();
   const record = (minutesAgo, facts) => recordTask(cluster.world, { minutesAgo, ...facts });
   cluster.world.guest('nextcloud').node = 'cygnus';
-  record(50, { type: 'vzdump', id: 106, node: 'cygnus' });
+  record(50, { ...job('backup-nfs'), id: 106, node: 'cygnus' });
   record(60, { ...job('offsite'), status: 'job errors' });
   record(50, job('backup-nfs'));
   record(60, { ...job('offsite'), node: 'cygnus', status: 'job errors' });
@@ -95,7 +94,7 @@ test('a slow node delays nothing, and all is not called well until it has answer
   await expect(text(page, 'Still checking')).toBeVisible();
 
   answer();
-  await expect(text(page, 'Could not check tasks on borealis')).toBeVisible();
+  await expect(text(page, /^Could not check .* on borealis$/)).toBeVisible();
   await expect(text(page, 'All is well')).toHaveCount(0);
   mend();
   await text(page, 'Retry').tap();

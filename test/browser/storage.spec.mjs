@@ -53,7 +53,7 @@ test('a full storage on the Dashboard is the first thing on the tab', async ({
 }) => {
   await enter(await startCluster());
   await rowNamed(page, /^backup-nfs is 97% full/).tap();
-  await expect(rowNamed(page, /^backup-nfs is 97% full 3.9 of 4 TiB/)).toBeInViewport();
+  await expect(rowNamed(page, /^backup-nfs is 97% full 120 GiB left of 4 TiB/)).toBeInViewport();
 });
 
 for (const pve of [4, 5, 6, 7, 8, 9]) {

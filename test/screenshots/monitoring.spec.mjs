@@ -1,3 +1,6 @@
+import { PROBLEMS, stageProblem } from '../../dev/cluster/problems.mjs';
+import { openTask } from '../../dev/cluster/tasks.mjs';
+import { nowSeconds } from '../../dev/cluster/units.mjs';
 import { makeHealthy, nodeCard, recordTask } from '../support/monitoring.mjs';
 import { expect, tap, test, text } from '../support/screenshots.mjs';
 
@@ -69,9 +72,9 @@ test('a bad night', async ({ page, startCluster, enter, shoot }) => {
   world.node('atlas').memory = 0.96;
   recordTask(world, { type: 'vzdump', status: 'job errors' });
   await enter(cluster);
-  await expect(text(page, 'Show 4 more')).toBeVisible();
+  await expect(text(page, 'Show 1 more')).toBeVisible();
   await shoot('dashboard-no-quorum');
-  await tap(page, 'Show 4 more');
+  await tap(page, 'Show 1 more');
   await nodeCard(page, 'atlas').scrollIntoViewIfNeeded();
   await shoot('dashboard-many-problems');
   await text(page, 'borealis is offline').tap();
@@ -90,4 +93,44 @@ test('few privileges', async ({ page, startCluster, enter, shoot }) => {
   await shoot('dashboard-forbidden');
   await openNode(page, 'atlas');
   await shoot('node-forbidden');
+});
+
+test('five healthy nodes, and what was checked', async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster({ nodes: 5 });
+  makeHealthy(cluster.world);
+  await enter(cluster);
+  await expect(text(page, 'All is well')).toBeVisible();
+  await shoot('dashboard-healthy');
+  await text(page, 'All is well').tap();
+  await shoot('dashboard-checks');
+});
+
+test('every kind of problem', async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  const { world } = cluster;
+  for (const name of Object.keys(PROBLEMS)) if (name !== 'no-quorum') stageProblem(world, name);
+  openTask(world, { node: 'atlas', type: 'vzdump', id: 104, starttime: nowSeconds() - 250 });
+  await enter(cluster);
+  await expect(text(page, 'opnsense is not running')).toBeVisible();
+  await expect(text(page, 'Still checking')).toHaveCount(0);
+  await shoot('dashboard-node-down');
+  await text(page, /^Show \d+ more$/).tap();
+  for (const [name, words] of [
+    ['kinds', 'The CPU of atlas'],
+    ['running', 'Backup of postgres-01'],
+  ]) {
+    await text(page, words).evaluate((element) => element.scrollIntoView({ block: 'end' }));
+    await shoot(`dashboard-${name}`);
+  }
+  await text(page, 'Ceph reports').tap();
+  await shoot('dashboard-ceph');
+  await tap(page, 'Acknowledge');
+  await text(page, '1 acknowledged').tap();
+  await shoot('dashboard-acknowledged');
+  await openNode(page, 'atlas');
+  await text(page, 'Kernel').scrollIntoViewIfNeeded();
+  await shoot('node-facts');
+  await tap(page, 'Back');
+  await tap(page, 'Back');
+  await shoot('connections-health');
 });

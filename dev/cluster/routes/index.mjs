@@ -4,6 +4,7 @@ import { clusterRoutes } from './cluster.mjs';
 import { consoleRoutes } from './consoles.mjs';
 import { guestPowerRoutes } from './guestPower.mjs';
 import { guestRoutes } from './guests.mjs';
+import { healthRoutes } from './health.mjs';
 import { nodePowerRoutes } from './nodePower.mjs';
 import { nodeRoutes } from './nodes.mjs';
 import { storageRoutes } from './storage.mjs';
@@ -17,6 +18,7 @@ export const routes = [
   consoleRoutes,
   guestPowerRoutes,
   guestRoutes,
+  healthRoutes,
   nodePowerRoutes,
   nodeRoutes,
   storageRoutes,

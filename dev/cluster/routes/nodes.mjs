@@ -65,6 +65,7 @@ function nodeHistory({ world, params }) {
       loadavg: figures.cpu * node.cores,
       memtotal: node.maxmem,
       memused: mem,
+      arcsize: world.pve >= 9 ? (node.zfsCache ?? 0) : undefined,
       swaptotal: SWAP.total,
       swapused: SWAP.used,
       roottotal: node.maxdisk,

@@ -2,6 +2,7 @@ import { checkTicket, endIfRefused } from '@/src/actions/connections/tickets';
 import { createClient } from '@/src/proxmox/client';
 import { ProxmoxError } from '@/src/proxmox/errors';
 import { getConnection } from '@/src/stores/connections';
+import { noteServerTime } from '@/src/stores/serverClocks';
 import { getSession, isCurrentSession } from '@/src/stores/sessions';
 
 /** Where a connection's requests go: the session's address, else its own. */
@@ -18,6 +19,7 @@ export function clientFor(connectionId, signal) {
     address: addressInUse(connectionId),
     serverVersion: session?.serverVersion ?? getConnection(connectionId).serverVersion,
     signal,
+    onServerTime: (time) => noteServerTime(connectionId, time),
     getCredentials() {
       checkTicket(connectionId);
       if (!isCurrentSession(connectionId, session)) throw new ProxmoxError('unauthorized');

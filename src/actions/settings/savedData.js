@@ -1,5 +1,6 @@
 import { deleteAllSecrets, purgeSecretsOfEarlierInstall } from '@/src/device/secrets';
 import { useConnections } from '@/src/stores/connections';
+import { useHealthRecords } from '@/src/stores/healthRecords';
 import { useCachedEntitlement } from '@/src/stores/pro';
 import { useResumableShells } from '@/src/stores/resumableShells';
 import { useSavedData } from '@/src/stores/savedData';
@@ -10,6 +11,7 @@ import { useTerminalOptions } from '@/src/stores/terminalOptions';
 const savedStores = [
   useCachedEntitlement,
   useConnections,
+  useHealthRecords,
   useResumableShells,
   useSettings,
   useSnippets,

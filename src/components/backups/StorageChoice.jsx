@@ -1,9 +1,8 @@
 import HardDriveIcon from '@hugeicons/core-free-icons/HardDriveIcon';
 import { MenuSheet, Row, useSheet } from '@/src/components/kit';
-import { NEARLY_FULL } from '@/src/domain/attention';
 import { freeSpace } from '@/src/domain/backups';
 import { formatBytes, formatPercent, joinFacts } from '@/src/domain/format';
-import { fractionOf } from '@/src/domain/usage';
+import { fractionOf, NEARLY_FULL } from '@/src/domain/usage';
 import { t } from '@/src/strings';
 
 const fullness = ({ used, size }) => fractionOf(used, size);

@@ -4,17 +4,24 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Gauges, Icon, Text, Touchable } from '@/src/components/kit';
+import NodeRow from '@/src/components/nodes/NodeRow';
 import { clusterTotals } from '@/src/domain/clusterTotals';
 import { NO_VALUE } from '@/src/domain/format';
+import { configuredStorages } from '@/src/domain/storageSpace';
 import { size, space } from '@/src/theme';
 import { bytesGauge } from './bytesGauge';
 import QuorumPill from './QuorumPill';
 import Tally from './Tally';
 
-export default function ClusterCard({ resources, status }) {
+/** `storages` are configuredStorages, once known. A `single` server's own row stands in the card. */
+export default function ClusterCard({ resources, storages, status, single }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { cpu, ram, storage, nodes, guests } = useMemo(() => clusterTotals(resources), [resources]);
+  const { cpu, ram, storage, nodes, guests } = useMemo(
+    () =>
+      clusterTotals({ ...resources, storages: storages ?? configuredStorages(resources.storages) }),
+    [resources, storages],
+  );
   const gauges = [
     {
       label: t('cluster.cpu'),
@@ -24,15 +31,23 @@ export default function ClusterCard({ resources, status }) {
     bytesGauge(t('cluster.ram'), ram.used, ram.total),
     bytesGauge(t('cluster.storage'), storage.used, storage.total),
   ];
+  const quorum = <QuorumPill status={status} allOnline={nodes.up === nodes.count} />;
 
   return (
     <Card style={styles.card}>
-      <View style={[styles.line, styles.heading]}>
-        <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.name}>
-          {status.data?.name ?? status.data?.localNode ?? t('cluster.unnamed')}
-        </Text>
-        <QuorumPill status={status} />
-      </View>
+      {single ? (
+        <View style={styles.server}>
+          <NodeRow node={single} usage={quorum} />
+          <Divider />
+        </View>
+      ) : (
+        <View style={[styles.line, styles.heading]}>
+          <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.name}>
+            {status.data?.name ?? t('cluster.unnamed')}
+          </Text>
+          {quorum}
+        </View>
+      )}
       <Gauges items={gauges} />
       <View>
         <Divider />
@@ -63,6 +78,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   heading: { flexWrap: 'wrap', rowGap: space.sm },
+  server: { marginTop: -10 },
   name: { flexShrink: 1 },
   tally: {
     minHeight: size.target,

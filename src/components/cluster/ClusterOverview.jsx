@@ -1,20 +1,34 @@
 import { useTranslation } from 'react-i18next';
+import CriticalProblems from '@/src/components/health/CriticalProblems';
 import NeedsAttention from '@/src/components/health/NeedsAttention';
 import { Section } from '@/src/components/kit';
 import OpenShells from '@/src/components/terminal/OpenShells';
-import { useDistinctStorages } from '@/src/hooks/cluster/useDistinctStorages';
 import ClusterCard from './ClusterCard';
+import RunningTasks from './RunningTasks';
 
-/** All of the Dashboard above its node cards. */
-export default function ClusterOverview({ resources: listed, status }) {
+/** All of the Dashboard above its list of nodes, or of a `single` server's guests. */
+export default function ClusterOverview({ resources, status, report, single }) {
   const { t } = useTranslation();
-  const resources = useDistinctStorages(listed);
+  const { problems, facts } = report;
+  const critical = problems.filter(({ severity }) => severity === 'critical');
   return (
     <>
-      <ClusterCard resources={resources} status={status} />
-      <NeedsAttention resources={resources} status={status} />
+      {critical.length > 0 && <CriticalProblems problems={critical} />}
+      <ClusterCard
+        resources={resources}
+        storages={facts?.storages}
+        status={status}
+        single={single}
+      />
+      <NeedsAttention
+        report={report}
+        problems={problems.slice(critical.length)}
+        node={single?.name}
+      />
+      {facts && <RunningTasks facts={facts} />}
       <OpenShells />
-      <Section title={t('cluster.nodes')} />
+      {!single && <Section title={t('cluster.nodes')} />}
+      {single && resources.guests.length > 0 && <Section title={t('common.tabs.guests')} />}
     </>
   );
 }

@@ -7,10 +7,6 @@ export default function QuorumNotice() {
   const { t } = useTranslation();
   if (useClusterStatus().data?.quorate !== false) return null;
   return (
-    <Notice
-      tone="danger"
-      title={t('cluster.attention.noQuorum')}
-      message={t('cluster.node.noQuorum')}
-    />
+    <Notice tone="danger" title={t('health.noQuorum.title')} message={t('cluster.node.noQuorum')} />
   );
 }

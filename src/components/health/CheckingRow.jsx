@@ -10,7 +10,7 @@ export default function CheckingRow() {
     <Row
       icon={Search01Icon}
       tone="muted"
-      title={t(online ? 'cluster.attention.checking' : 'cluster.attention.waiting')}
+      title={online ? t('health.verdict.checking') : t('health.verdict.waiting')}
       trailing={online && <Spinner tone="muted" />}
     />
   );

@@ -2,34 +2,35 @@ import HelpCircleIcon from '@hugeicons/core-free-icons/HelpCircleIcon';
 import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon';
 import { useTranslation } from 'react-i18next';
 import { Row, Text } from '@/src/components/kit';
-import { nameNodes } from '@/src/components/nodes/nodeLooks';
 import { describeError } from '@/src/components/server/describeError';
 import { useOnline } from '@/src/hooks/server/useOnline';
 import { useRefresh } from '@/src/hooks/server/useRefresh';
-import { ProxmoxError } from '@/src/proxmox/errors';
+import { hasServerReason, ProxmoxError } from '@/src/proxmox/errors';
+import { listChecks, listNodes } from './listNames';
 
-const WITHHELD = new ProxmoxError('forbidden');
-
-/** Without an `error`, the server silently withheld what the check `needs`. */
-export default function MissedCheckRow({ check, nodes = [], error = WITHHELD, needs }) {
+/** The checks that one cause kept from running. A server that silently withholds gives no `error`. */
+export default function MissedCheckRow({ miss: { cause, checks, nodes, error, needs } }) {
   const { t } = useTranslation();
   const refresh = useRefresh();
   const online = useOnline();
-  const { title, message } = describeError(error, needs);
+  const names = { checks: listChecks(checks), nodes: listNodes(nodes) };
   const row = {
+    icon: HelpCircleIcon,
     tone: 'warning',
     lines: 0,
-    title: t(`cluster.attention.unchecked.${check}`, { nodes: nameNodes(nodes) }),
+    title:
+      nodes.length > 0 ? t('health.missed.titleOnNodes', names) : t('health.missed.title', names),
   };
+  if (cause === 'noQuorum') return <Row {...row} subtitle={t('health.missed.noQuorum')} />;
 
-  if (error.kind === 'forbidden') {
+  const { title, message } = describeError(error ?? new ProxmoxError(cause), needs);
+  if (cause === 'forbidden')
     return <Row {...row} icon={SquareLock02Icon} subtitle={`${title}. ${message}`} />;
-  }
   return (
     <Row
       {...row}
-      icon={HelpCircleIcon}
-      subtitle={title}
+      lines={4}
+      subtitle={hasServerReason(error) && error.detail ? message : title}
       figures={
         <Text variant="detailStrong" tone="accent">
           {t('common.retry')}

@@ -1,9 +1,49 @@
+import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
 import { useNavigation } from '@react-navigation/native';
-import { Row } from '@/src/components/kit';
-import { problemRows } from './problemRows';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Row, Text } from '@/src/components/kit';
+import { space } from '@/src/theme';
+import { describeProblem } from './describeProblem';
 
-export default function ProblemRow({ problem }) {
+export const severityTones = {
+  critical: 'danger',
+  danger: 'danger',
+  warning: 'warning',
+  info: 'muted',
+};
+
+/** `view` is describeProblem's. `onOptions(problem)` opens its sheet. */
+export default function ProblemRow({ problem, view, onOptions }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { route, ...row } = problemRows[problem.kind](problem);
-  return <Row tone="danger" lines={3} {...row} onPress={() => navigation.navigate(...route)} />;
+  const { icon, title, reason, route, hasNoScreen } = describeProblem(problem, view);
+  const severity = problem.acknowledged ? 'info' : problem.severity;
+  const showOptions = () => onOptions(problem);
+  return (
+    <View style={styles.line}>
+      <Row
+        icon={icon}
+        tone={severityTones[severity]}
+        title={severity === 'critical' ? <Text variant="heading">{title}</Text> : title}
+        subtitle={reason}
+        lines={3}
+        trailing={false}
+        style={styles.row}
+        onPress={route && !hasNoScreen ? () => navigation.navigate(...route) : showOptions}
+        onLongPress={showOptions}
+      />
+      <IconButton
+        icon={MoreVerticalIcon}
+        tone="muted"
+        label={t('health.acknowledge.options', { title })}
+        onPress={showOptions}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  row: { flex: 1 },
+});

@@ -1,13 +1,13 @@
+import NodeProblems from '@/src/components/health/NodeProblems';
 import DisksSection from './DisksSection';
 import LvmSection from './LvmSection';
 import StoragesSection from './StoragesSection';
-import TroubleSection from './TroubleSection';
 import ZfsSection from './ZfsSection';
 
-export default function StorageOverview({ node, queries, disks, pools, problems }) {
+export default function StorageOverview({ node, queries, disks, pools, report }) {
   return (
     <>
-      {problems.length > 0 && <TroubleSection node={node} problems={problems} />}
+      <NodeProblems report={report} node={node} screen="NodeStorage" />
       <DisksSection node={node} query={queries.disks} disks={disks} />
       <LvmSection query={queries.lvm} />
       <StoragesSection section="directories" query={queries.storages} />

@@ -9,7 +9,13 @@ import { useServerOptions } from './useServerQuery';
 const LANES = 3;
 
 const outcomes = (queries) =>
-  queries.map(({ data, error, isPending, isFetching }) => ({ data, error, isPending, isFetching }));
+  queries.map(({ data, error, isPending, isFetching, dataUpdatedAt, errorUpdatedAt }) => ({
+    data,
+    error,
+    isPending,
+    isFetching,
+    readAt: Math.max(dataUpdatedAt, errorUpdatedAt),
+  }));
 
 /**
  * One unpolled read for each subject, a few at a time. `describe(subject)` gives what

@@ -1,4 +1,4 @@
-import { storageProblems } from '@/src/domain/storageProblems';
+import { useStorageHealth } from '@/src/hooks/health/useStorageHealth';
 import { SLOW_POLL } from '@/src/hooks/server/pollRates';
 import { useServerQuery } from '@/src/hooks/server/useServerQuery';
 import { fetchLvm } from '@/src/proxmox/lvm';
@@ -21,11 +21,6 @@ export function useStorageOverview(node) {
   };
   const disks = useDiskReports(node, queries.disks.data ?? []);
   const pools = usePoolReports(node, queries.zfs.data?.pools ?? []);
-  const problems = storageProblems({
-    disks,
-    pools,
-    storages: queries.storages.data,
-    thinPools: queries.lvm.data?.thinPools,
-  });
-  return { queries, disks, pools, problems };
+  const report = useStorageHealth(node, { queries, disks, pools });
+  return { queries, disks, pools, report };
 }

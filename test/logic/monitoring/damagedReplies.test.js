@@ -1,15 +1,16 @@
 import fc from 'fast-check';
 import { metrics } from '@/src/components/charts/metrics';
-import { problemRows } from '@/src/components/health/problemRows';
-import { resourceProblems } from '@/src/domain/attention';
-import { clusterTotals, distinctStorages } from '@/src/domain/clusterTotals';
+import { describeProblem } from '@/src/components/health/describeProblem';
+import { clusterTotals } from '@/src/domain/clusterTotals';
 import { openFailures } from '@/src/domain/failedTasks';
 import { peakOf } from '@/src/domain/history';
+import { configuredStorages } from '@/src/domain/storageSpace';
 import { fetchHistory } from '@/src/proxmox/history';
 import { fetchNodeStatus } from '@/src/proxmox/nodeStatus';
 import { fetchResources } from '@/src/proxmox/resources';
-import { fetchNewestTaskResults } from '@/src/proxmox/taskResults';
+import { fetchNewestTasks } from '@/src/proxmox/taskResults';
 import { damaged } from '../../support/damaged';
+import { reportOn } from '../../support/health';
 import { replying } from '../../support/replying';
 
 const usage = { node: 'a', cpu: 0.5, maxcpu: 4, mem: 99, maxmem: 100, disk: 99, maxdisk: 100 };
@@ -32,10 +33,10 @@ const cases = {
     ],
     async show(client) {
       const resources = await fetchResources(client);
-      resources.distinctStorages = distinctStorages(resources.storages);
+      resources.storages = configuredStorages(resources.storages);
       return [
         clusterTotals(resources),
-        resourceProblems(resources).map((problem) => problemRows[problem.kind](problem)),
+        reportOn(resources).problems.map((problem) => describeProblem(problem)),
       ];
     },
   },
@@ -48,8 +49,8 @@ const cases = {
       },
     ],
     show: async (client) =>
-      openFailures(await fetchNewestTaskResults(client)).map((task) =>
-        problemRows.failedTask({ task }),
+      openFailures(await fetchNewestTasks(client)).map((task) =>
+        describeProblem({ kind: 'failedTask', task }),
       ),
   },
   'node status': {

@@ -1,7 +1,8 @@
-import { missedChecks, resourceProblems } from '@/src/domain/attention';
-import { clusterTotals, distinctStorages, showsNothing } from '@/src/domain/clusterTotals';
+import { clusterTotals, showsNothing } from '@/src/domain/clusterTotals';
+import { configuredStorages } from '@/src/domain/storageSpace';
 import { fetchClusterStatus } from '@/src/proxmox/clusterStatus';
 import { fetchResources } from '@/src/proxmox/resources';
+import { reportOn } from '../../support/health';
 import { replying } from '../../support/replying';
 
 const node = (name, more) => ({
@@ -36,11 +37,10 @@ const storage = (name, more) => ({
 
 async function read(...rows) {
   const resources = await fetchResources(replying(rows));
-  return { ...resources, distinctStorages: distinctStorages(resources.storages) };
+  return { ...resources, storages: configuredStorages(resources.storages) };
 }
 
-const problemsOf = async (...rows) =>
-  resourceProblems(await read(...rows)).map(({ kind, id }) => `${kind} ${id}`);
+const problemsOf = async (...rows) => reportOn(await read(...rows)).problems.map(({ id }) => id);
 
 test('nodes are listed as people count them', async () => {
   const { nodes } = await read(node('pve10'), node('PVE3'), node('pve2'));
@@ -114,15 +114,15 @@ describe('problems', () => {
         storage('usb', { node: 'c', status: 'unknown' }),
       ),
     ).toEqual([
-      'silentNode c',
-      'silentNode b',
-      'faultyGuest 101',
-      'faultyGuest 102',
-      'lostStorage nfs',
-      'fullStorage a/tank',
-      'fullStorage a/local',
-      'fullRam a',
-      'fullRam 100',
+      'silentNode:c',
+      'haGuest:102',
+      'faultyGuest:101',
+      'lostStorage:nfs',
+      'fullStorage:a/tank',
+      'fullStorage:a/local',
+      'fullRam:a',
+      'silentNode:b',
+      'fullRam:100',
     ]);
   });
 
@@ -138,11 +138,11 @@ describe('problems', () => {
     ).toEqual([]);
   });
 
-  test('that the server hides are owned up to', async () => {
+  test('that the server hides count as missed checks', async () => {
     const resources = await read({ type: 'node', node: 'a', status: 'online' }, guest(100));
-    expect(missedChecks(resources, { unread: [] })).toEqual([
-      { check: 'nodes', nodes: ['a'], needs: 'Sys.Audit' },
-      { check: 'storage', needs: 'Datastore.Audit' },
+    expect(reportOn(resources).misses).toMatchObject([
+      { checks: ['storage'], nodes: [], needs: 'Datastore.Audit' },
+      { checks: ['ram', 'tasks'], nodes: ['a'], needs: 'Sys.Audit' },
     ]);
   });
 });

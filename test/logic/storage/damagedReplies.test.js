@@ -1,15 +1,15 @@
 import fc from 'fast-check';
+import { describeProblem } from '@/src/components/health/describeProblem';
 import { describeLayout, scanInBrief } from '@/src/components/storage/poolWords';
-import { troubleRows } from '@/src/components/storage/troubleRows';
 import { diskConcerns } from '@/src/domain/diskHealth';
 import { poolConcerns } from '@/src/domain/poolHealth';
-import { storageProblems } from '@/src/domain/storageProblems';
 import { fetchDisks } from '@/src/proxmox/disks';
 import { fetchLvm } from '@/src/proxmox/lvm';
 import { fetchNodeStorages } from '@/src/proxmox/nodeStorages';
 import { fetchSmart } from '@/src/proxmox/smart';
 import { fetchPools, fetchPoolStatus } from '@/src/proxmox/zfs';
 import { damaged } from '../../support/damaged';
+import { storageProblems } from '../../support/health';
 import { storageReplies } from '../../support/storageReplies';
 
 async function everythingShown(client) {
@@ -23,8 +23,8 @@ async function everythingShown(client) {
     pools: (await fetchPools(client, 'pve1')).pools.map(having(poolConcerns(status))),
   };
   const words = storageProblems(found)
-    .map((problem) => troubleRows[problem.kind](problem))
-    .map(({ title, subtitle }) => [title, subtitle]);
+    .map((problem) => describeProblem(problem))
+    .map(({ title, reason }) => [title, reason]);
   const shown = [smart, status, found, words, describeLayout(status), scanInBrief(status.scan)];
   return JSON.stringify(shown, (_, value) => (typeof value === 'object' ? value : String(value)));
 }

@@ -1,9 +1,9 @@
 import { describeLayout, describePoolConcern, scanTime } from '@/src/components/storage/poolWords';
 import { diskOfMember, poolConcerns } from '@/src/domain/poolHealth';
-import { storageProblems } from '@/src/domain/storageProblems';
 import { fetchNodeStorages } from '@/src/proxmox/nodeStorages';
 import { fetchPoolStatus } from '@/src/proxmox/zfs';
 import { readScan } from '@/src/proxmox/zfsScan';
+import { storageProblems } from '../../support/health';
 import { replying } from '../../support/replying';
 
 const WHEN = 'Sun Jan  3 00:24:01 2027';
@@ -80,7 +80,7 @@ test('a full thin pool is reported once, and a storage that is switched off not 
   const storages = await fetchNodeStorages(replying(rows), 'a');
   const thinPools = [{ name: 'pve/data', size: 100, used: 95, metadata: { size: 10, used: 10 } }];
   const problems = storageProblems({ disks: [], pools: [], storages, thinPools });
-  expect(problems.map(({ kind, subject }) => `${kind} ${subject.name}`)).toEqual([
+  expect(problems.map(({ kind, name }) => `${kind} ${name}`)).toEqual([
     'lostStorage nas',
     'fullStorage local-lvm',
     'fullMetadata pve/data',
@@ -91,6 +91,6 @@ test('a full thin pool is not hidden by a storage of the same size', () => {
   const storages = [{ name: 'local-lvm', type: 'lvmthin', active: true, size: 100, used: 10 }];
   const thinPools = [{ name: 'spare/data', size: 100, used: 99, metadata: { size: 10, used: 1 } }];
   expect(storageProblems({ disks: [], pools: [], storages, thinPools })).toMatchObject([
-    { kind: 'fullStorage', subject: { name: 'spare/data' } },
+    { kind: 'fullPool', name: 'spare/data' },
   ]);
 });

@@ -1,0 +1,80 @@
+import { backupsToCompare, hasRecentResult, openFailures } from '@/src/domain/failedTasks';
+import { MINUTE_MS } from '@/src/domain/health/readSchedule';
+import {
+  backupRequestKey,
+  clusterTaskResultsKey,
+  nodeTaskResultsKey,
+} from '@/src/proxmox/queryKeys';
+import {
+  fetchBackupRequest,
+  fetchNewestTasks,
+  fetchNodeTaskResults,
+} from '@/src/proxmox/taskResults';
+
+const POLL_MS = 30_000;
+
+/** The cluster's list grows with the cluster, so a screen about `onlyNode` does without it. */
+export const newestTasks = ({ onlyNode }, ask) =>
+  ask({
+    key: clusterTaskResultsKey(),
+    read: (client, { client: cache, queryKey }) =>
+      fetchNewestTasks(client, cache.getQueryData(queryKey)),
+    enabled: !onlyNode,
+    refetchInterval: POLL_MS,
+    staleTime: POLL_MS / 6,
+    everyMs: 2 * POLL_MS,
+  }).data ?? [];
+
+/**
+ * The last day's failures that have not since succeeded.
+ * A success is in no list of failures, so each is checked against the later runs of its kind.
+ */
+export function failedTasks(facts, ask) {
+  const { nodes, allNodes, guestsById, serverTime, onlyNode } = facts;
+  const recent = (tasks = []) => tasks.filter((task) => hasRecentResult(task, serverTime));
+  const askNode = (node, type, more) =>
+    ask({
+      node,
+      key: nodeTaskResultsKey(node, type),
+      read: (client) => fetchNodeTaskResults(client, node, { type, failedOnly: !type }),
+      // An offline node is not asked, but what it said before still stands.
+      enabled: allNodes.some(({ name, status }) => name === node && status !== 'offline'),
+      staleTime: MINUTE_MS,
+      ...(onlyNode && { everyMs: 2 * MINUTE_MS }),
+      ...more,
+    });
+
+  const reported = recent([
+    ...facts.newestTasks,
+    ...nodes.flatMap(({ name }) => askNode(name).data ?? []),
+  ]);
+
+  const runs = new Map();
+  // A guest that has moved is tried again on its new node.
+  const runsAfter = ({ node, type, vmid }) =>
+    [node, guestsById.get(vmid)?.node ?? node].map((place) => {
+      const id = `${place}:${type}`;
+      if (!runs.has(id)) runs.set(id, askNode(place, type, { staleTime: POLL_MS / 3 }));
+      return runs.get(id);
+    });
+  openFailures(reported).forEach(runsAfter);
+  const results = [...reported, ...[...runs.values()].flatMap(({ data }) => recent(data))];
+
+  const requests = backupsToCompare(results).map(({ upid, node }) => ({
+    upid,
+    ...ask({
+      node,
+      key: backupRequestKey(upid),
+      read: (client) => fetchBackupRequest(client, upid),
+      enabled: allNodes.some(({ name, status }) => name === node && status !== 'offline'),
+      staleTime: Infinity,
+    }),
+  }));
+  const comparing = requests.some(({ isPending }) => isPending);
+
+  return openFailures(results, new Map(requests.map(({ upid, data }) => [upid, data]))).filter(
+    (task) =>
+      !runsAfter(task).some(({ isPending }) => isPending) &&
+      !(comparing && requests.some(({ upid }) => upid === task.upid)),
+  );
+}

@@ -1,0 +1,147 @@
+import { focusManager, hashKey, onlineManager, QueriesObserver } from '@tanstack/react-query';
+import pLimit from 'p-limit';
+import { serverQuery } from '@/src/actions/server/serverQuery';
+import {
+  ageOf,
+  HOUR_MS,
+  isOutdated,
+  MINUTE_MS,
+  mostOverdue,
+  TURN_MS,
+} from '@/src/domain/health/readSchedule';
+import { isPermanent, ProxmoxError } from '@/src/proxmox/errors';
+import { fullKey, queryClient } from '@/src/proxmox/queryClient';
+import { serverNow } from '@/src/stores/serverClocks';
+
+// Enough to read three nodes at once. One slow kind of request cannot take every lane.
+const LANES = 24;
+const LANES_PER_SOURCE = 6;
+
+// A large cluster's replies arrive by the hundred, and are worked through in batches.
+const batchMs = (readCount) => Math.min(500, Math.floor(readCount / 100) * 100);
+
+const periodOf = ({ everyMs }, data) =>
+  typeof everyMs === 'function' ? (data === undefined ? MINUTE_MS : everyMs(data)) : everyMs;
+
+/** A description with what the cache holds for it. */
+function readOf(connectionId, description, now) {
+  const hash = hashKey(fullKey(connectionId, description.key));
+  const state = queryClient.getQueryCache().get(hash)?.state ?? {};
+  const { data, error, dataUpdatedAt: readAt, errorUpdatedAt } = state;
+  // A 404 comes from a proxy, and says nothing about the server's version.
+  const isUnsupported = error?.kind === 'unsupported' && error.status !== 404;
+  const isAsked = description.enabled !== false;
+  return {
+    description,
+    hash,
+    node: description.node,
+    everyMs: periodOf(description, data),
+    data,
+    error: isAsked && !isUnsupported ? error : null,
+    readAt,
+    ageMs: ageOf(Math.max(readAt, errorUpdatedAt), now),
+    isUnsupported,
+    isPending: isAsked && data === undefined && !error,
+    isFetching: state.fetchStatus === 'fetching',
+    isRenewable: isAsked && !(data === undefined && isPermanent(error)),
+  };
+}
+
+/**
+ * Keeps the facts of `sources` (see sources.js) up to date, and gives `onFacts` each new
+ * `{ facts, reads, rechecking, outdated }`. `update(given)` sets what the sources start from.
+ * Nothing is read until `start()`, which returns its undo.
+ *
+ * All reads go out at the start. After that they take turns, the most overdue first, so that the
+ * cost of a resting screen does not grow with the cluster.
+ */
+export function watchFacts(connectionId, sources, onFacts) {
+  const observer = new QueriesObserver(queryClient, []);
+  const inLane = pLimit(LANES);
+  const sourceLanes = Object.keys(sources).map(() => pLimit(LANES_PER_SOURCE));
+  let given;
+  let allReads = [];
+  let watched;
+  let batch = null;
+  let turnsOwed = 0;
+
+  const optionsOf = ({ node, everyMs, requests, read, ...description }, inSourceLane) =>
+    serverQuery(connectionId, {
+      staleTime: ({ state }) => periodOf({ everyMs }, state.data) ?? 0,
+      // Coming back from a long stay in a shell must not start every check from nothing.
+      gcTime: HOUR_MS,
+      ...description,
+      read(client, context) {
+        const { signal } = context;
+        return inSourceLane(inLane, () => {
+          if (signal.aborted) throw new ProxmoxError('cancelled');
+          return read(client, context);
+        });
+      },
+    });
+
+  function gather() {
+    batch = null;
+    const now = Date.now();
+    const facts = { ...given, now, serverTime: serverNow(connectionId) / 1000 };
+    const reads = {};
+    for (const [name, source] of Object.entries(sources)) {
+      reads[name] = [];
+      facts[name] = source(facts, (description) => {
+        reads[name].push(readOf(connectionId, description, now));
+        return reads[name].at(-1);
+      });
+    }
+    allReads = Object.values(reads).flat();
+
+    const wanted = allReads.map(({ hash, description }) => hash + description.enabled).join();
+    if (wanted !== watched) {
+      watched = wanted;
+      observer.setQueries(
+        Object.values(reads).flatMap((own, index) =>
+          own.map(({ description }) => optionsOf(description, sourceLanes[index])),
+        ),
+      );
+    }
+    onFacts({
+      facts,
+      reads,
+      rechecking: allReads.some((read) => read.isFetching && (!read.everyMs || isOutdated(read))),
+      outdated: allReads.some(isOutdated),
+    });
+  }
+
+  function gatherSoon() {
+    if (given && observer.hasListeners()) batch ??= setTimeout(gather, batchMs(allReads.length));
+  }
+
+  function takeTurn() {
+    if (!given || !focusManager.isFocused()) return;
+    clearTimeout(batch);
+    gather();
+    turnsOwed = Math.max(0, turnsOwed - 1);
+    const due = turnsOwed === 0 && onlineManager.isOnline() && mostOverdue(allReads);
+    if (!due) return;
+    const { key, requests = 1 } = due.description;
+    turnsOwed = requests;
+    queryClient.refetchQueries({ queryKey: fullKey(connectionId, key), exact: true });
+  }
+
+  return {
+    update(next) {
+      given = next;
+      gatherSoon();
+    },
+    start() {
+      const unsubscribe = observer.subscribe(gatherSoon);
+      const turns = setInterval(takeTurn, TURN_MS);
+      gatherSoon();
+      return () => {
+        unsubscribe();
+        clearInterval(turns);
+        clearTimeout(batch);
+        batch = null;
+      };
+    },
+  };
+}
