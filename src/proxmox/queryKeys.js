@@ -7,12 +7,14 @@ export const privilegesKey = () => ['privileges'];
 export const historyKey = ({ node, vmid }, timeframe) => ['history', node, vmid, timeframe];
 
 export const nodeStatusKey = (node) => ['nodeStatus', node];
+export const confirmationKey = (opening) => ['confirmation', opening];
 
 export const allGuestsKey = () => ['guest'];
 export const guestKey = (vmid) => [...allGuestsKey(), vmid];
 export const guestConfigKey = ({ vmid, node }) => [...guestKey(vmid), 'config', node];
 export const guestStateKey = ({ vmid, node }) => [...guestKey(vmid), 'state', node];
 export const guestTasksKey = ({ vmid, node }) => [...guestKey(vmid), 'tasks', node];
+export const guestAddressesKey = ({ vmid, node }) => [...guestKey(vmid), 'addresses', node];
 export const lostActionKey = (vmid) => ['lostAction', vmid];
 
 export const storageConfigsKey = () => ['storageConfigs'];

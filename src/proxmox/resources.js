@@ -32,6 +32,8 @@ function readGuest(row, nodeOnline) {
     ...readUsage(row, live),
     netin: live ? asNumber(row.netin) : null,
     netout: live ? asNumber(row.netout) : null,
+    diskread: live ? asNumber(row.diskread) : null,
+    diskwrite: live ? asNumber(row.diskwrite) : null,
     lock: asText(row.lock),
     haState: asText(row.hastate),
     pool: asText(row.pool),
