@@ -1,9 +1,10 @@
-const { mkdirSync, readdirSync, writeFileSync } = require('node:fs');
+const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 const { buildSync } = require('esbuild');
 
 const PAGES = path.join(__dirname, '../webviews');
 const BUILT = path.join(PAGES, 'built');
+const NODE_SCRIPT = path.join(__dirname, '../src/console/terminal/resumableShell.sh');
 
 // A page only draws and takes input, so it is denied the network altogether.
 const POLICY =
@@ -27,10 +28,15 @@ function bundle(name) {
 <style>${output('.css')}</style></head><body><script type="module">${output('.js')}</script></body></html>`;
 }
 
-/** Turns each folder of webviews/ into one HTML string that the app can bundle. */
+/** Turns each folder of webviews/, and the script for nodes, into a string that the app can bundle. */
 module.exports = function buildPages() {
   mkdirSync(BUILT, { recursive: true });
   for (const name of readdirSync(PAGES).filter((folder) => !/^(built|shared|\..*)$/.test(folder))) {
     writeFileSync(path.join(BUILT, `${name}.json`), JSON.stringify(bundle(name)));
   }
+  // It crosses the network at every resume, so it goes without comments and indentation.
+  const script = readFileSync(NODE_SCRIPT, 'utf8')
+    .replaceAll('\r', '')
+    .replace(/^\s*(#.*\n)?/gm, '');
+  writeFileSync(path.join(BUILT, 'resumableShell.json'), JSON.stringify(script));
 };

@@ -5,6 +5,7 @@ import { checkScreenLock, lockAtLaunch, startAppLock } from '@/src/actions/lock/
 import { adoptCachedEntitlement, recheckPro } from '@/src/actions/pro/purchases';
 import { eraseSavedData, loadSavedData } from '@/src/actions/settings/savedData';
 import { forgetTasks } from '@/src/actions/tasks/followTask';
+import { forgetLinuxLoginsOf } from '@/src/actions/terminal/linuxLogins';
 import { checkShells, closeShellsOf, resumeFailedShells } from '@/src/actions/terminal/shells';
 import { watchForeground, watchOnline } from '@/src/device/connectivity';
 import { forgetHeaders } from '@/src/device/extraHeaders';
@@ -50,9 +51,9 @@ const STEPS = {
   signOut: FORGET_LOGIN,
   // Saving the form begins. One of the next two follows if the save succeeds and needs it.
   edit: [dropServerData, forgetConnectionStatus],
-  loginChange: [forgetSession, ...FORGET_LOGIN],
+  loginChange: [forgetSession, ...FORGET_LOGIN, forgetLinuxLoginsOf],
   // The new address may lead to the same cluster, so its resumable shells are remembered.
-  serverChange: [forgetSession, ...FORGET_LOGIN, forgetOutages],
+  serverChange: [forgetSession, ...FORGET_LOGIN, forgetLinuxLoginsOf, forgetOutages],
   removal: [forgetSession, ...FORGET_LOGIN, forgetOutages, forgetResumablesOf, forgetHeaders],
 
   // After each connection's removal.

@@ -5,7 +5,7 @@ import { secureStore } from './secureStore';
 // The secure store cannot list its keys, so it holds a list of the connections that have any.
 const INDEX = 'secret.index';
 const INSTALL_MARKER = 'quorate.installed';
-const KINDS = ['password', 'tokenSecret', 'headers'];
+const KINDS = ['password', 'tokenSecret', 'headers', 'linuxLogins'];
 
 function keyOf(connectionId, kind) {
   // A kind that is not listed would outlive its connection.

@@ -1,4 +1,4 @@
-import { encode } from 'js-base64';
+import { utf8Bytes } from '@/src/domain/utf8Bytes';
 import { openConsoleSocket } from './consoleSocket';
 import { ProxmoxError } from './errors';
 import { TIMEOUT_MS } from './transport';
@@ -10,8 +10,6 @@ const FRAME_BYTES = 16 * 1024;
 const PERL_BODY_BYTES = 1017;
 
 export const hasTermproxy = (client) => client.since('5.1-40');
-
-export const utf8Bytes = (text) => atob(encode(text));
 
 const pieces = (bytes, size) =>
   Array.from({ length: Math.ceil(bytes.length / size) }, (_, index) =>

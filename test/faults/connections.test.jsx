@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { getConnection, patchConnection, useConnections } from '@/src/stores/connections';
-import { beginResumable, useResumableShells } from '@/src/stores/resumableShells';
+import { rememberResumable, useResumableShells } from '@/src/stores/resumableShells';
 import { connection, signIn } from '../support/device';
 import { keychain, setItemAsync } from '../support/secureStore';
 import { connectToDemo, launch, press, settle, shown, type } from './screens';
@@ -52,8 +52,10 @@ describe('late replies of one cluster never show as those of', () => {
 });
 
 test('deleting a connection warns of the shells that it leaves running', async () => {
-  ['atlas', 'atlas', 'cygnus'].forEach((node) => beginResumable('lab', node));
-  beginResumable('office', 'borealis');
+  ['atlas', 'atlas', 'cygnus'].forEach((node, index) =>
+    rememberResumable({ id: `0000000${index}`, connectionId: 'lab', node }),
+  );
+  rememberResumable({ id: '0a1b2c3d', connectionId: 'office', node: 'borealis' });
   await launch();
   await press(/^Options for/);
   await press('Delete');
@@ -61,7 +63,7 @@ test('deleting a connection warns of the shells that it leaves running', async (
 
   await press('Delete');
   expect(getConnection('lab')).toBeUndefined();
-  expect(useResumableShells.getState().sessions).toMatchObject([{ node: 'borealis' }]);
+  expect(useResumableShells.getState().running).toMatchObject([{ node: 'borealis' }]);
 });
 
 test('a token that the secure store refuses stays in the form, and is saved once', async () => {

@@ -7,8 +7,6 @@ test('the terminal at work', async ({ page, startCluster, enter, shoot }) => {
   await tap(page, 'Terminal on atlas');
   const terminal = await terminalOf(page);
   await terminal.atPrompt();
-  await shoot('terminal-offer');
-  await tap(page, 'Turn on');
   await expect(text(page, 'Connected · resumable')).toBeVisible();
 
   await tap(page, 'New shell');
@@ -57,7 +55,7 @@ test('the terminal at work', async ({ page, startCluster, enter, shoot }) => {
   await expect(text(page, 'keeps trying')).toBeVisible();
   await shoot('terminal-resuming');
   restore();
-  await terminal.shows('Resumed');
+  await expect(text(page, 'Connected · resumable')).toBeVisible();
   await shoot('terminal-resumed');
   await tap(page, 'Back');
   await shoot('dashboard-shells');

@@ -1,4 +1,4 @@
-import { button, expect, tap, text } from './browser.mjs';
+import { expect, tap, text } from './browser.mjs';
 
 const APP_KEYS = ['Fn', 'Paste', 'Snippets', 'Compose', 'Ctrl+Alt+Del'];
 
@@ -145,16 +145,37 @@ export async function terminalOf(page, title = 'Terminal') {
   return terminal;
 }
 
-/** From the Dashboard to a focused prompt on atlas, answering the offer of resumable shells. */
-export async function openShell(page, answer = 'Not now') {
+/** From the Dashboard to a focused prompt on atlas, in a resumable shell. */
+export async function openShell(page) {
   await tap(page, 'Terminal on atlas');
   const terminal = await terminalOf(page);
   await terminal.atPrompt();
-  await tap(page, answer);
-  if (answer === 'Turn on') await expect(text(page, 'Connected · resumable')).toBeVisible();
-  await expect(button(page, answer)).toHaveCount(0);
+  await expect(text(page, 'Connected · resumable')).toBeVisible();
   await terminal.fitted();
   await terminal.focus();
   await terminal.atPrompt();
   return terminal;
+}
+
+/** The same, after turning resumable shells off in Settings. */
+export async function openPlainShell(page) {
+  await tap(page, 'Settings');
+  await page.getByRole('button', { name: /^Resumable shells/ }).tap();
+  await page.getByRole('dialog').getByRole('switch').tap();
+  await tap(page.getByRole('dialog'), 'Close');
+  await tap(page, 'Back');
+  await tap(page, 'Terminal on atlas');
+  const terminal = await terminalOf(page);
+  await terminal.atPrompt();
+  await terminal.focus();
+  return terminal;
+}
+
+export const status = (page, words) =>
+  expect(page.getByRole('status').filter({ hasText: new RegExp(`^${words}$`) })).toBeVisible();
+
+export async function closeTab(page, answer) {
+  await tap(page, 'More');
+  await tap(page, 'Close tab');
+  if (answer) await tap(page.getByRole('dialog', { name: 'Close this tab?' }), answer);
 }

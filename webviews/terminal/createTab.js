@@ -1,11 +1,10 @@
 import { WebLinksAddon } from '@xterm/addon-web-links';
 import { Terminal } from '@xterm/xterm';
 import { post } from '../shared/bridge';
-import { createBacklog } from './backlog';
 import { createInstantEcho } from './echo/instantEcho';
 import { createFind } from './find/createFind';
 import { limitOutput } from './limits';
-import { modeChanges, restoreModes, watchModes } from './modes';
+import { createOutput } from './output';
 
 const SCROLLBACK_LINES = 10_000;
 
@@ -16,7 +15,7 @@ export const optionsFrom = ({ theme, fontSize, minimumContrastRatio }) => ({
 });
 
 /** One shell's terminal. `look` holds the current theme, font size and words; `id` is set later. */
-export function createTab(stage, look) {
+export function createTab(stage, look, onReplayEnd) {
   const element = stage.appendChild(
     Object.assign(document.createElement('div'), { className: 'tab' }),
   );
@@ -43,24 +42,17 @@ export function createTab(stage, look) {
   // Its own input garbles what soft keyboards compose, so ours takes the focus.
   terminal.textarea.disabled = true;
 
-  function noteLine(text) {
-    const freshLine = terminal.buffer.active.cursorX > 0 ? '\r\n' : '';
-    return `\x18\x1b[0m${freshLine}\x1b[33m── ${text} ──\x1b[0m\r\n`;
-  }
-  const backlog = createBacklog(terminal, () => noteLine(look.skippedNote));
+  const output = createOutput(terminal, {
+    skippedNote: () => look.skippedNote,
+    onModes: (modes) => post('modes', { id: tab.id, modes }),
+    onReplayEnd,
+  });
 
-  let restoring = false;
   let typing = false;
   terminal.onData(
-    (text) => (typing || !restoring) && post('input', { id: tab.id, text, typed: typing }),
+    (text) => (typing || !output.isReplay()) && post('input', { id: tab.id, text, typed: typing }),
   );
   terminal.onBinary((bytes) => post('input', { id: tab.id, bytes }));
-  let modesOn = [];
-  watchModes(terminal, (modes) => {
-    modesOn = modes;
-    post('modes', { id: tab.id, modes });
-  });
-  const changes = modeChanges(terminal, () => modesOn);
 
   function asUser(send) {
     typing = true;
@@ -68,31 +60,17 @@ export function createTab(stage, look) {
     typing = false;
   }
 
-  function write(items) {
-    for (const item of items) {
-      if (item.modes) backlog.addStep(changes[item.modes]);
-      if (item.note) backlog.addStep(() => noteLine(item.note));
-      if (typeof item === 'string') backlog.add(atob(item));
-    }
-  }
-
   return Object.assign(tab, {
     terminal,
-    write,
+    write: output.write,
+    restore: output.restore,
+    isReplay: output.isReplay,
     find: createFind(terminal),
     echo: createInstantEcho(terminal, () => typing),
 
-    /** Draws old output again, without answering the questions in it a second time. */
-    restore(items, modes) {
-      restoring = true;
-      write(items);
-      backlog.addStep(() => restoreModes(modes));
-      backlog.addStep(() => void (restoring = false));
-    },
-
     type(text) {
       asUser(() => terminal.input(text));
-      if (text === '\x03') backlog.hurry();
+      if (text === '\x03') output.hurry();
     },
 
     paste: (text) => asUser(() => terminal.paste(text)),

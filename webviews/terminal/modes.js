@@ -5,9 +5,9 @@ const TRACKED = [1, 1000, 1002, 1003, 1004, 1006, 1049, 2004];
 export function watchModes(terminal, onChange) {
   const on = new Set();
   const record = (change) => (params) => {
-    const modes = params.filter((mode) => TRACKED.includes(mode));
-    modes.forEach(change);
-    if (modes.length > 0) onChange([...on]);
+    const before = on.size;
+    params.filter((mode) => TRACKED.includes(mode)).forEach(change);
+    if (on.size !== before) onChange([...on]);
     return false;
   };
   const turnOff = record((mode) => on.delete(mode));
@@ -16,8 +16,8 @@ export function watchModes(terminal, onChange) {
     record((mode) => on.add(mode)),
   );
   terminal.parser.registerCsiHandler({ prefix: '?', final: 'l' }, turnOff);
-  // A program that began during a gap has drawn on the normal screen. Leaving the alternate one
-  // would send the cursor back up, and what follows would overprint the picture.
+  // A program that began during an unrecorded gap has drawn on the normal screen. Leaving the
+  // alternate one would send the cursor back up, and what follows would overprint the picture.
   terminal.parser.registerCsiHandler(
     { prefix: '?', final: 'l' },
     (params) => params.join() === '1049' && terminal.buffer.active.type === 'normal',

@@ -20,7 +20,7 @@ export function createTabs(stage, onViewChange) {
   }
 
   function build() {
-    const tab = createTab(stage, look);
+    const tab = createTab(stage, look, tabs.refit);
     tab.terminal.onRender(reportView);
     tab.terminal.onSelectionChange(onViewChange);
     return tab;
@@ -63,7 +63,8 @@ export function createTabs(stage, onViewChange) {
     },
 
     refit() {
-      if (!tabs.active) return;
+      // Old output is drawn at its own size.
+      if (!tabs.active || tabs.active.isReplay()) return;
       fit(tabs.active);
       const { id, terminal } = tabs.active;
       post('size', { id, cols: terminal.cols, rows: terminal.rows });

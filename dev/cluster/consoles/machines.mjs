@@ -1,19 +1,13 @@
-import { spawn } from 'node:child_process';
-import { existsSync, mkdirSync, mkdtempSync, readdirSync, writeFileSync } from 'node:fs';
+import { spawn, spawnSync } from 'node:child_process';
+import { existsSync, mkdirSync, mkdtempSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { ApiFailure } from '../ApiFailure.mjs';
 
-// Inner shells note their process id while they live, so that those left in dtach can be ended.
 const BASHRC = String.raw`
 PS1='\[\e[32m\]root@'$DEMO_HOST'\[\e[0m\]:\[\e[34m\]\w\[\e[0m\]# '
 alias ls='ls --color=auto' grep='grep --color=auto'
-if [ -n "$DEMO_INNER" ]; then
-  : > "$DEMO_SHELLS/$$"
-  trap 'rm -f "$DEMO_SHELLS/$$"' EXIT
-fi
-export DEMO_INNER=1
 `;
 
 const LOGIN = String.raw`
@@ -21,7 +15,7 @@ trap 'echo; exec bash -c "$BASH_EXECUTION_STRING"' INT
 stty echo
 while read -r -p "$DEMO_HOST login: " name && read -r -s -p 'Password: ' password; do
   echo
-  [ "$name" = root ] && [ "$password" = "$DEMO_PASSWORD" ] && exec bash
+  [ "$name" = root ] && [ "$password" = "$DEMO_PASSWORD" ] && exec "$SHELL"
   printf '\nLogin incorrect\n'
 done`;
 
@@ -44,19 +38,23 @@ export function loadPty() {
   }
 }
 
+/** They are made to outlive whatever started them, so they are found by their sockets. */
+function endResumableShells(scratch) {
+  const { stdout } = spawnSync('pgrep', ['-f', `^dtach -[cn] ${scratch}/`], { encoding: 'utf8' });
+  for (const pid of stdout?.match(/\d+/g) ?? []) {
+    try {
+      process.kill(Number(pid), 'SIGKILL');
+    } catch {
+      // It has just ended by itself.
+    }
+  }
+}
+
 function scratchFolder(world) {
   if (!world.scratch) {
     world.scratch = mkdtempSync(path.join(tmpdir(), 'quorate-'));
-    const shells = path.join(world.scratch, 'shells');
-    mkdirSync(shells);
     world.onStop(() => {
-      for (const pid of readdirSync(shells)) {
-        try {
-          process.kill(Number(pid), 'SIGHUP');
-        } catch {
-          // It has just ended by itself.
-        }
-      }
+      endResumableShells(world.scratch);
       // A program may save one last file as it is hung up on, so the removal waits a moment.
       spawn('sh', ['-c', 'sleep 1; rm -rf -- "$0"', world.scratch], {
         detached: true,
@@ -67,19 +65,33 @@ function scratchFolder(world) {
   return world.scratch;
 }
 
-/** A real pseudo-terminal that poses as a node or container, with a home folder of its own. */
-export function startMachineTerminal(world, { host, password, tools = {} }) {
+/** Each node and container has a home folder of its own. */
+export function homeOf(world, host) {
   const home = path.join(scratchFolder(world), host);
-  const bin = path.join(home, '.bin');
-  mkdirSync(bin, { recursive: true });
+  mkdirSync(path.join(home, '.bin'), { recursive: true });
   if (!existsSync(path.join(home, '.bashrc'))) writeFileSync(path.join(home, '.bashrc'), BASHRC);
+  return home;
+}
+
+/** A real pseudo-terminal that poses as a node or container. It runs `script`, a login or `shell`. */
+export function startMachineTerminal(world, machine) {
+  const {
+    host,
+    password,
+    script = password && LOGIN,
+    shell = '/bin/bash',
+    tools = {},
+    env,
+  } = machine;
+  const home = homeOf(world, host);
+  const bin = path.join(home, '.bin');
   for (const [command, output] of Object.entries(tools)) {
     writeFileSync(path.join(bin, command.split(' ')[0]), toolScript(command, output), {
       mode: 0o700,
     });
   }
 
-  return loadPty().spawn('bash', password ? ['-c', LOGIN] : [], {
+  return loadPty().spawn(script ? 'bash' : shell, script ? ['-c', script] : [], {
     name: 'xterm-256color',
     cols: 80,
     rows: 20,
@@ -88,11 +100,11 @@ export function startMachineTerminal(world, { host, password, tools = {} }) {
     env: {
       HOME: home,
       PATH: bin + path.delimiter + process.env.PATH,
-      SHELL: '/bin/bash',
+      SHELL: shell,
       LANG: 'C.UTF-8',
       HISTFILE: '',
       DEMO_HOST: host,
-      DEMO_SHELLS: path.join(world.scratch, 'shells'),
+      ...env,
       ...(password && { DEMO_PASSWORD: password }),
     },
   });

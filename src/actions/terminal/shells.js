@@ -1,125 +1,106 @@
-import { onlineManager } from '@tanstack/react-query';
-import { locateGuest, openConsoleLink } from '@/src/actions/console/consoleLink';
-import { addressInUse } from '@/src/actions/server/clientFor';
-import { createPageBridge } from '@/src/console/terminal/pageBridge';
 import { createShell } from '@/src/console/terminal/shell';
 import { cachedData } from '@/src/proxmox/queryClient';
 import { resourcesKey } from '@/src/proxmox/queryKeys';
-import { serverAnswers } from '@/src/proxmox/serverAnswers';
-import { openTermproxy } from '@/src/proxmox/termproxy';
-import {
-  beginResumable,
-  forgetResumable,
-  saveResumableChoice,
-  useResumableShells,
-} from '@/src/stores/resumableShells';
-import { isLive, showShell, useShells } from '@/src/stores/shells';
+import { useResumableShells } from '@/src/stores/resumableShells';
+import { addTab, isLive, removeTab, showShell, updateTab, useShells } from '@/src/stores/shells';
+import { pageBridge } from './pageBridge';
+import { shellServices } from './shellServices';
 
-export const pageBridge = createPageBridge();
-
-const openShells = () => useShells.getState().shells;
-const eachShell = (action) => openShells().forEach(({ id }) => action(pageBridge.shell(id)));
+/** The running state machine of each open tab. */
+const registry = new Map();
 let lastId = 0;
+
+const tabsOf = (wanted) =>
+  useShells.getState().shells.filter(({ connectionId }) => connectionId === wanted);
+
+/** Sends a tab's shell one of the events that console/terminal/shell.js lists. */
+export const tellShell = (id, type, facts) => registry.get(id)?.send(type, facts);
 
 /** As the Dashboard last saw them. Tabs keep a copy, since the cache drops what no screen shows. */
 export const knownNodes = (connectionId) =>
-  cachedData(connectionId, resourcesKey())?.nodes ??
-  openShells().findLast((shell) => shell.connectionId === connectionId)?.nodes;
+  cachedData(connectionId, resourcesKey())?.nodes ?? tabsOf(connectionId).pop()?.nodes;
 
-/** A guest may have moved or stopped since its tab opened, so each later link looks for it first. */
-function linkOpener(connectionId, target) {
-  let links = 0;
-  return async (getSize) => {
-    links += 1;
-    const place = target.vmid && links > 1 ? await locateGuest(connectionId, target) : target;
-    return openConsoleLink(connectionId, place, (client) => openTermproxy(client, place, getSize));
-  };
-}
-
-/** `target` is `{ node }`, or a guest's `{ node, type, vmid, name, serial }`. */
-export function addShell(connectionId, target, resumeId = null) {
+/**
+ * `target` is `{ node }`, or a guest's `{ node, type, vmid, name, serial }`.
+ * `start` may have the `resumeId` of a running shell, or text to `insert` at the first prompt.
+ */
+export function addShell(connectionId, target, start) {
   const id = (lastId += 1);
-  const onChange = (change) =>
-    useShells.setState(({ shells }) => ({
-      shells: shells.map((each) => (each.id === id ? { ...each, ...change } : each)),
-    }));
-  const parts = {
-    node: target.node,
-    resumeId,
-    onChange,
-    openLink: linkOpener(connectionId, target),
-    probe: async () => onlineManager.isOnline() && serverAnswers(addressInUse(connectionId)),
-    resumables: {
-      wanted: () => !target.vmid && useResumableShells.getState().choices[connectionId] === true,
-      begin: () => beginResumable(connectionId, target.node),
-      forget: forgetResumable,
+  const shell = createShell({
+    start: { ...start, guest: Boolean(target.vmid) },
+    app: { ...shellServices(connectionId, target), closeTab: () => closeShell(id) },
+    output: (items) => pageBridge.write(id, items),
+    onChange(view) {
+      updateTab(id, view);
+      pageBridge.setLive(id, view.status === 'connected');
     },
-  };
-
-  pageBridge.add(id, (output) => createShell({ ...parts, output }), onChange);
-  const nodes = knownNodes(connectionId);
-  useShells.setState({
-    shells: [...openShells(), { id, connectionId, target, nodes, resumeId, status: 'connecting' }],
-    activeId: id,
   });
-  pageBridge.shell(id).connect();
+  registry.set(id, shell);
+  pageBridge.add(id, shell.send);
+  addTab({ id, connectionId, target, nodes: knownNodes(connectionId), status: 'connecting' });
+  shell.send('connect');
 }
 
 export function resumeShell({ id, connectionId, node }) {
-  if (!openShells().some(({ resumeId }) => resumeId === id)) addShell(connectionId, { node }, id);
+  const tab = tabsOf(connectionId).find(({ resumeId }) => resumeId === id);
+  if (tab) returnTo(tab);
+  else addShell(connectionId, { node }, { resumeId: id });
+}
+
+function returnTo(tab) {
+  if (!isLive(tab)) tellShell(tab.id, 'connect');
+  showShell(tab.id);
 }
 
 const consoleOf = ({ node, type, vmid, serial }) => (vmid ? `${type} ${vmid} ${serial}` : node);
 
 /**
- * Goes to the target's live tab, or opens one in place of any that never connected.
- * A guest has only one console, so its tab is reconnected.
+ * Goes to the target's tab or to the shell left running on it, or else opens a new one.
+ * Text to `insert` always gets a new shell, where it is certain that nothing is running.
  */
-export function openShell(connectionId, target) {
-  const same = openShells().filter(
-    (shell) => shell.connectionId === connectionId && consoleOf(shell.target) === consoleOf(target),
-  );
-  const live = same.filter(isLive).pop();
-  if (live) return showShell(live.id);
-  if (target.vmid && same.length > 0) {
-    pageBridge.shell(same[0].id).connect();
-    return showShell(same[0].id);
-  }
-  addShell(connectionId, target);
-  return same.filter(({ everConnected }) => !everConnected).forEach(({ id }) => closeShell(id));
+export function openShell(connectionId, target, { insert } = {}) {
+  const same = tabsOf(connectionId).filter((tab) => consoleOf(tab.target) === consoleOf(target));
+  const usable = same.filter(({ status }) => status !== 'ending');
+  const tab = usable.findLast(isLive) ?? usable.findLast(({ resumeId }) => target.vmid || resumeId);
+  const leftRunning = useResumableShells
+    .getState()
+    .running.filter(({ id }) => !same.some(({ resumeId }) => resumeId === id))
+    .findLast((each) => each.connectionId === connectionId && each.node === consoleOf(target));
+
+  if (tab && !insert) return returnTo(tab);
+  if (leftRunning && !insert) resumeShell(leftRunning);
+  else addShell(connectionId, target, { insert });
+  const neverOpened = same.filter((each) => !isLive(each) && !each.everConnected && !each.resumeId);
+  return neverOpened.forEach(({ id }) => closeShell(id));
 }
 
 /** A resumable shell goes on running on its node. */
 export function closeShell(id) {
-  const index = openShells().findIndex((each) => each.id === id);
-  if (index < 0) return;
-  pageBridge.shell(id).close();
+  if (!registry.has(id)) return;
+  tellShell(id, 'close');
+  registry.delete(id);
   pageBridge.remove(id);
-  useShells.setState(({ shells: before, activeId }) => {
-    const shells = before.filter((each) => each.id !== id);
-    return {
-      shells,
-      activeId: activeId === id ? (shells[Math.max(0, index - 1)]?.id ?? null) : activeId,
-    };
-  });
+  removeTab(id);
 }
 
-export const closeShellsOf = (wanted) =>
-  openShells().forEach(({ id, connectionId }) => connectionId === wanted && closeShell(id));
+/** Ends the shell and closes its tab if nothing runs in it. Resolves to whether it did. */
+export async function endIfIdle(id) {
+  const idle = await registry.get(id).isIdle();
+  if (idle) tellShell(id, 'end');
+  return idle;
+}
+
+export const closeShellsOf = (connectionId) =>
+  tabsOf(connectionId).forEach(({ id }) => closeShell(id));
 
 /** After the phone slept or changed network. */
-export const checkShells = () => eachShell((shell) => shell.check());
+export const checkShells = () => registry.forEach((shell) => shell.send('check'));
 
-export async function chooseResumable(connectionId, wanted) {
-  await saveResumableChoice(connectionId, wanted);
-  eachShell((shell) => shell.reviewResumable());
-}
+const tellShellsOf = (type) => (connectionId) =>
+  tabsOf(connectionId).forEach(({ id }) => tellShell(id, type));
 
-/** A resumable shell that was stopped by a lapsed sign-in goes on once there is a new one. */
-export const resumeFailedShells = (wanted) =>
-  openShells()
-    .filter(
-      ({ connectionId, status, resumeId }) =>
-        connectionId === wanted && status === 'failed' && resumeId,
-    )
-    .forEach(({ id }) => pageBridge.shell(id).connect());
+/** A resumable shell that was stopped by an expired sign-in goes on once there is a new one. */
+export const resumeFailedShells = tellShellsOf('signedIn');
+
+/** The connection now uses another node's address, and the old one's links are likely dead. */
+export const relinkShellsOf = tellShellsOf('moved');

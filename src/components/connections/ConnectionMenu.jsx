@@ -8,17 +8,18 @@ import { deleteConnection } from '@/src/actions/connections/editConnections';
 import { forgetPassword } from '@/src/actions/connections/signIn';
 import { ConfirmSheet, MenuSheet, reportSave, showToast, useSheet } from '@/src/components/kit';
 import { usesToken } from '@/src/domain/connection';
-import { useShellsLeftRunning, useShellsOf } from '@/src/hooks/terminal/useShellsOf';
+import { useShellsOf } from '@/src/hooks/terminal/useShellsOf';
 import { signOut, useSessions } from '@/src/stores/sessions';
 import { isLive } from '@/src/stores/shells';
-import ShellsLeftNotice from './ShellsLeftNotice';
+import ShellsNotice from './ShellsNotice';
+import { useShellGuard } from './useShellGuard';
 
 export default function ConnectionMenu({ connection, ...sheet }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name } = connection;
   const signedIn = useSessions(({ sessions }) => Boolean(sessions[id]));
-  const shells = useShellsLeftRunning(id);
+  const guard = useShellGuard(id);
   const hasLiveShell = useShellsOf(id).tabs.some(isLive);
   const deletion = useSheet();
 
@@ -31,7 +32,7 @@ export default function ConnectionMenu({ connection, ...sheet }) {
     (signedIn || hasLiveShell) && {
       icon: Logout01Icon,
       label: t('connections.signOut'),
-      onPress: () => signOut(id),
+      onPress: () => guard.askFirst(t('connections.signOut'), () => signOut(id)),
     },
     connection.hasSecret &&
       !usesToken(connection) && {
@@ -50,6 +51,7 @@ export default function ConnectionMenu({ connection, ...sheet }) {
   return (
     <>
       <MenuSheet title={name} items={items} {...sheet} />
+      {guard.sheet}
       <ConfirmSheet
         icon={Delete02Icon}
         title={t('connections.delete.title', { name })}
@@ -63,7 +65,7 @@ export default function ConnectionMenu({ connection, ...sheet }) {
         }
         {...deletion.props}
       >
-        <ShellsLeftNotice shells={shells} />
+        <ShellsNotice connectionId={id} />
       </ConfirmSheet>
     </>
   );

@@ -2,14 +2,19 @@ import { describeError } from '@/src/components/server/describeError';
 import { t } from '@/src/strings';
 
 const advice = (name, tone, actions, values) => ({
-  name,
   tone,
   actions,
   title: t(`shells.advice.${name}.title`, values),
   message: t(`shells.advice.${name}.message`, values),
 });
 
-const REMEDIES = { token: ['usePassword'], guestStopped: ['startGuest'], privilege: ['retry'] };
+const REMEDIES = {
+  token: ['usePassword'],
+  guestStopped: ['startGuest'],
+  privilege: ['retry'],
+  ssh: ['retry'],
+  loginEnds: ['retry'],
+};
 
 function failureAdvice({ error, target, resumeId }, { online, signedIn }) {
   const giveUp = resumeId ? 'forget' : 'close';
@@ -20,6 +25,8 @@ function failureAdvice({ error, target, resumeId }, { online, signedIn }) {
       [...(REMEDIES[error.consoleBlocker] ?? []), giveUp],
       {
         name: target.name,
+        node: target.node,
+        detail: error.detail,
         privilege: target.vmid ? 'VM.Console' : 'Sys.Console',
       },
     );
@@ -31,39 +38,41 @@ function failureAdvice({ error, target, resumeId }, { online, signedIn }) {
   return online ? failure : advice('failedOffline', 'warning', failure.actions);
 }
 
-function resumingAdvice({ error, everConnected }) {
+function resumingAdvice({ status, error, everConnected }) {
   // A shell left on a node that never returns would otherwise stay listed for good.
   const mayBeLost = !everConnected && ['nodeUnreachable', 'server'].includes(error.kind);
+  const ending = status === 'ending';
   const reason = describeError(error).title;
   return {
-    ...advice('resuming', 'warning', mayBeLost ? ['close', 'forget'] : [], { reason }),
+    ...advice(status, 'warning', mayBeLost || ending ? ['close', 'forget'] : [], { reason }),
     busy: true,
   };
 }
 
-function connectedAdvice(shell, resumableChoice) {
-  if (shell.silent) return advice('silent', 'warning', []);
-  if (shell.target.vmid) return shell.blank && advice('blank', 'accent', []);
-  if (shell.atLogin) return advice(shell.resumeId ? 'loginToResume' : 'login', 'accent', []);
-  if (shell.fullScreen) return null;
-  if (shell.dtachFailed) return advice('noDtach', 'warning', ['dismiss']);
-  if (shell.attachOffered)
-    return shell.resumeId
-      ? advice('resumeHere', 'accent', ['resumeHere', 'dismiss'])
-      : advice('makeResumable', 'accent', ['makeResumable', 'dismiss']);
-  return resumableChoice === undefined && advice('offer', 'accent', ['turnOn', 'notNow']);
+function connectedAdvice({ silent, notice, atLogin, unsure, blank, resumeId }) {
+  if (silent) return advice('silent', 'warning', []);
+  if (atLogin && notice === 'loginRefused') return advice(notice, 'warning', ['saveLogin']);
+  if (atLogin) return advice(resumeId ? 'loginToResume' : 'login', 'accent', ['saveLogin']);
+  if (unsure) {
+    const offer = resumeId ? 'resumeHere' : 'makeResumable';
+    return advice(offer, 'accent', [offer]);
+  }
+  if (notice && notice !== 'loginRefused') return advice(notice, 'warning', ['dismiss']);
+  return blank ? advice('blank', 'accent', []) : null;
 }
 
 /** What the user should be told about a shell, as `{ tone, title, message, actions }`, if anything. */
-export function shellAdvice(shell, { online, signedIn, resumableChoice }) {
+export function shellAdvice(shell, { online, signedIn }) {
   if (!online && ['stalled', 'resuming'].includes(shell.status))
     return advice('offline', 'warning', []);
   switch (shell.status) {
     case 'connected':
-      return connectedAdvice(shell, resumableChoice);
+      return connectedAdvice(shell);
     case 'stalled':
-      return { ...advice('stalled', 'warning', []), busy: true };
+      return { ...advice('stalled', 'warning', shell.resumeId ? ['reconnect'] : []), busy: true };
     case 'resuming':
+    case 'ending':
+      if (shell.longReplay) return { ...advice('longReplay', 'accent', ['skip']), busy: true };
       return shell.error && resumingAdvice(shell);
     case 'detached':
       return shell.ending

@@ -6,6 +6,7 @@ const tones = {
   connected: 'good',
   stalled: 'warning',
   resuming: 'warning',
+  ending: 'muted',
   detached: 'muted',
   ended: 'muted',
   failed: 'danger',

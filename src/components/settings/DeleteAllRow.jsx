@@ -2,21 +2,15 @@ import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { deleteAllData } from '@/src/actions/lifecycle';
-import ShellsLeftNotice from '@/src/components/connections/ShellsLeftNotice';
+import ShellsNotice from '@/src/components/connections/ShellsNotice';
 import { ConfirmSheet, Notice, Row, Text, useSheet } from '@/src/components/kit';
 import { usePro } from '@/src/stores/pro';
-import { useResumableShells } from '@/src/stores/resumableShells';
-import { isLive, useShells } from '@/src/stores/shells';
-
-const countEnding = ({ shells }) => shells.filter((each) => isLive(each) && !each.resumeId).length;
 
 export default function DeleteAllRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const question = useSheet();
   const bought = usePro(({ entitlement }) => entitlement.pro);
-  const ending = useShells(countEnding);
-  const { sessions } = useResumableShells();
 
   const erase = () =>
     deleteAllData().then(
@@ -45,10 +39,7 @@ export default function DeleteAllRow() {
         {...question.props}
       >
         {bought && <Text tone="muted">{t('settings.deleteAll.pro')}</Text>}
-        {ending > 0 && (
-          <Notice tone="warning" message={t('settings.deleteAll.open', { count: ending })} />
-        )}
-        <ShellsLeftNotice shells={sessions} />
+        <ShellsNotice />
         {question.subject === 'failed' && (
           <Notice
             tone="danger"

@@ -1,7 +1,6 @@
 import Link04Icon from '@hugeicons/core-free-icons/Link04Icon';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { chooseResumable } from '@/src/actions/terminal/shells';
 import {
   Button,
   Divider,
@@ -12,14 +11,15 @@ import {
   Text,
   useSheet,
 } from '@/src/components/kit';
-import { useResumableShells } from '@/src/stores/resumableShells';
+import { chooseResumable, selectResumable, useResumableShells } from '@/src/stores/resumableShells';
 
 export default function ResumableRow({ connections }) {
   const { t } = useTranslation();
-  const { choices } = useResumableShells();
+  const saved = useResumableShells();
+  const isOn = (id) => selectResumable(id)(saved);
   const sheet = useSheet();
   const heading = { icon: Link04Icon, title: t('settings.resumable.label') };
-  const chosen = connections.filter(({ id }) => choices[id]);
+  const chosen = connections.filter(({ id }) => isOn(id));
   return (
     <>
       <Row
@@ -35,7 +35,7 @@ export default function ResumableRow({ connections }) {
               <Divider />
               <SwitchRow
                 label={name}
-                value={Boolean(choices[id])}
+                value={isOn(id)}
                 onChange={(wanted) => reportSave(chooseResumable(id, wanted))}
               />
             </View>

@@ -1,7 +1,6 @@
 import FlashIcon from '@hugeicons/core-free-icons/FlashIcon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import LicenseIcon from '@hugeicons/core-free-icons/LicenseIcon';
-import Logout01Icon from '@hugeicons/core-free-icons/Logout01Icon';
 import PaintBoardIcon from '@hugeicons/core-free-icons/PaintBoardIcon';
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
 import Shield01Icon from '@hugeicons/core-free-icons/Shield01Icon';
@@ -11,12 +10,10 @@ import TemperatureIcon from '@hugeicons/core-free-icons/TemperatureIcon';
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { reportSave, Row, showToast, SwitchRow } from '@/src/components/kit';
-import { loginOf } from '@/src/domain/connection';
-import { joinFacts } from '@/src/domain/format';
+import { reportSave, Row, SwitchRow } from '@/src/components/kit';
 import { useAppLock } from '@/src/stores/appLock';
 import { useConnections } from '@/src/stores/connections';
-import { signOut, useSessions } from '@/src/stores/sessions';
+import { useSessions } from '@/src/stores/sessions';
 import { SETTING_CHOICES, useSettings } from '@/src/stores/settings';
 import { isLive, useShells } from '@/src/stores/shells';
 import { useTerminalOptions } from '@/src/stores/terminalOptions';
@@ -24,6 +21,7 @@ import { t } from '@/src/strings';
 import ChoiceRow from './ChoiceRow';
 import DeleteAllRow from './DeleteAllRow';
 import ResumableRow from './ResumableRow';
+import SignOutRow from './SignOutRow';
 import TextSizeRow from './TextSizeRow';
 
 const NO_SCREEN_LOCK = {
@@ -35,20 +33,6 @@ const NO_SCREEN_LOCK = {
   subtitle: t('settings.lockAfterSec.noScreenLock'),
   lines: 0,
 };
-
-const signOutRow = ({ id, name, ...connection }, hasShells) => ({
-  id,
-  Control: Row,
-  icon: Logout01Icon,
-  title: t('settings.signOut', { name }),
-  subtitle: joinFacts(loginOf(connection), hasShells && t('settings.closesShells')),
-  trailing: false,
-  lines: 0,
-  onPress() {
-    signOut(id);
-    showToast(t('settings.signedOut', { name }));
-  },
-});
 
 /** Settings as data: rows by group. Each row names the `Control` that draws it, and its props. */
 export function usePreferenceGroups() {
@@ -111,7 +95,12 @@ export function usePreferenceGroups() {
     ],
     signedIn: connections
       .filter(({ id }) => sessions[id] || withShells.includes(id))
-      .map((each) => signOutRow(each, withShells.includes(each.id))),
+      .map((connection) => ({
+        id: connection.id,
+        Control: SignOutRow,
+        connection,
+        hasShells: withShells.includes(connection.id),
+      })),
     about: [
       {
         id: 'version',

@@ -3,20 +3,24 @@ import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import { useTranslation } from 'react-i18next';
 import { addShell, knownNodes, resumeShell } from '@/src/actions/terminal/shells';
 import { IconButton, MenuSheet, useSheet } from '@/src/components/kit';
+import { joinFacts } from '@/src/domain/format';
 import { useShellsOf } from '@/src/hooks/terminal/useShellsOf';
 import { leftRunningRow } from './leftRunningRow';
 
 export default function NewShellButton({ shell: { connectionId, target } }) {
   const { t } = useTranslation();
   const menu = useSheet();
-  const { tabless } = useShellsOf(connectionId);
+  const { leftRunning } = useShellsOf(connectionId);
 
   const items = [
-    ...tabless.map((session) => ({
-      ...leftRunningRow(session),
-      label: t('shells.resumeOn', session),
-      onPress: () => resumeShell(session),
-    })),
+    ...leftRunning.map((shell) => {
+      const row = leftRunningRow(shell);
+      return {
+        ...row,
+        label: joinFacts(row.title, row.subtitle),
+        onPress: () => resumeShell(shell),
+      };
+    }),
     ...(menu.subject ?? []).map(({ name, status }) => ({
       icon: ServerStack01Icon,
       label: name,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { resumeShell } from '@/src/actions/terminal/shells';
 import { shellStatus, shellTitle, shellTone } from '@/src/components/console/shellLooks';
 import { Row, RowGroup, Section } from '@/src/components/kit';
+import { joinFacts } from '@/src/domain/format';
 import { useConnectionId } from '@/src/hooks/connections/useConnection';
 import { useShellsOf } from '@/src/hooks/terminal/useShellsOf';
 import { showShell } from '@/src/stores/shells';
@@ -13,8 +14,8 @@ export default function OpenShells() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const connectionId = useConnectionId();
-  const { tabs, tabless } = useShellsOf(connectionId);
-  if (tabs.length + tabless.length === 0) return null;
+  const { tabs, leftRunning } = useShellsOf(connectionId);
+  if (tabs.length + leftRunning.length === 0) return null;
 
   const thenShow = (choose) => () => {
     choose();
@@ -30,16 +31,15 @@ export default function OpenShells() {
             icon={ComputerTerminal01Icon}
             tone={shellTone(shell)}
             title={t('shells.shellOn', { name: shellTitle(shell, tabs) })}
-            subtitle={shellStatus(shell)}
+            subtitle={joinFacts(shellStatus(shell), shell.command)}
             onPress={thenShow(() => showShell(shell.id))}
           />
         ))}
-        {tabless.map((session) => (
+        {leftRunning.map((shell) => (
           <Row
-            key={session.id}
-            title={t('shells.resumeOn', session)}
-            {...leftRunningRow(session)}
-            onPress={thenShow(() => resumeShell(session))}
+            key={shell.id}
+            {...leftRunningRow(shell)}
+            onPress={thenShow(() => resumeShell(shell))}
           />
         ))}
       </RowGroup>

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { chooseResumable, closeShell, pageBridge } from '@/src/actions/terminal/shells';
+import { closeShell, tellShell } from '@/src/actions/terminal/shells';
 import ConsoleNotice from '@/src/components/console/ConsoleNotice';
 import { shellAdvice } from '@/src/components/console/shellAdvice';
-import { reportSave } from '@/src/components/kit';
+import { showToast, useSheet } from '@/src/components/kit';
 import { usePasswordInstead } from '@/src/hooks/connections/usePasswordInstead';
 import { useOnline } from '@/src/hooks/server/useOnline';
-import { forgetResumable, useResumableShells } from '@/src/stores/resumableShells';
+import { forgetResumable, markIntroduced, useResumableShells } from '@/src/stores/resumableShells';
 import { useSessions } from '@/src/stores/sessions';
+import LinuxLoginSheet from './LinuxLoginSheet';
 
 export default function ShellNotice({ shell }) {
   const { t } = useTranslation();
@@ -16,44 +17,50 @@ export default function ShellNotice({ shell }) {
   const { id, connectionId } = shell;
   const online = useOnline();
   const toPassword = usePasswordInstead(connectionId);
-  const [dismissed, setDismissed] = useState(null);
+  const loginSheet = useSheet();
   const signedIn = useSessions(({ sessions }) => Boolean(sessions[connectionId]));
-  const resumableChoice = useResumableShells(({ choices }) => choices[connectionId]);
-  const advice = shellAdvice(shell, { online, signedIn, resumableChoice });
-  if (!advice || advice.name === dismissed) return null;
+  const introduce = useResumableShells(({ introduced }) => !introduced) && shell.attached;
+  const advice = shellAdvice(shell, { online, signedIn });
 
-  const { connect, attach } = pageBridge.shell(id);
+  useEffect(() => {
+    if (!introduce) return;
+    showToast(t('shells.resumable.introduction'));
+    markIntroduced();
+  }, [introduce, t]);
+
+  const tell = (event) => () => tellShell(id, event);
   const toCluster = (inner) =>
     navigation.navigate('Cluster', { connectionId, ...inner }, { pop: true });
   const handlers = {
-    retry: connect,
-    reconnect: connect,
-    resume: connect,
-    resumeHere: attach,
-    makeResumable: attach,
+    retry: tell('connect'),
+    reconnect: tell('connect'),
+    resume: tell('connect'),
+    resumeHere: tell('attach'),
+    makeResumable: tell('attach'),
+    skip: tell('skip'),
+    dismiss: tell('dismiss'),
+    saveLogin: loginSheet.show,
     close: () => closeShell(id),
     forget() {
       forgetResumable(shell.resumeId);
       closeShell(id);
     },
-    dismiss: () => setDismissed(advice.name),
-    turnOn: () => reportSave(chooseResumable(connectionId, true)),
-    notNow: () => reportSave(chooseResumable(connectionId, false)),
     signIn: toCluster,
     startGuest: () =>
       toCluster({ screen: 'Console', params: { vmid: shell.target.vmid }, initial: false }),
     usePassword: toPassword,
   };
 
-  const { name, actions, ...notice } = advice;
+  const buttonFor = (action) => ({
+    label: t(`shells.actions.${action}`),
+    disabled: ['resumeHere', 'makeResumable'].includes(action) && !shell.canAttach,
+    onPress: () => handlers[action](),
+  });
+
   return (
-    <ConsoleNotice
-      {...notice}
-      actions={actions.map((action) => ({
-        label: t(`shells.actions.${action}`),
-        disabled: handlers[action] === attach && !shell.canAttach,
-        onPress: () => handlers[action](),
-      }))}
-    />
+    <>
+      {advice && <ConsoleNotice {...advice} actions={advice.actions.map(buttonFor)} />}
+      <LinuxLoginSheet shell={shell} {...loginSheet.props} />
+    </>
   );
 }

@@ -12,7 +12,7 @@ import ShellMenuButton from './ShellMenuButton';
 import ShellStatusLine from './ShellStatusLine';
 import ShellTabs from './ShellTabs';
 
-export default function TerminalHeader({ shell, onOpenBar }) {
+export default function TerminalHeader({ shell, menuItems }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isShort = useIsShortScreen();
@@ -31,7 +31,7 @@ export default function TerminalHeader({ shell, onOpenBar }) {
         <ShellTabs activeId={shell.id} />
         {isShort && <ShellStatusLine shell={shell} />}
         <NewShellButton shell={shell} />
-        <ShellMenuButton shell={shell} onOpenBar={onOpenBar} />
+        <ShellMenuButton shell={shell} menuItems={menuItems} />
       </FloatingBar>
       {(!isShort || tucked) && <ShellStatusLine shell={shell} />}
     </>

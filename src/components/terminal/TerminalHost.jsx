@@ -110,9 +110,7 @@ export default function TerminalHost() {
     >
       <SheetHost>
         <ConsoleFrame keyboard={input.keyboard}>
-          {shell && (
-            <TerminalHeader shell={shell} menuItems={menuItems} onOpenBar={input.setMode} />
-          )}
+          {shell && <TerminalHeader shell={shell} menuItems={menuItems} />}
           <View style={styles.page}>
             <WebPage
               ref={page}
@@ -126,8 +124,7 @@ export default function TerminalHost() {
               <SelectionMenu area={selection} onPaste={input.pasteClipboard} send={send} />
             )}
           </View>
-          {/* An offer that was hidden on one link is made again on the next. */}
-          {shell && <ShellNotice key={`${shell.id} ${shell.status}`} shell={shell} />}
+          {shell && <ShellNotice key={`notice ${shell.id}`} shell={shell} />}
           {shell && bars}
         </ConsoleFrame>
         <PasteSheet paste={input.paste} />

@@ -5,9 +5,9 @@ const UNANSWERED_MS = 3000;
 /**
  * Keeps a link alive and notices when it is not. Keep-alives get no answer, and neither do keys at
  * a password prompt, so silence only raises the question: `probe` settles it over HTTP.
- * `onDoubt` is told when the server answers while this link still owes an answer.
+ * `onSilence` is told when the server answers while this link still owes an answer.
  */
-export function watchLink({ link, probe, onStall, onRecover, onDoubt }) {
+export function watchLink({ link, probe, onStall, onRecover, onSilence }) {
   const keepAlive = setInterval(link.keepAlive, KEEP_ALIVE_MS);
   let timer;
   let stalled = false;
@@ -21,10 +21,10 @@ export function watchLink({ link, probe, onStall, onRecover, onDoubt }) {
     round += 1;
   }
 
-  function recover(heardFromShell) {
+  function recover() {
     if (!stalled) return;
     stalled = false;
-    onRecover(heardFromShell);
+    onRecover();
   }
 
   function stall() {
@@ -39,11 +39,11 @@ export function watchLink({ link, probe, onStall, onRecover, onDoubt }) {
     const reachable = await probe();
     if (asked !== round) return;
     cancelCheck();
-    const doubted = answerOwed && !stalled;
+    const silent = answerOwed && !stalled;
     answerOwed = false;
     if (!reachable) stall();
-    else if (doubted) onDoubt();
-    else recover(false);
+    else if (silent) onSilence();
+    else recover();
   }
 
   return {
@@ -58,7 +58,7 @@ export function watchLink({ link, probe, onStall, onRecover, onDoubt }) {
     heard() {
       answerOwed = false;
       cancelCheck();
-      recover(true);
+      recover();
     },
     stop() {
       cancelCheck();

@@ -2,7 +2,7 @@ import { t } from '@/src/strings';
 
 const MOST_UNACKNOWLEDGED_BATCHES = 2;
 
-// In characters of base64, which is passed on as it came.
+// In characters of base64.
 const BATCH = 1024 * 1024;
 const MOST_WAITING = 16 * 1024 * 1024;
 const HISTORY = 512 * 1024;
@@ -59,8 +59,8 @@ export function createOutputQueue() {
   }
 
   return {
-    add(item) {
-      waiting.add(item);
+    add(items) {
+      items.forEach(waiting.add);
       skipped = waiting.trim(MOST_WAITING) || skipped;
       flush();
     },

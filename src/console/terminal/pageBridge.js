@@ -1,38 +1,34 @@
-import { utf8Bytes } from '@/src/proxmox/termproxy';
+import { utf8Bytes } from '@/src/domain/utf8Bytes';
 import { createOutputQueue } from './outputQueue';
 
-const ALTERNATE_SCREEN = 1049;
-
-/** Joins every open shell to the one page that draws them, and to its successor if it dies. */
+/** Carries each tab's messages to the one page that draws them, and to its successor if it dies. */
 export function createPageBridge() {
   const tabs = new Map();
   let send;
 
   function openOnPage(id) {
-    const { queue, size, modes } = tabs.get(id);
+    const { queue, size, modes, live } = tabs.get(id);
     send({ type: 'open', id, size, modes, history: queue.history() });
+    send({ type: 'live', id, live });
     queue.deliverTo((items) => send({ type: 'write', id, items }));
   }
 
   const handlers = {
     taken: ({ queue }) => queue.acknowledge(),
-    input: ({ shell }, { text, bytes, typed }) => shell.write(bytes ?? utf8Bytes(text), typed),
+    input: ({ onEvent }, { text, bytes, typed }) =>
+      onEvent('keys', { bytes: bytes ?? utf8Bytes(text), typed }),
     size(tab, { cols, rows }) {
+      if (tab.size?.cols === cols && tab.size?.rows === rows) return;
       tab.size = { cols, rows };
-      tab.shell.resize(tab.size);
+      tab.onEvent('resize', { size: tab.size });
     },
-    modes(tab, { modes }) {
-      const fullScreen = modes.includes(ALTERNATE_SCREEN);
-      if (fullScreen !== tab.modes.includes(ALTERNATE_SCREEN)) tab.onChange({ fullScreen });
-      tab.modes = modes;
-    },
+    modes: (tab, { modes }) => (tab.modes = modes),
   };
 
   return {
-    /** `makeShell` is given the function that takes the shell's output. */
-    add(id, makeShell, onChange) {
-      const queue = createOutputQueue();
-      tabs.set(id, { queue, onChange, modes: [], shell: makeShell(queue.add) });
+    /** `onEvent(type, facts)` is told of keys, a resize, and a new page that needs a redraw. */
+    add(id, onEvent) {
+      tabs.set(id, { queue: createOutputQueue(), onEvent, modes: [], live: false });
       if (send) openOnPage(id);
     },
 
@@ -41,15 +37,22 @@ export function createPageBridge() {
       send?.({ type: 'close', id });
     },
 
-    shell: (id) => tabs.get(id)?.shell,
+    write: (id, items) => tabs.get(id)?.queue.add(items),
+
+    /** Tells the page whether keys are being sent. */
+    setLive(id, live) {
+      if (!tabs.has(id) || tabs.get(id).live === live) return;
+      tabs.get(id).live = live;
+      send?.({ type: 'live', id, live });
+    },
 
     /** Call with nothing when the page is gone. */
     setPage(sendToPage) {
       send = sendToPage;
-      tabs.forEach(({ queue, shell }, id) => {
+      tabs.forEach(({ queue, onEvent }, id) => {
         if (!send) return queue.deliverTo(undefined);
         openOnPage(id);
-        return shell.redraw();
+        return onEvent('redraw');
       });
     },
 

@@ -1,211 +1,129 @@
-import { isTemporary } from '@/src/proxmox/errors';
+import { shallow } from 'zustand/shallow';
+import { watchLink } from '@/src/console/shared/linkWatch';
+import { utf8Bytes } from '@/src/domain/utf8Bytes';
 import { t } from '@/src/strings';
-import { CLEAR_ON_ATTACH } from './dtach';
-import { saysNothing } from './prompts';
-import { runLink } from './shellLink';
+import { initialState, transition, viewOf } from './machine';
+import { createLinkReader } from './nodeProtocol';
 
-const RETRY_DELAYS_MS = [250, 1000, 2000, 4000, 8000, 15_000];
-const STEADY_AFTER_MS = 5000;
+// In inserted text they would act as keys, and a line break would run it.
+const CONTROLS = /[\0-\x1f\x7f-\x9f]/g;
 
-const isPassing = (error) => !error.consoleBlocker && isTemporary(error);
+function forPage(item) {
+  if (typeof item === 'string') return btoa(item);
+  return item.note ? { ...item, note: t(`shells.notes.${item.note}`) } : item;
+}
+
+function loginFor(link, savedLogin) {
+  if (link.user === 'root@pam') return 'unneeded';
+  return savedLogin ? 'saved' : 'manual';
+}
 
 /**
- * A shell's life across its links. `onChange` gets parts of its state:
- *   status      connecting, connected, stalled, resuming, detached, ended or failed
- *   resumeId    set while a dtach session on the node belongs to this tab
- *   attached    whether this link is inside that session
- *   ending      why it ended: closed, exited or gone
- *   error, everConnected, blank, silent, attachOffered, canAttach, atLogin, dtachFailed
+ * Runs one shell's state machine: it turns its link and timers into events, and carries out effects.
  *
- * `resumables` is `{ wanted(), begin(), forget(id) }`, and `output` takes items for the page.
+ * `start` is `{ guest, resumeId, insert }`. `output` takes items for the page, and `onChange` the
+ * machine's view. `app` is everything else that a shell needs: see actions/terminal/shellServices.js.
  */
-export function createShell({
-  node,
-  resumeId = null,
-  openLink,
-  probe,
-  resumables,
-  output,
-  onChange,
-}) {
-  let state = { resumeId };
-  let size;
-  let current;
-  let attempt = 0;
-  let retries = 0;
-  let retryTimer;
-  let attachedAt = Infinity;
-  let everAttached = Boolean(resumeId);
+export function createShell({ start, app, output, onChange }) {
+  let state = initialState({
+    ...start,
+    insert: utf8Bytes(start.insert?.replace(CONTROLS, ' ') ?? ''),
+  });
+  let view;
+  /** The link in use or being opened: `{ link, watch, savedLogin }`. */
+  let current = {};
+  const timers = new Map();
+  const events = [];
+  const idleQuestions = [];
 
-  function update(change) {
-    if (Object.keys(change).every((key) => state[key] === change[key])) return;
-    state = { ...state, ...change };
-    onChange(change);
-  }
-
-  const note = (name, modes) => output({ note: t(`shells.notes.${name}`), modes });
-  const redraw = () => size && current?.askForRedraw(() => size);
-
-  function leaveLink(change) {
-    attempt += 1;
-    clearTimeout(retryTimer);
-    current?.stop();
-    current = undefined;
-    update({
-      attached: false,
-      attachOffered: false,
-      canAttach: false,
-      atLogin: false,
-      silent: false,
-      error: null,
-      ending: null,
-      ...change,
-    });
-  }
-
-  function resumeSoon(error = null) {
-    if (Date.now() - attachedAt > STEADY_AFTER_MS) retries = 0;
-    attachedAt = Infinity;
-    leaveLink({ status: 'resuming', error });
-    retryTimer = setTimeout(
-      connect,
-      RETRY_DELAYS_MS[Math.min(retries, RETRY_DELAYS_MS.length - 1)],
-    );
-    retries += 1;
-  }
-
-  function forgetSession() {
-    resumables.forget(state.resumeId);
-    everAttached = false;
-    update({ resumeId: null });
-  }
-
-  const outcomes = {
-    attached() {
-      if (everAttached) {
-        note('resumed', 'takeBack');
-        redraw();
-      }
-      everAttached = true;
-      attachedAt = Date.now();
-      update({ status: 'connected', everConnected: true, attached: true, blank: false });
-    },
-    exited() {
-      forgetSession();
-      leaveLink({ status: 'ended', ending: 'exited' });
-    },
-    failed({ resuming, user }) {
-      // Behind a Linux login the session may only belong to another account.
-      if (resuming && user !== 'root@pam') return leaveLink({ status: 'detached', ending: 'gone' });
-      forgetSession();
-      return resuming
-        ? leaveLink({ status: 'ended', ending: 'gone' })
-        : update({ dtachFailed: true });
-    },
-    unanswered: ({ resuming }) => (resuming ? resumeSoon() : outcomes.dropped()),
-    dropped() {
-      everAttached = false;
-      update({ resumeId: null, attached: false });
-    },
-  };
-
-  const resumable = {
-    get id() {
-      return state.resumeId;
-    },
-    wanted: () => !state.dtachFailed && resumables.wanted(),
-    begin() {
-      update({ resumeId: resumables.begin() });
-      return state.resumeId;
-    },
-  };
-
-  /** A container's console begins by clearing the screen, which would take the last lines with it. */
-  function showOpening(chunk) {
-    const bytes = atob(chunk).replace(CLEAR_ON_ATTACH, '');
-    output(btoa(bytes));
-    update({ blank: saysNothing(bytes) });
-  }
-
-  function adopt(link) {
-    const facts = { resuming: Boolean(state.resumeId), user: link.user };
-    if (size) link.resize(size);
-    if (!facts.resuming && state.everConnected) note('reconnected', 'reset');
-    if (!facts.resuming) update({ status: 'connected', everConnected: true, blank: true });
-
-    current = runLink({
-      link,
-      node,
-      resumable,
-      probe,
-      output(chunk) {
-        if (state.silent) update({ silent: false });
-        return state.blank === false ? output(chunk) : showOpening(chunk);
-      },
-      on: {
-        prompt: update,
-        outcome: (name) => outcomes[name](facts),
-        stall: () => state.status === 'connected' && update({ status: 'stalled' }),
-        recover(heardFromShell) {
-          // The server is back but this socket may be dead, and a resumable shell loses little.
-          if (!heardFromShell && current.resumesItself()) resumeSoon();
-          else if (state.status === 'stalled') update({ status: 'connected' });
-        },
-        // Behind a Linux login, a new link would log the user out.
-        doubt: () =>
-          current.resumesItself() && facts.user === 'root@pam'
-            ? resumeSoon()
-            : update({ silent: true }),
-        handOver() {
-          note('outerShell', 'setAside');
-          update({ status: 'connected' });
-        },
-        end() {
-          if (current.resumesItself()) resumeSoon();
-          else
-            leaveLink(
-              state.resumeId ? { status: 'detached' } : { status: 'ended', ending: 'closed' },
-            );
-        },
-      },
-    });
-  }
-
-  async function connect() {
-    leaveLink({
-      status: state.resumeId ? 'resuming' : 'connecting',
-      error: state.status === 'resuming' ? state.error : null,
-    });
-    const thisAttempt = attempt;
+  async function openLink() {
+    const mine = current;
+    const tell = (type, facts) => current === mine && dispatch({ type, ...facts });
+    let link;
     try {
-      const link = await openLink(() => size);
-      if (thisAttempt === attempt) adopt(link);
-      else link.close();
+      [link, mine.savedLogin] = await Promise.all([
+        app.openLink(() => state.size),
+        app.readLogin(),
+      ]);
     } catch (error) {
-      if (thisAttempt !== attempt) return;
-      if (state.resumeId && isPassing(error)) resumeSoon(error);
-      else leaveLink({ status: 'failed', error });
+      return tell('refused', { error });
     }
+    if (current !== mine) return link.close();
+
+    mine.link = link;
+    mine.watch = watchLink({
+      link,
+      probe: app.probe,
+      onStall: () => tell('stalled'),
+      onRecover: () => tell('recovered'),
+      onSilence: () => tell('silent'),
+    });
+    const token = app.randomToken();
+    const read = createLinkReader(token);
+    tell('opened', { token, wanted: app.wantsResumable(), login: loginFor(link, mine.savedLogin) });
+    for (let chunk; current === mine && (chunk = await link.read()) !== null;) {
+      mine.watch.heard();
+      read(chunk).forEach((event) => tell(event.type, event));
+    }
+    return tell('closed');
+  }
+
+  const effects = {
+    openLink,
+    dispatch,
+    closeLink() {
+      timers.forEach((timer) => clearTimeout(timer));
+      current.watch?.stop();
+      current.link?.close();
+      current = {};
+      effects.reportIdle(false);
+    },
+    setTimer(type, ms) {
+      clearTimeout(timers.get(type));
+      timers.set(
+        type,
+        setTimeout(() => dispatch({ type }), ms),
+      );
+    },
+    write: (bytes) => current.link.write(bytes),
+    resize: (size) => current.link.resize(size),
+    watchKeys: (owesAnswer) => current.watch.typed(owesAnswer),
+    checkLink: () => current.watch.check(),
+    sendLogin: (part) => current.link.write(utf8Bytes(`${current.savedLogin[part]}\r`)),
+    show: (items) => items.length > 0 && output(items.map(forPage)),
+    reportIdle: (idle) => idleQuestions.splice(0).forEach((answer) => answer(idle)),
+    forgetLogin: app.forgetLogin,
+    rememberShell: app.rememberShell,
+    forgetShell: app.forgetShell,
+    noteCommand: app.noteCommand,
+    closeTab: app.closeTab,
+  };
+
+  /** An event that an effect causes waits until the one before it is done. */
+  function dispatch(event) {
+    if (events.push(event) > 1) return;
+    try {
+      for (let index = 0; index < events.length; index += 1) {
+        state = transition(state, { ...events[index], now: Date.now() });
+        state.effects.forEach(([name, ...values]) => effects[name](...values));
+      }
+    } finally {
+      events.length = 0;
+    }
+    const before = view;
+    view = viewOf(state);
+    if (!shallow(before, view)) onChange(view);
   }
 
   return {
-    connect,
-    redraw,
-    close: () => leaveLink({ status: 'ended' }),
-    attach: () => current?.attach(),
-    reviewResumable: () => current?.review(),
+    /** connect, close, end, attach, skip, dismiss, check, moved, signedIn, keys, resize or redraw. */
+    send: (type, facts) => dispatch({ type, ...facts }),
 
-    /** After the phone slept or changed network. */
-    check: () => (state.status === 'resuming' && !current ? connect() : current?.check()),
-
-    /** Keys that cannot go now are dropped: sent late, they could land in anything. */
-    write: (bytes, typed) => state.status === 'connected' && current.write(bytes, typed),
-
-    resize(newSize) {
-      if (size?.cols === newSize.cols && size?.rows === newSize.rows) return;
-      size = newSize;
-      current?.resize(size);
-      update({ size });
-    },
+    /** Whether it is certain that nothing runs in the shell. */
+    isIdle: () =>
+      new Promise((resolve) => {
+        idleQuestions.push(resolve);
+        dispatch({ type: 'inspect' });
+      }),
   };
 }

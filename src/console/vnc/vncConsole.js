@@ -1,11 +1,9 @@
+import { hasRetriedEnough, retryDelay, wasSteady } from '@/src/console/shared/backOff';
 import { watchLink } from '@/src/console/shared/linkWatch';
 import { pause } from '@/src/domain/pause';
 import { ProxmoxError } from '@/src/proxmox/errors';
 import { TIMEOUT_MS } from '@/src/proxmox/transport';
 
-// Each try leaves a task in the server's log, so there are only these.
-const RETRY_DELAYS_MS = [250, 1000, 2000, 4000, 8000];
-const STEADY_AFTER_MS = 5000;
 const ANSWER_WITHIN_MS = 6000;
 
 /**
@@ -20,7 +18,8 @@ export function createVncConsole({ openLink, outlivesLink, toPage, onChange }) {
   let watch;
   let timer;
   let connectedAt;
-  let delays = [];
+  // A console that has never opened is not tried again.
+  let retries = Infinity;
 
   function update(status, error = null) {
     state = { status, error };
@@ -45,10 +44,11 @@ export function createVncConsole({ openLink, outlivesLink, toPage, onChange }) {
     const wasConnected = Boolean(watch);
     leaveLink();
     if (wasConnected && !outlivesLink) return update('ended');
-    if (wasConnected && Date.now() - connectedAt > STEADY_AFTER_MS) delays = [...RETRY_DELAYS_MS];
-    if (delays.length === 0 || error.consoleBlocker)
+    if (wasConnected && wasSteady(connectedAt, Date.now())) retries = 0;
+    if (hasRetriedEnough(retries) || error.consoleBlocker)
       return wasConnected ? update('ended') : update('failed', error);
-    timer = setTimeout(open, delays.shift());
+    timer = setTimeout(open, retryDelay(retries));
+    retries += 1;
     return update('reconnecting');
   }
 
@@ -81,7 +81,7 @@ export function createVncConsole({ openLink, outlivesLink, toPage, onChange }) {
   const fromPage = {
     opened() {
       clearTimeout(timer);
-      if (outlivesLink && state.status === 'connecting') delays = [...RETRY_DELAYS_MS];
+      if (outlivesLink && state.status === 'connecting') retries = 0;
       connectedAt = Date.now();
       watch = watchLink({
         link,
@@ -100,7 +100,7 @@ export function createVncConsole({ openLink, outlivesLink, toPage, onChange }) {
   };
 
   function connect() {
-    delays = [];
+    retries = Infinity;
     update('connecting');
     open();
   }

@@ -2,18 +2,23 @@ import { useShallow } from 'zustand/react/shallow';
 import { useResumableShells } from '@/src/stores/resumableShells';
 import { useShells } from '@/src/stores/shells';
 
+/** Without a connection's id, each of these hooks covers all connections. */
 const ofConnection = (list, connectionId) =>
-  list.filter((each) => each.connectionId === connectionId);
+  list.filter((each) => connectionId === undefined || each.connectionId === connectionId);
 
-/** A connection's resumable shells, with or without a tab. */
-export const useShellsLeftRunning = (connectionId) =>
-  useResumableShells(useShallow(({ sessions }) => ofConnection(sessions, connectionId)));
+/** The resumable shells, with or without a tab. */
+export const useRunningShells = (connectionId) =>
+  useResumableShells(useShallow(({ running }) => ofConnection(running, connectionId)));
 
-/** A connection's open `tabs`, and the resumable shells that are `tabless`. */
+/** How many shells could lose a command if their tabs closed. */
+export const useFragileShellCount = (connectionId) =>
+  useShells(({ shells }) => ofConnection(shells, connectionId).filter((tab) => tab.fragile).length);
+
+/** The open `tabs`, and the resumable shells that are `leftRunning` without one. */
 export function useShellsOf(connectionId) {
   const tabs = useShells(useShallow(({ shells }) => ofConnection(shells, connectionId)));
-  const tabless = useShellsLeftRunning(connectionId).filter(
+  const leftRunning = useRunningShells(connectionId).filter(
     ({ id }) => !tabs.some(({ resumeId }) => resumeId === id),
   );
-  return { tabs, tabless };
+  return { tabs, leftRunning };
 }

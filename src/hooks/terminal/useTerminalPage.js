@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { pageBridge } from '@/src/actions/terminal/shells';
+import { pageBridge } from '@/src/actions/terminal/pageBridge';
 import { useShells } from '@/src/stores/shells';
 import { FONT_SIZE_RANGE, useTerminalOptions } from '@/src/stores/terminalOptions';
 import { useTheme } from '@/src/theme';

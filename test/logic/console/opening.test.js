@@ -1,6 +1,6 @@
 import {
   closeShell,
-  pageBridge,
+  tellShell,
   knownNodes,
   openShell,
   resumeShell,
@@ -105,7 +105,8 @@ describe('a container that has changed since its tab opened', () => {
   }
 
   async function reconnect() {
-    await pageBridge.shell(tabs()[0].id).connect();
+    tellShell(tabs()[0].id, 'connect');
+    await pass();
     return tabs()[0];
   }
 

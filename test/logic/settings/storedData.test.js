@@ -36,8 +36,10 @@ beforeEach(async () => {
 test('what version 1.0.0 stored opens whole', async () => {
   await openSavedData();
   expect(useSavedData.getState().unreadable).toBe(false);
-  for (const [key, store] of Object.entries(stores))
-    expect(store.getState()).toMatchObject(release.storage[key].data);
+  for (const [key, store] of Object.entries(stores)) {
+    const { sessions: running, ...data } = release.storage[key].data;
+    expect(store.getState()).toMatchObject({ ...data, ...(running && { running }) });
+  }
   expect(await Promise.all(useConnections.getState().connections.map(readSavedSecret))).toEqual([
     'not a real password',
     'not-a-real-secret',

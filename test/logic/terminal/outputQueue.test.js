@@ -15,7 +15,7 @@ function queueWithPage() {
 
 test('output gathers while the page is busy, and arrives in order', () => {
   const { queue, batches, takeAll } = queueWithPage();
-  [...'abcde'].forEach(queue.add);
+  [...'abcde'].forEach((item) => queue.add([item]));
   expect(batches).toEqual([['a'], ['b']]);
   takeAll();
   expect(batches).toEqual([['a'], ['b'], ['c', 'd', 'e']]);
@@ -23,7 +23,7 @@ test('output gathers while the page is busy, and arrives in order', () => {
 
 test('a frozen page costs bounded memory, and the gap is marked', () => {
   const { queue, takeAll } = queueWithPage();
-  [...Array(200).fill(MEGABYTE), 'last'].forEach(queue.add);
+  [...Array(200).fill(MEGABYTE), 'last'].forEach((item) => queue.add([item]));
   const items = takeAll();
   expect(items.length).toBeLessThan(20);
   expect(items[2].note).toMatch(/skipped/);

@@ -1,12 +1,14 @@
 import fc from 'fast-check';
-import { CLEAR_ON_ATTACH, FAREWELL, signal } from '@/src/console/terminal/dtach';
 import { createShell } from '@/src/console/terminal/shell';
 import { cutAt } from '../../support/cutAt';
 
+const TOKEN = '0a1b2c3d4e5f6071';
 const ID = '0a1b2c3d';
-const PROMPT = 'Linux pve1\r\n\x1b[?2004h\x1b]0;root@pve1: ~\x07root@pve1:~# ';
-const ATTACHED = `echo of the command\r\n${signal(ID, 'attaching')}${CLEAR_ON_ATTACH}`;
+const BANNER = 'Linux pve1\r\n';
+const PROMPT = '\x1b[?2004h\x1b]0;root@pve1: ~\x07root@pve1:~# ';
+const LOGIN = { username: 'me', password: 'sésame' };
 
+const says = (...messages) => messages.map((words) => `\xff${TOKEN}${words}\xff`).join('');
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
 function fakeLink(user) {
@@ -19,273 +21,340 @@ function fakeLink(user) {
       deliver(bytes && btoa(bytes));
       await pass();
     },
+    answer: (command = '') =>
+      link.emit(says(`status ${link.written.match(/(?<=^q)\d+$/gm).at(-1)} ${command}`)),
   });
 }
 
-async function start({ user = 'root@pam', wanted = true, resumeId } = {}) {
-  const world = { state: {}, screen: '', reachable: true, forget: jest.fn() };
-  world.openLink = jest.fn(async () => {
-    if (!world.reachable) throw world.failure ?? { kind: 'unreachable' };
-    return (world.link = fakeLink(user));
+async function open({ user = 'root@pam', wanted = true, login, ...start } = {}) {
+  const rig = { screen: '', reachable: true };
+  rig.app = {
+    openLink: jest.fn(async () => {
+      if (!rig.reachable) throw rig.failure ?? { kind: 'unreachable' };
+      return (rig.link = fakeLink(user));
+    }),
+    probe: async () => rig.reachable,
+    randomToken: () => TOKEN,
+    wantsResumable: () => wanted,
+    readLogin: async () => login,
+    forgetLogin: jest.fn(),
+    rememberShell: jest.fn(),
+    forgetShell: jest.fn(),
+    noteCommand: jest.fn(),
+    closeTab: jest.fn(),
+  };
+  const draw = (item) => (typeof item === 'string' ? atob(item) : JSON.stringify(item));
+  rig.shell = createShell({
+    start,
+    app: rig.app,
+    output: (items) => (rig.screen += items.map(draw).join('')),
+    onChange: (view) => (rig.view = view),
   });
-  world.shell = createShell({
-    node: 'pve1',
-    resumeId,
-    openLink: world.openLink,
-    probe: async () => world.reachable,
-    resumables: { wanted: () => wanted, begin: () => ID, forget: world.forget },
-    output: (item) => (world.screen += item.note ? `[${item.note}]` : atob(item)),
-    onChange: (change) => Object.assign(world.state, change),
-  });
-  await world.shell.connect();
-  return world;
+  rig.type = (bytes) => rig.shell.send('keys', { bytes, typed: true });
+  rig.shell.send('connect');
+  await pass();
+  return rig;
 }
 
-async function startAttached() {
-  const world = await start();
-  await world.link.emit(PROMPT);
-  await world.link.emit(ATTACHED);
-  return world;
+async function openAttached(options) {
+  const rig = await open(options);
+  await rig.link.emit(PROMPT);
+  await rig.link.emit(says('ready 0', 'at 0') + PROMPT);
+  rig.link.written = '';
+  return Object.assign(rig, { screen: '' });
 }
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-test.each([
-  ['a login prompt', 'oncall@pve', 'pve1 login: '],
-  ['a half-typed login name', 'oncall@pve', 'pve1 login: ro'],
-  ['a half-answered question', 'root@pam', 'Do you want to continue? [Y/n] n'],
-  ['a password prompt', 'root@pam', "root@pve1's password: "],
-  ['a question from ssh', 'root@pam', 'Are you sure you want to continue connecting (yes/no)? '],
-  ['a program that is still printing', 'root@pam', 'updating\r\n'],
-])('nothing is typed or offered at %s', async (_, user, output) => {
-  const { link, state, shell } = await start({ user });
-  await link.emit(output);
-  await pass(60_000);
-  shell.attach();
-  expect(link.written).toBe('');
-  expect(state.canAttach).toBe(false);
-});
-
-test.each([
-  ['a prompt of its own', '~ > '],
-  ['a prompt inside tmux', `\x1b[?1049h${PROMPT}`],
-  ["another host's prompt", 'root@other:~# '],
-])('at %s the user is given a button', async (_, output) => {
-  const { link, state, shell } = await start();
-  await link.emit(output);
-  expect([link.written, state.canAttach]).toEqual(['', true]);
-  shell.attach();
-  expect(link.written).toContain('dtach -c');
-});
-
-test('a key pressed before the prompt stops the automatic attach', async () => {
-  const { link, shell } = await start();
-  shell.write('vim\r', true);
-  await link.emit(PROMPT);
-  expect(link.written).toBe('vim\r');
-});
-
-test('attaching leaves the same screen wherever its output is cut', async () => {
-  await fc.assert(
-    fc.asyncProperty(fc.array(fc.nat()), async (places) => {
-      const world = await start();
-      for (const piece of [...cutAt(PROMPT, places), ...cutAt(`${ATTACHED}inner# `, places)])
-        await world.link.emit(piece);
-      expect([world.screen, world.state.attached]).toEqual([`${PROMPT}\r\x1b[Kinner# `, true]);
-    }),
-    { seed: 11, numRuns: 50 },
-  );
-});
-
-test('after a drop it backs off, only attaches, and replays no key', async () => {
-  const world = await startAttached();
-  world.reachable = false;
-  await world.link.emit(null);
-  world.shell.write('reboot\r', true);
-  await pass(60_000);
-  expect(world.openLink).toHaveBeenCalledTimes(8);
-
-  world.reachable = true;
-  await world.shell.check();
-  world.shell.write('reboot\r', true);
-  await world.link.emit(PROMPT);
-  await world.link.emit(ATTACHED);
-  expect(world.link.written).toContain('dtach -a');
-  expect(world.link.written).not.toMatch(/dtach -c|reboot/);
-  expect(world.screen).toMatch(/\x1b\[K\[Resumed\. Output is missing here\]$/);
-});
-
-test.each([{ kind: 'unauthorized' }, { kind: 'server', consoleBlocker: 'token' }])(
-  '%j stops the retries and keeps the session',
-  async (failure) => {
-    const world = await startAttached();
-    Object.assign(world, { reachable: false, failure });
-    await world.link.emit(null);
+describe('entering', () => {
+  test.each([
+    ['login:', 'pve1 login: '],
+    ['a password prompt', "root@pve1's password: "],
+    ['a code prompt with a line editor', '\x1b[?2004hVerification code: '],
+    ['a question with a line editor', '\x1b[?2004hUpdate now? [Y/n] '],
+    ['a question from SSH', 'Are you sure you want to continue connecting (yes/no)? '],
+    ['a program that is printing', 'updating\r\n'],
+    ['a progress line', 'updating 50% '],
+    ['a progress bar', 'updating #### '],
+    ['a menu', 'Choose> '],
+    ['Python', '\x1b[?2004h>>> '],
+    ['a prompt inside tmux', `\x1b[?1049h${PROMPT}`],
+  ])('nothing is typed at %s', async (_, output) => {
+    const { link } = await open({ insert: 'qm unlock 100' });
+    await link.emit(output);
     await pass(60_000);
-    expect(world.openLink).toHaveBeenCalledTimes(2);
-    expect(world.state).toMatchObject({ status: 'failed', resumeId: ID });
-  },
-);
+    expect(link.written).toBe('');
+  });
 
-test('exit ends the shell even when the server leaves the socket open', async () => {
-  const world = await startAttached();
-  await world.link.emit(`exit\r\n${FAREWELL}${signal(ID, 'ended')}`);
-  await pass(60_000);
-  expect(world.state).toMatchObject({ status: 'ended', ending: 'exited', resumeId: null });
-  expect(world.openLink).toHaveBeenCalledTimes(1);
-});
+  test.each(['\x1b[?2004h\xe2\x9d\xaf ', '[root@pve1 ~]# ', 'pve1% ', '$ '])(
+    'the prompt %j is entered without help',
+    async (prompt) => {
+      const { link } = await open();
+      await link.emit(prompt);
+      await pass(300);
+      expect(link.written).toContain(`${ID} ${TOKEN} start`);
+    },
+  );
 
-test('a session that has gone is forgotten, and not started again', async () => {
-  const world = await start({ resumeId: ID });
-  await world.link.emit(PROMPT);
-  await world.link.emit(`${signal(ID, 'attaching')}No such file\r\n${signal(ID, 'failed')}`);
-  await pass(60_000);
-  expect(world.state).toMatchObject({ status: 'ended', ending: 'gone' });
-  expect(world.forget).toHaveBeenCalledWith(ID);
-  expect(world.openLink).toHaveBeenCalledTimes(1);
-});
+  test('an unknown prompt can be made resumable only until the first key', async () => {
+    const rig = await open();
+    await rig.link.emit('ready> ');
+    await pass(3000);
+    expect(rig.view.canAttach).toBe(true);
+    rig.type('x');
+    rig.shell.send('attach');
+    expect(rig.link.written).toBe('x');
+    expect(rig.view).toMatchObject({ notice: 'noPrompt', fragile: true });
+  });
 
-test('a session that another Linux account may own is not forgotten', async () => {
-  const world = await start({ user: 'oncall@pve', resumeId: ID });
-  await world.link.emit('me@pve1:~$ ');
-  world.shell.attach();
-  await world.link.emit(signal(ID, 'failed'));
-  expect(world.state).toMatchObject({ status: 'detached', ending: 'gone' });
-  expect(world.forget).not.toHaveBeenCalled();
-});
+  test('early keys wait for the resumable shell', async () => {
+    const { link, type } = await open();
+    type('vim');
+    await link.emit(PROMPT);
+    type('\r');
+    await link.emit(says('ready 0', 'at 0'));
+    link.written = '';
+    await link.emit(PROMPT);
+    expect(link.written).toBe('kvim\\x0d\n');
+  });
 
-test.each([
-  ['before the prompt', []],
-  ['after the attach command', [PROMPT]],
-])('a link that falls silent %s is replaced', async (_, output) => {
-  const world = await start({ resumeId: ID });
-  for (const bytes of output) await world.link.emit(bytes);
-  await pass(25_000);
-  expect(world.openLink).toHaveBeenCalledTimes(2);
-});
+  test.each([
+    [true, 'kqm unlock 100; reboot \nq1\n'],
+    [false, 'qm unlock 100; reboot '],
+  ])('inserted text has no Enter (resumable: %s)', async (wanted, written) => {
+    const { link } = await open({ wanted, insert: 'qm unlock 100;\nreboot\r' });
+    await link.emit(PROMPT);
+    await link.emit(says('ready 0', 'at 0') + PROMPT);
+    expect(link.written.slice(-written.length)).toBe(written);
+  });
 
-test('a Linux login that times out is not reopened for ever', async () => {
-  const world = await start({ user: 'oncall@pve', resumeId: ID });
-  await world.link.emit('pve1 login: ');
-  await pass(60_000);
-  await world.link.emit(null);
-  await pass(60_000);
-  expect(world.state).toMatchObject({ status: 'detached' });
-  expect(world.openLink).toHaveBeenCalledTimes(1);
-});
+  test('the screen is the same wherever the link splits its bytes', async () => {
+    const inner = `echo\r\n${says('ready 12', 'at 12')}a\xff\xff0a${says('status 1 ')}${PROMPT}`;
+    await fc.assert(
+      fc.asyncProperty(fc.array(fc.nat()), async (places) => {
+        const rig = await open();
+        for (const piece of [...cutAt(BANNER + PROMPT, places), ...cutAt(inner, places)])
+          await rig.link.emit(piece);
+        expect(rig.screen).toBe(`${BANNER}${PROMPT}\r\x1b[Ja\xff\xff0a${PROMPT}`);
+      }),
+      { seed: 11, numRuns: 50 },
+    );
+  });
 
-test('without dtach the shell goes on as a plain one', async () => {
-  const world = await start();
-  await world.link.emit(PROMPT);
-  await world.link.emit(`${signal(ID, 'attaching')}not found\r\n${signal(ID, 'failed')}${PROMPT}`);
-  expect(world.state).toMatchObject({
-    status: 'connected',
-    dtachFailed: true,
-    resumeId: null,
-    canAttach: false,
+  test('without dtach the shell goes on as a plain one', async () => {
+    const rig = await open();
+    await rig.link.emit(PROMPT);
+    await rig.link.emit(says('unable') + PROMPT);
+    rig.link.written = '';
+    rig.type('ls');
+    expect(rig.link.written).toBe('ls');
+    expect(rig.view).toMatchObject({ status: 'connected', notice: 'unable', resumeId: null });
   });
 });
 
-test('a silent link is kept alive, and silence alone is no stall', async () => {
-  const { link, shell, state } = await start({ wanted: false });
-  shell.write('a', true);
-  await pass(59_000);
-  expect(link.keepAlive).toHaveBeenCalledTimes(2);
-  expect(state.status).toBe('connected');
+describe('resuming', () => {
+  test('it backs off, asks for the byte that it reached, and sends no old key', async () => {
+    const rig = await openAttached();
+    rig.reachable = false;
+    await rig.link.emit(null);
+    rig.type('reboot\r');
+    await pass(60_000);
+    expect(rig.app.openLink).toHaveBeenCalledTimes(9);
+
+    rig.reachable = true;
+    rig.shell.send('check');
+    await pass();
+    rig.type('reboot\r');
+    await rig.link.emit(BANNER + PROMPT);
+    await rig.link.emit(says(`ready ${PROMPT.length + 4}`, `at ${PROMPT.length}`) + 'mi');
+    rig.type('reboot\r');
+    await rig.link.emit('ss new');
+    expect(rig.link.written).toContain(`resume ${PROMPT.length} `);
+    expect(rig.link.written).not.toContain('reboot');
+    expect(rig.screen).toBe('{"replay":true}miss{"replay":false} new');
+  });
+
+  test('old output is drawn at the sizes for which it was written', async () => {
+    const rig = await open({ resumeId: ID });
+    rig.shell.send('resize', { size: { cols: 7, rows: 8 } });
+    await rig.link.emit(PROMPT);
+    await rig.link.emit(`${says('ready 4 0,1,2 0,3,4 2,5,6', 'at 0')}abcd`);
+    expect(rig.screen.replace(/{"size":{"cols":(\d),"rows":(\d)}}/g, '<$1x$2>')).toBe(
+      '{"replay":true}<3x4>ab<5x6>cd<7x8>{"replay":false}',
+    );
+  });
+
+  test.each([{ kind: 'unauthorized' }, { kind: 'server', consoleBlocker: 'token' }])(
+    '%j stops the retries and keeps the shell',
+    async (failure) => {
+      const rig = Object.assign(await openAttached(), { reachable: false, failure });
+      await rig.link.emit(null);
+      await pass(60_000);
+      expect(rig.app.openLink).toHaveBeenCalledTimes(2);
+      expect(rig.view).toMatchObject({ status: 'failed', resumeId: ID });
+    },
+  );
+
+  test.each([
+    ['root@pam', 'ended', 1],
+    ['oncall@pve', 'detached', 0],
+  ])('a shell that %s does not find is %s', async (user, status, forgotten) => {
+    const rig = await open({ user, resumeId: ID });
+    await rig.link.emit(PROMPT);
+    await rig.link.emit(says('gone'));
+    await pass(60_000);
+    expect(rig.view).toMatchObject({ status, ending: 'gone' });
+    expect(rig.app.forgetShell).toHaveBeenCalledTimes(forgotten);
+    expect(rig.app.openLink).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([[[]], [[BANNER]], [[PROMPT]], [[PROMPT, says('ready 9')]]])(
+    'a link that falls silent after %j is replaced',
+    async (output) => {
+      const rig = await open({ resumeId: ID });
+      for (const bytes of output) await rig.link.emit(bytes);
+      await pass(21_000);
+      expect(rig.app.openLink).toHaveBeenCalledTimes(2);
+    },
+  );
+
+  test('a Linux login that times out is not reopened', async () => {
+    const rig = await open({ user: 'oncall@pve', resumeId: ID });
+    await rig.link.emit('pve1 login: ');
+    await pass(60_000);
+    await rig.link.emit('\r\nLogin timed out after 60 seconds.\r\n');
+    await rig.link.emit(null);
+    await pass(60_000);
+    expect(rig.view.status).toBe('detached');
+    expect(rig.app.openLink).toHaveBeenCalledTimes(1);
+  });
 });
 
-test('a resumable shell takes a new link once a stalled server is back', async () => {
-  const world = await startAttached();
-  world.reachable = false;
-  await world.shell.check();
-  expect(world.state.status).toBe('stalled');
-  world.reachable = true;
-  await pass(5000);
-  expect(world.openLink).toHaveBeenCalledTimes(2);
+describe('a saved Linux login', () => {
+  test('is typed at login: and Password:, once, and forgotten if refused', async () => {
+    const rig = await open({ user: 'oncall@pve', login: LOGIN });
+    await rig.link.emit('pve1 login: ');
+    await rig.link.emit('me\r\nPassword: ');
+    await rig.link.emit('\r\nLogin incorrect\r\npve1 login: ');
+    rig.type('you\r');
+    await rig.link.emit('you\r\nPassword: ');
+    expect(rig.link.written).toBe('me\rs\xc3\xa9same\ryou\r');
+    expect(rig.app.forgetLogin).toHaveBeenCalledTimes(1);
+    expect(rig.view.notice).toBe('loginRefused');
+  });
+
+  test('is kept when the node does not answer it', async () => {
+    const rig = await open({ user: 'oncall@pve', login: LOGIN, resumeId: ID });
+    await rig.link.emit('pve1 login: ');
+    await pass(25_000);
+    expect(rig.app.forgetLogin).not.toHaveBeenCalled();
+    expect(rig.app.openLink).toHaveBeenCalledTimes(2);
+  });
+
+  test.each([
+    ['Password: ', '', ''],
+    ['Last login: ', '', ''],
+    ['ready> ', 'x', '\r\nother login: '],
+  ])('is not typed after %j', async (first, key, then) => {
+    const rig = await open({ user: 'oncall@pve', login: LOGIN });
+    await rig.link.emit(first);
+    await pass(10_000);
+    if (key) rig.type(key);
+    if (then) await rig.link.emit(then);
+    expect(rig.link.written).toBe(key);
+  });
 });
 
-test('an error from services that are restarting does not stop the retries', async () => {
-  const world = await startAttached();
-  Object.assign(world, { reachable: false, failure: { kind: 'server' } });
-  await world.link.emit(null);
-  await pass(1250);
-  expect(world.openLink).toHaveBeenCalledTimes(3);
-});
+describe('a resumable link', () => {
+  test('is kept when Enter prints nothing but the script answers', async () => {
+    const rig = await openAttached();
+    rig.type('\r');
+    await pass(1100);
+    await rig.link.answer('sleep');
+    await pass(15_000);
+    expect(rig.app.openLink).toHaveBeenCalledTimes(1);
+    expect(rig.app.noteCommand).toHaveBeenCalledWith(ID, 'sleep');
+  });
 
-test.each([
-  ['Enter', '\r'],
-  ['Ctrl+C', '\x03'],
-])('a resumable link that swallows %s is replaced, though the server answers', async (_, key) => {
-  const world = await startAttached();
-  world.shell.write(key, true);
-  await pass(4000);
-  expect(world.openLink).toHaveBeenCalledTimes(2);
-  expect(world.link.written).toBe('');
-});
+  test.each([
+    ['root@pam', 'resuming', 2],
+    ['oncall@pve', 'stalled', 1],
+  ])('that is dead leaves %s %s', async (user, status, links) => {
+    const rig = await openAttached({ user });
+    rig.type('a');
+    await pass(6000);
+    expect(rig.view.status).toBe(status);
+    expect(rig.app.openLink).toHaveBeenCalledTimes(links);
+  });
 
-test('behind a Linux login, an unanswered key does not cost the login', async () => {
-  const world = await start({ user: 'oncall@pve' });
-  await world.link.emit(PROMPT);
-  await pass(5000);
-  world.shell.attach();
-  await world.link.emit(ATTACHED);
-  world.shell.write('\r', true);
-  await pass(60_000);
-  expect(world.state).toMatchObject({ attached: true, silent: true });
-  expect(world.openLink).toHaveBeenCalledTimes(1);
-});
+  test('is replaced, and skips ahead, when Ctrl+C waits behind output', async () => {
+    const rig = await openAttached();
+    rig.type('\x03');
+    for (const { link } = rig; link === rig.link; await pass(300)) await link.emit('y\r\n');
+    await rig.link.emit(PROMPT);
+    await rig.link.emit(says('ready 9000000'));
+    expect(rig.link.written).toMatch(/^s\d+$/m);
+  });
 
-test('a password typed without echo costs no link', async () => {
-  const world = await startAttached();
-  world.shell.write('s', true);
-  await pass(2990);
-  world.shell.write('\r', true);
-  await pass(2000);
-  await world.link.emit('\r\n');
-  world.shell.write('s', true);
-  await pass(60_000);
-  expect(world.openLink).toHaveBeenCalledTimes(1);
+  test.each([
+    [125, 128 * 1024],
+    [20_000, 4 * 1024 * 1024],
+  ])('that carries %i bytes a millisecond may be %i bytes behind', async (rate, ahead) => {
+    const rig = await openAttached();
+    const chunk = 'y'.repeat(100_000);
+    for (let count = 0; count < 60; count += 1) {
+      await pass(chunk.length / rate);
+      await rig.link.emit(chunk);
+    }
+    const allowed = rig.link.written.match(/(?<=^l)\d+/gm).at(-1) - 6e6 - PROMPT.length;
+    expect(allowed).toBeLessThanOrEqual(ahead);
+    expect(allowed).toBeGreaterThan(ahead / 2);
+  });
+
+  test.each([
+    [false, 'pasteCut'],
+    [true, null],
+  ])('that drops after a paste (confirmed: %s) gives the notice %s', async (confirmed, notice) => {
+    const rig = await openAttached();
+    rig.type('a pasted line of text\r');
+    if (confirmed) await rig.link.answer();
+    await rig.link.emit(null);
+    expect(rig.view.notice).toBe(notice);
+  });
+
+  test.each([
+    ['', '', true],
+    ['', 'vim', false],
+    ['\x1b[?2004l\r\nRemove? [Y/n] ', '', false],
+  ])('after %j with the program %j is idle: %s', async (output, command, idle) => {
+    const rig = await openAttached();
+    await rig.link.emit(output);
+    const answer = rig.shell.isIdle();
+    await rig.link.answer(command);
+    expect(await answer).toBe(idle);
+  });
+
+  test('is replaced to end a shell that does not answer', async () => {
+    const rig = await openAttached();
+    rig.shell.send('end');
+    await pass(5000);
+    await rig.link.emit(PROMPT);
+    await rig.link.emit(says('ready 0'));
+    expect(rig.link.written).toMatch(/^e$/m);
+    await rig.link.emit(says('exited'));
+    expect(rig.app.closeTab).toHaveBeenCalled();
+    expect(rig.app.forgetShell).toHaveBeenCalledWith(ID);
+  });
 });
 
 test('a plain shell keeps its link whatever goes unanswered, and says that it is silent', async () => {
-  const { link, shell, state } = await start({ wanted: false });
-  shell.write('\r', true);
-  await pass(60_000);
-  expect(link.close).not.toHaveBeenCalled();
-  expect(state.silent).toBe(true);
-  await link.emit(PROMPT);
-  expect(state.silent).toBe(false);
-});
-
-test.each([10_000, 60_000])(
-  'a link that hangs for %i ms between the banner and the prompt, then drops, is replaced',
-  async (ms) => {
-    const world = await start({ resumeId: ID });
-    await world.link.emit('Linux pve1\r\n');
-    await pass(ms);
-    await world.link.emit(null);
-    await pass(250);
-    expect(world.openLink).toHaveBeenCalledTimes(2);
-  },
-);
-
-test.each([
-  ['pve1 login: ', true],
-  ['pve1 login: me', true],
-  ['pve1 login: me\r\nPassword: ', true],
-  ['pve1 login: me\r\nPassword: \r\n', true],
-  ['pve1 login: me\r\nPassword: \r\nLast login: today\r\n', false],
-  ['pve1 login: me\r\nPassword: \r\nme@pve1:~$ su\r\nPassword: ', false],
-])('%j is the Linux login: %s', async (output, atLogin) => {
-  const { link, state } = await start({ user: 'oncall@pve' });
-  await link.emit(output);
-  expect(state.atLogin).toBe(atLogin);
-});
-
-test('the offer stays in place, out of use, while a command runs', async () => {
-  const { link, state } = await start();
-  await link.emit('~ > ');
-  await link.emit('apt update\r\n');
-  expect(state).toMatchObject({ attachOffered: true, canAttach: false });
+  const rig = await open({ wanted: false });
+  rig.type('\r');
+  await pass(59_000);
+  expect(rig.link.close).not.toHaveBeenCalled();
+  expect(rig.link.keepAlive).toHaveBeenCalledTimes(2);
+  expect(rig.view.silent).toBe(true);
+  await rig.link.emit(PROMPT);
+  expect(rig.view.silent).toBe(false);
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createInputParser } from '@/dev/cluster/consoles/inputParser.mjs';
-import { openTermproxy, utf8Bytes } from '@/src/proxmox/termproxy';
+import { utf8Bytes } from '@/src/domain/utf8Bytes';
+import { openTermproxy } from '@/src/proxmox/termproxy';
 import { versionAtLeast } from '@/src/proxmox/version';
 import { cutAt } from '../../support/cutAt';
 import { readReference, referenceDir } from '../../support/reference.mjs';
