@@ -1,8 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { tellShell } from '@/src/actions/terminal/shells';
 import { useConnections } from '@/src/stores/connections';
+import { chooseResumable } from '@/src/stores/resumableShells';
 import { signOut } from '@/src/stores/sessions';
+import { useShells } from '@/src/stores/shells';
 import { press, renderApp } from '../support/renderApp';
 import { injectJavaScript } from '../support/webView';
 
@@ -32,6 +35,7 @@ beforeEach(async () => {
   });
   network.openSocket = async () => socket;
   injectJavaScript.mockClear();
+  await act(() => chooseResumable('lab', false));
   await press(/^Lab/);
   await press('Terminal on pve1');
   await screen.findByText('Connected');
@@ -59,7 +63,8 @@ test('the page puts its keyboard away when a sheet opens', async () => {
 });
 
 test('a notice gives way to the prompt when the keyboard leaves little room', async () => {
-  expect(screen.getByText(/runs them inside dtach/)).toBeOnTheScreen();
+  act(() => tellShell(useShells.getState().activeId, 'silent'));
+  expect(screen.getByText(/the program is busy/)).toBeOnTheScreen();
   const keyboardDown = useKeyboardState.getMockImplementation();
   const height = Dimensions.get('window').height - 300;
   useKeyboardState.mockImplementation((select) => select({ isVisible: true, height }));
@@ -70,8 +75,8 @@ test('a notice gives way to the prompt when the keyboard leaves little room', as
     rows: 2,
   });
   useKeyboardState.mockImplementation(keyboardDown);
-  expect(screen.getByText(/Keep shells alive/)).toBeOnTheScreen();
-  expect(screen.queryByText(/runs them inside dtach/)).toBeNull();
+  expect(screen.getByText('No answer to that key')).toBeOnTheScreen();
+  expect(screen.queryByText(/the program is busy/)).toBeNull();
 });
 
 test('the web view goes nowhere but its own page', () => {
