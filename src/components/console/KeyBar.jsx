@@ -1,28 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
-import { keyNamed } from '@/src/console/shared/keyLayouts';
+import { inOneRow, keyNamed } from '@/src/console/shared/keyLayouts';
 import { useKeyLayout } from '@/src/hooks/console/useKeyLayout';
 import { size, space, themedStyles } from '@/src/theme';
 import KeyCap from './KeyCap';
 import KeyRows from './KeyRows';
 
 const SEND_NOTHING = ['nextPage', 'keyboard', 'compose', 'copyOutput'];
+const COMPACT_KEYS = ['Escape', 'Ctrl+C', 'Tab', 'ctrl', 'paste', 'snippets', 'keyboard'];
 
 // In a browser, a press would otherwise take the focus from the page.
 const keepFocus = (event) => event.preventDefault();
 
 /**
  * The keys that a phone lacks. `keyboard` is usePageKeyboard's; `actions` are the screen's own.
- * While `disabled`, the keys that would send something are dimmed.
+ * While `disabled`, the keys that would send something are dimmed. A `compact` bar shares its row.
  */
-export default function KeyBar({ substitutes, keyboard, actions, disabled }) {
+export default function KeyBar({ substitutes, keyboard, actions, compact, disabled }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const layout = useKeyLayout(substitutes);
   const [pageIndex, setPageIndex] = useState(0);
   const page = layout[pageIndex];
+  const rows = width > height ? [inOneRow(page)] : page;
+  const compactRow = inOneRow(layout[0]).filter(({ tap }) => COMPACT_KEYS.includes(tap));
   const allActions = {
     ...actions,
     keyboard: () => (keyboard.isShown() ? keyboard.hide() : keyboard.show()),
@@ -49,9 +52,13 @@ export default function KeyBar({ substitutes, keyboard, actions, disabled }) {
     <KeyRows
       role="toolbar"
       aria-label={t('terminal.keyBar.pageOf', { page: pageIndex + 1, pages: layout.length })}
-      style={[styles.bar, roomy && styles.inset]}
+      style={[
+        styles.bar,
+        roomy && styles.inset,
+        compact && { width: compactRow.length * size.control + space.sm, marginLeft: 0 },
+      ]}
       onMouseDown={keepFocus}
-      rows={width > height ? [page.flat()] : page}
+      rows={compact ? [compactRow] : rows}
       renderCap={(cap) => (
         <KeyCap
           cap={cap}

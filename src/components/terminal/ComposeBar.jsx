@@ -1,33 +1,39 @@
+import SentIcon from '@hugeicons/core-free-icons/SentIcon';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/src/components/kit';
-import { size } from '@/src/theme';
+import { Button, IconButton, useShouldStack } from '@/src/components/kit';
+import { size, space } from '@/src/theme';
 import InputBar from './InputBar';
 
-/** A line to write with the phone's ordinary keyboard before it is sent. `compose` is useCompose's. */
-export default function ComposeBar({ compose, connected, ...bar }) {
+/** A line to write with the phone's ordinary keyboard before it is sent. */
+export default function ComposeBar({ input }) {
   const { t } = useTranslation();
-
-  function insert() {
-    compose.send();
-    compose.focus();
-  }
+  const largeText = useShouldStack();
+  const { compose } = input;
+  const insert = {
+    label: t('terminal.compose.insert'),
+    disabled: !input.connected || !compose.text,
+    onPress() {
+      compose.send();
+      compose.focus();
+    },
+  };
 
   return (
     <InputBar
       label={t('terminal.keys.compose')}
       enterKeyHint="send"
-      {...bar}
+      onFocus={() => input.setMode('compose')}
+      onClose={input.closeCompose}
       {...compose.inputProps}
     >
-      <Button
-        label={t('terminal.compose.insert')}
-        disabled={!connected || !compose.text}
-        style={styles.insert}
-        onPress={insert}
-      />
+      {largeText ? (
+        <IconButton icon={SentIcon} tone="accent" {...insert} />
+      ) : (
+        <Button style={styles.insert} {...insert} />
+      )}
     </InputBar>
   );
 }
 
-const styles = StyleSheet.create({ insert: { minHeight: size.target } });
+const styles = StyleSheet.create({ insert: { minHeight: size.target, marginLeft: space.sm } });

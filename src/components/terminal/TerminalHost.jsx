@@ -17,7 +17,6 @@ import WebPage from '@/src/device/WebPage';
 import { useTerminalPage } from '@/src/hooks/terminal/useTerminalPage';
 import { useShells } from '@/src/stores/shells';
 import { useTerminalOptions } from '@/src/stores/terminalOptions';
-import ComposeBar from './ComposeBar';
 import { copyOutput, shareText } from './exportText';
 import FindBar from './FindBar';
 import SelectionMenu from './SelectionMenu';
@@ -79,27 +78,7 @@ export default function TerminalHost() {
         onClose={() => input.setMode('shell')}
       />
     ) : (
-      <>
-        {input.mode !== 'shell' && (
-          <ComposeBar
-            compose={input.compose}
-            connected={input.connected}
-            autoFocus={input.mode === 'compose'}
-            onFocus={() => input.setMode('compose')}
-            onClose={input.closeCompose}
-          />
-        )}
-        <TerminalKeys
-          keyboard={input.keyboard}
-          disabled={!input.connected && input.mode !== 'compose'}
-          actions={{
-            paste: input.pasteClipboard,
-            compose: input.openCompose,
-            copyOutput: readLastOutput,
-          }}
-          onSnippet={input.insert}
-        />
-      </>
+      <TerminalKeys input={input} onCopyOutput={readLastOutput} />
     );
 
   return (

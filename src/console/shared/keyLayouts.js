@@ -92,6 +92,17 @@ export function keyLayout(changedKeys, substitutes = {}) {
   );
 }
 
+const ROW_START = names('Escape Ctrl+C Tab ctrl alt');
+const ROW_END = names('ArrowLeft ArrowDown ArrowUp ArrowRight nextPage keyboard');
+
+/** A page as one row, with its arrows side by side. */
+export function inOneRow(rows) {
+  const all = rows.flat();
+  const inOrder = (order) => order.flatMap((name) => all.filter(({ tap }) => tap === name));
+  const others = all.filter(({ tap }) => ![...ROW_START, ...ROW_END].includes(tap));
+  return [...inOrder(ROW_START), ...others, ...inOrder(ROW_END)];
+}
+
 /** A tap holds a modifier for one key, a second locks it, and a third releases it. */
 export function tapModifier(held, name) {
   const { [name]: state, ...others } = held;
