@@ -40,7 +40,7 @@ export function createSoftKeyboard({ onKey, onPaste }) {
     input.setSelectionRange(FILLER.length, FILLER.length);
   }
 
-  // Keyboards describe their edits in many ways, but the field's value is always the truth.
+  // Keyboards describe their edits in many ways, so only the field's value is compared.
   function reportEdit() {
     const before = [...reported];
     const after = [...input.value];

@@ -25,7 +25,7 @@ const typist = createTypist({
   onProgress: (progress) => post('typing', progress),
 });
 
-// Keys that cannot go now are dropped: sent late, they could land in anything.
+// Keys are never kept for later, when they could reach another program.
 let live = false;
 const keyboard = createKeyboard((press) => {
   if (!live) post('notConnected');

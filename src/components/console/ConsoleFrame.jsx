@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BehindLock, CoveredBySheet } from '@/src/components/kit';
 import { themedStyles } from '@/src/theme';
 
-/** A console's full-screen ground. Its content stays clear of the notch and above the keyboard. */
+/** A console's full-screen frame. Its content stays clear of the notch and above the keyboard. */
 export default function ConsoleFrame({ keyboard, children }) {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();

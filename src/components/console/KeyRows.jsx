@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { themedStyles } from '@/src/theme';
 
-/** Rows of caps on the key bar's ground. */
+/** Rows of caps on the key bar's background. */
 export default function KeyRows({ rows, renderCap, style, ...props }) {
   const styles = useStyles();
   return (

@@ -41,7 +41,7 @@ export default function ListBody({
       data={data}
       renderItem={renderItem}
       keyExtractor={keyExtractor}
-      // A row is not redrawn for moving, yet the card's rounded ends must follow it.
+      // Moving a row does not redraw it, but the first and last rows need round corners.
       extraData={
         lastIndex >= 0 && [0, lastIndex].map((index) => keyExtractor(data[index], index)).join()
       }

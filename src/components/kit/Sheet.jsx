@@ -10,13 +10,13 @@ import SheetPanel from './SheetPanel';
  * Children are drawn at the SheetHost, one render late, so an input's state belongs inside them.
  */
 export default function Sheet({ open, onClose, ...panel }) {
-  // The portal lists its children unkeyed, so one sheet would inherit another's closing.
+  // The portal gives its children no keys, so a new sheet would get the state of one that is closing.
   const key = useId();
   const cover = useContext(CoverScreen);
   const dismiss = useEffectEvent(onClose);
   const [mounted, setMounted] = useState(open);
   if (open && !mounted) setMounted(true);
-  // Each opening gets a new panel, or the last one's slide out would end by closing it.
+  // Each opening gets a new panel, or the previous closing animation would close it again.
   const [seen, setSeen] = useState({ open, openings: 0 });
   if (seen.open !== open) setSeen({ open, openings: seen.openings + Number(open) });
 

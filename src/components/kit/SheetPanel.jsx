@@ -56,7 +56,7 @@ export default function SheetPanel({ open, onClose, title, icon, tone, children 
           onPress={onClose}
         />
       </Animated.View>
-      {/* In a browser an animated view's style cannot say box-none, so the prop does. */}
+      {/* In a browser, an animated view ignores box-none in its style, so it is a prop. */}
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.column}>
         <View style={[styles.column, styles.seeThrough]}>
           <BottomSheet

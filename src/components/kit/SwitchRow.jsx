@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { motion, radius, themedStyles } from '@/src/theme';
 import Row from './Row';
 
-/** The whole row is the switch, which makes a target that a thumb cannot miss. */
+/** The whole row is the switch, so it is easy to tap. */
 export default function SwitchRow({ label, value, onChange, ...props }) {
   const styles = useStyles();
   const position = useAnimatedStyle(() => ({

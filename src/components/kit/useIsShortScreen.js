@@ -2,5 +2,5 @@ import { useWindowDimensions } from 'react-native';
 
 const LEAST_HEIGHT = 500;
 
-/** Whether every point of height counts, as on a phone on its side. */
+/** Whether the window is low, as on a phone in landscape. */
 export const useIsShortScreen = () => useWindowDimensions().height < LEAST_HEIGHT;

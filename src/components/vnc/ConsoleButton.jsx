@@ -10,7 +10,7 @@ export default function ConsoleButton({ guest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
-  // Guest detail fetches the configuration. Until it has, the Console screen does the choosing.
+  // Guest detail fetches the configuration. Until then, the Console screen picks the kind of console.
   const openTerminal = useGuestTerminal(guest, useGuestConfig(guest, { enabled: false }).data);
   return (
     <Button

@@ -10,7 +10,7 @@ import StaleNotice from '@/src/components/server/StaleNotice';
 import { useGuest } from '@/src/hooks/guests/useGuest';
 import { useGuestStatusWatch } from '@/src/hooks/guests/useGuestStatusWatch';
 
-/** What shows until there is a console: an offer to start the guest, or a moment's wait. */
+/** What shows until there is a console: an offer to start the guest, or a loading state. */
 export default function ConsoleLobby({ guest }) {
   const { t } = useTranslation();
   const query = useGuest(guest.vmid);
