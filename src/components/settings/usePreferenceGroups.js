@@ -1,4 +1,3 @@
-import FlashIcon from '@hugeicons/core-free-icons/FlashIcon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import LicenseIcon from '@hugeicons/core-free-icons/LicenseIcon';
 import PaintBoardIcon from '@hugeicons/core-free-icons/PaintBoardIcon';
@@ -10,6 +9,7 @@ import TemperatureIcon from '@hugeicons/core-free-icons/TemperatureIcon';
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { keyIcons } from '@/src/components/console/keyLooks';
 import { reportSave, Row, SwitchRow } from '@/src/components/kit';
 import { useAppLock } from '@/src/stores/appLock';
 import { useConnections } from '@/src/stores/connections';
@@ -91,7 +91,8 @@ export function usePreferenceGroups() {
         onChange: (value) => reportSave(useTerminalOptions.save({ keepAwake: value })),
       },
       ...(connections.length > 0 ? [{ id: 'resumable', Control: ResumableRow, connections }] : []),
-      link('snippets', FlashIcon, 'Snippets'),
+      link('keyBar', keyIcons.keyboard, 'KeyBar'),
+      link('snippets', keyIcons.snippets, 'Snippets'),
     ],
     signedIn: connections
       .filter(({ id }) => sessions[id] || withShells.includes(id))
