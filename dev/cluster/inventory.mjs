@@ -27,6 +27,7 @@ const NAMED_NODES = [
     load: 0.11,
     memory: 0.48,
     days: 6,
+    tempC: 47,
   },
 ];
 

@@ -15,6 +15,7 @@ import { dropServerData, queryClient } from '@/src/proxmox/queryClient';
 import { useAppLock } from '@/src/stores/appLock';
 import { useConnections } from '@/src/stores/connections';
 import { forgetConnectionStatus, setConnectionStatus } from '@/src/stores/connectionStatuses';
+import { forgetCpuTemperatures } from '@/src/stores/cpuTemperatures';
 import { forgetGuestStates } from '@/src/stores/freshGuestStates';
 import { forgetGuestActions } from '@/src/stores/guestActions';
 import { forgetOutages } from '@/src/stores/nodeOutages';
@@ -33,6 +34,7 @@ const FORGET_LOGIN = [
   forgetGuestActions,
   forgetTasks,
   forgetGuestStates,
+  forgetCpuTemperatures,
   dropServerData,
   forgetConnectionStatus,
 ];

@@ -4,6 +4,9 @@ import { asNumber, asRecord } from './fields';
 
 const CPU_CHIP = /^(coretemp|k10temp|k8temp|zenpower|cpu_thermal)/;
 
+/** Prints `file:value` lines. It reads no other chip, since a drive's sensor can wake the drive. */
+export const HWMON_SCRIPT = `for chip in /sys/class/hwmon/*; do grep -qsE "${CPU_CHIP.source}" $chip/name && grep -sH . $chip/name $chip/temp*_label $chip/temp*_input; done`;
+
 // Best first. On some AMD processors Tctl runs a fixed offset above the real Tdie.
 const LABELS = [/^(Package|Physical) id/, /^Tdie/, /^Tctl/, /^(Core|Tccd|temp)/];
 
@@ -43,16 +46,38 @@ function readingsOfText(text) {
   return readings;
 }
 
-/** The hottest processor's °C in a node's raw status, or null. */
-export function readCpuTemperature({ PveMod_JsonSensorInfo: pveMod, sensorsOutput, thermalstate }) {
-  const readings = [
-    ...readingsOfChips(pveMod?.data?.['PVE MOD lm-sensors Enhanced']),
-    ...readingsOfText(sensorsOutput),
-    ...readingsOfText(thermalstate),
-  ].filter((reading) => isOfCpu(reading) && isPlausible(reading));
-
+function hottestOf(allReadings) {
+  const readings = allReadings.filter((reading) => isOfCpu(reading) && isPlausible(reading));
   const best = LABELS.map((wanted) => readings.filter(({ label }) => wanted.test(label))).find(
     ({ length }) => length > 0,
   );
   return best ? best.reduce((hottest, { celsius }) => Math.max(hottest, celsius), 0) : null;
+}
+
+/** The hottest processor's °C in a node's raw status, or null. */
+export const readCpuTemperature = ({
+  PveMod_JsonSensorInfo: pveMod,
+  sensorsOutput,
+  thermalstate,
+}) =>
+  hottestOf([
+    ...readingsOfChips(pveMod?.data?.['PVE MOD lm-sensors Enhanced']),
+    ...readingsOfText(sensorsOutput),
+    ...readingsOfText(thermalstate),
+  ]);
+
+/** The same, in the output of HWMON_SCRIPT. */
+export function cpuTemperatureInHwmon(output) {
+  const files = new Map(
+    [...output.matchAll(/\/(hwmon\d+\/\w+):(.*)/g)].map((line) => line.slice(1)),
+  );
+  return hottestOf(
+    [...files]
+      .filter(([file]) => file.endsWith('_input'))
+      .map(([file, millidegrees]) => ({
+        chip: files.get(file.replace(/\w+$/, 'name')),
+        label: files.get(file.replace(/input$/, 'label')) ?? 'temp',
+        celsius: asNumber(millidegrees) / 1000,
+      })),
+  );
 }

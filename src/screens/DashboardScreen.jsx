@@ -11,7 +11,7 @@ import { showsNothing } from '@/src/domain/clusterTotals';
 import { useClusterStatus } from '@/src/hooks/cluster/useClusterStatus';
 import { useResources } from '@/src/hooks/cluster/useResources';
 import { useConnection } from '@/src/hooks/connections/useConnection';
-import { useRefresh } from '@/src/hooks/server/useRefresh';
+import { useRefreshWithTemperatures } from '@/src/hooks/nodes/useCpuTemperature';
 
 const skeleton = (
   <>
@@ -26,7 +26,7 @@ export default function DashboardScreen({ navigation }) {
   const connection = useConnection();
   const resources = useResources();
   const status = useClusterStatus();
-  const refresh = useRefresh();
+  const refresh = useRefreshWithTemperatures(resources.data?.nodes);
   const unprivileged = resources.data && showsNothing(resources.data);
 
   return (

@@ -6,15 +6,17 @@ import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import { formatDuration } from '@/src/domain/format';
 import { useResources } from '@/src/hooks/cluster/useResources';
+import { useRefreshWithTemperatures } from '@/src/hooks/nodes/useCpuTemperature';
 import { useNodeOutage } from '@/src/hooks/nodes/useNodeOutage';
-import { useRefresh } from '@/src/hooks/server/useRefresh';
 
 export default function NodeSummaryScreen({ route }) {
   const { t } = useTranslation();
   const name = route.params.node;
   const resources = useResources();
   const outage = useNodeOutage(name);
-  const refresh = useRefresh();
+  const refresh = useRefreshWithTemperatures(
+    resources.data?.nodes.filter((each) => each.name === name),
+  );
   const node = resources.data?.nodes.find((each) => each.name === name);
   const subtitle = node?.uptime
     ? t('cluster.node.onlineFor', { duration: formatDuration(node.uptime) })

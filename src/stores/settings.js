@@ -13,8 +13,15 @@ export const useSettings = createSavedStore({
   schema: z.object({
     refreshSec: z.literal(SETTING_CHOICES.refreshSec),
     tempUnit: z.literal(SETTING_CHOICES.tempUnit),
+    autoTemperatures: z.boolean(),
     lockAfterSec: z.literal(SETTING_CHOICES.lockAfterSec),
     theme: z.literal(SETTING_CHOICES.theme),
   }),
-  initial: { refreshSec: 10, tempUnit: 'C', lockAfterSec: 60, theme: 'blue' },
+  initial: {
+    refreshSec: 10,
+    tempUnit: 'C',
+    autoTemperatures: false,
+    lockAfterSec: 60,
+    theme: 'blue',
+  },
 });

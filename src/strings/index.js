@@ -19,6 +19,7 @@ import shells from './en/shells.json';
 import signIn from './en/signIn.json';
 import storage from './en/storage.json';
 import tasks from './en/tasks.json';
+import temperature from './en/temperature.json';
 import terminal from './en/terminal.json';
 
 const translation = {
@@ -41,6 +42,7 @@ const translation = {
   signIn,
   storage,
   tasks,
+  temperature,
   terminal,
 };
 

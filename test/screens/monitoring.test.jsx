@@ -33,6 +33,5 @@ test("the Dashboard leads to a node's Summary, its chart and the temperature hel
   const [line] = chart.findAll(({ props }) => props.d && props.fill === 'none');
   expect(line.props.d.match(/M/g)).toHaveLength(2);
 
-  await press(/^CPU temperature/);
-  expect(await screen.findByText(/does not report CPU temperature/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Tap to read it/)).toBeOnTheScreen();
 });

@@ -33,8 +33,6 @@ test('the Dashboard and a node', async ({ page, context, startCluster, enter, sh
   await page.getByRole('radio', { name: 'Last week' }).tap();
   await expect(page.getByRole('img', { name: /Last week/ })).toBeVisible();
   await shoot('node-chart-week');
-  await page.getByRole('button', { name: /^CPU temperature/ }).tap();
-  await shoot('node-temperature-help');
 });
 
 test('loading, failing, calm and stale', async ({ page, startCluster, enter, shoot }) => {

@@ -1,4 +1,5 @@
 import { ApiFailure } from '../ApiFailure.mjs';
+import { withSensors } from './hwmon.mjs';
 import { startMachineTerminal } from './machines.mjs';
 import { nodeTools } from './nodeTools.mjs';
 import { overSsh } from './overSsh.mjs';
@@ -11,15 +12,20 @@ export function nodeShellStarter({ world, accounts, user, params, localNode = wo
     throw new ApiFailure(500, `value '${user.id}' does not look like a valid user name`);
   const password = user.id === 'root@pam' ? undefined : accounts.logins.root.password;
   // Tests give a node another `shell`, or an `sshError`.
-  const { shell, sshError } = world.nodes.find(({ name }) => name === params.node);
+  const node = world.nodes.find(({ name }) => name === params.node);
+  const { shell, sshError } = node;
   const start = (traits) =>
-    startMachineTerminal(world, {
-      host: params.node,
-      password,
-      shell,
-      tools: nodeTools(world, params.node),
-      ...traits,
-    });
+    withSensors(
+      world,
+      node,
+      startMachineTerminal(world, {
+        host: params.node,
+        password,
+        shell,
+        tools: nodeTools(world, params.node),
+        ...traits,
+      }),
+    );
   if (params.node === localNode.name) return start;
   if (sshError)
     return () => start({ script: 'echo "$ERROR"; sleep 0.2', env: { ERROR: sshError } });

@@ -15,7 +15,7 @@ import {
 import { formatDuration, formatPercent, joinFacts } from '@/src/domain/format';
 import { formatTemperature } from '@/src/domain/temperature';
 import { fractionOf } from '@/src/domain/usage';
-import { useCpuTemperature } from '@/src/hooks/nodes/useNodeStatus';
+import { useCpuTemperature } from '@/src/hooks/nodes/useCpuTemperature';
 import { useNodeShell } from '@/src/hooks/terminal/useNodeShell';
 import { useSettings } from '@/src/stores/settings';
 import { size, space } from '@/src/theme';
@@ -42,7 +42,7 @@ function NodeRow({ node, ramIsCache = false, usage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shell = useNodeShell(node);
-  const celsius = useCpuTemperature(node, false);
+  const { celsius, readAt } = useCpuTemperature(node);
   const unit = useSettings(({ tempUnit }) => tempUnit);
   const stacked = useShouldStack();
   const { width, fontScale } = useWindowDimensions();
@@ -84,7 +84,7 @@ function NodeRow({ node, ramIsCache = false, usage }) {
             {uptime > 0 && (
               <>
                 {' · '}
-                <TemperatureText celsius={celsius} />
+                <TemperatureText celsius={celsius} readAt={readAt} />
               </>
             )}
           </Text>

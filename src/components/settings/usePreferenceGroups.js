@@ -1,3 +1,4 @@
+import CpuIcon from '@hugeicons/core-free-icons/CpuIcon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import LicenseIcon from '@hugeicons/core-free-icons/LicenseIcon';
 import PaintBoardIcon from '@hugeicons/core-free-icons/PaintBoardIcon';
@@ -71,6 +72,15 @@ export function usePreferenceGroups() {
     general: [
       choice('refreshSec', RefreshIcon),
       choice('tempUnit', TemperatureIcon),
+      {
+        id: 'autoTemperatures',
+        Control: SwitchRow,
+        icon: CpuIcon,
+        label: t('temperature.setting.label'),
+        subtitle: t('temperature.setting.purpose'),
+        value: settings.autoTemperatures,
+        onChange: (autoTemperatures) => reportSave(useSettings.save({ autoTemperatures })),
+      },
       choice('theme', PaintBoardIcon),
       hasScreenLock
         ? {
