@@ -1,13 +1,14 @@
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 import open from 'open';
+import { stageProblems } from './cluster/problems.mjs';
 import { PROXY_PREFIX, startCluster } from './cluster/startCluster.mjs';
 import { demoConnection } from './demoConnections.mjs';
 import { buildPreview } from './preview/buildPreview.mjs';
 import { startPreview } from './preview/startPreview.mjs';
 
 const USAGE =
-  'Usage: npm run demo -- [--empty] [--no-open] [--screen-lock] [--port N] [--pve 4…9] [--nodes N] [--guests N]';
+  'Usage: npm run demo -- [--empty] [--no-open] [--screen-lock] [--port N] [--pve 4…9] [--nodes N] [--guests N] [--problems all|none|NAME,…]';
 const USUAL_PORT = 8090;
 const RANGES = { port: [0, 65535], pve: [4, 9], nodes: [1, 200], guests: [0, 20_000] };
 
@@ -17,6 +18,7 @@ function readFlags() {
     options: {
       help: { type: 'boolean' },
       empty: { type: 'boolean' },
+      problems: { type: 'string' },
       'no-open': { type: 'boolean' },
       'screen-lock': { type: 'boolean' },
       ...Object.fromEntries(numeric),
@@ -61,15 +63,24 @@ Press Enter for the current TOTP code, Ctrl+C to stop.`);
 }
 
 async function main() {
-  const { help, empty, 'no-open': stayClosed, 'screen-lock': lock, port, ...size } = readFlags();
+  const {
+    help,
+    empty,
+    'no-open': stayClosed,
+    'screen-lock': lock,
+    port,
+    problems,
+    ...size
+  } = readFlags();
   if (help) {
     console.log(USAGE);
     return;
   }
-  await buildPreview();
   const cluster = await startCluster(size);
   process.on('exit', cluster.close);
   ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, () => process.exit()));
+  if (problems !== undefined) stageProblems(cluster.world, problems);
+  await buildPreview();
 
   const connections = empty
     ? []

@@ -169,3 +169,21 @@ export function makeHealthy(world) {
     for (const device of pools.flatMap(({ devices }) => devices)) device.cksum = 0;
   }
 }
+
+/** Leaves the cluster with just the problems in `list`: names joined by commas, "all" or "none". */
+export function stageProblems(world, list) {
+  const known = Object.keys(PROBLEMS).filter((name) => world.pve >= (PROBLEMS[name].since ?? 4));
+  // Without quorum two of the three nodes are gone, and their problems with them.
+  const groups = { all: known.filter((name) => name !== 'no-quorum'), none: [] };
+  const names = (list.toLowerCase().match(/[^\s,]+/g) ?? []).flatMap((name) =>
+    Object.hasOwn(groups, name) ? groups[name] : name,
+  );
+  if (!names.every((name) => known.includes(name)))
+    throw new Error(
+      `On version ${world.pve}, --problems takes all, none or any of: ${known.join(', ')}.`,
+    );
+  if (names.length > 0 && !(world.node('cygnus') && world.guest('staging-web')))
+    throw new Error('--problems needs at least 3 nodes and 24 guests.');
+  makeHealthy(world);
+  for (const name of names) stageProblem(world, name);
+}

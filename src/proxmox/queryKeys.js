@@ -38,7 +38,7 @@ export const backupJobsKey = () => ['backupJobs'];
 export const cephHealthKey = (node) => ['cephHealth', node];
 export const certificateKey = (node) => ['certificate', node];
 export const haNodesKey = () => ['haNodes'];
-export const reachabilityKey = () => ['reachability'];
+export const reachabilityKey = (addresses) => ['reachability', addresses];
 export const replicatedGuestsKey = () => ['replicatedGuests'];
 export const replicationJobsKey = (node) => ['replicationJobs', node];
 export const stoppedGuestTasksKey = ({ vmid, node }) => [...guestKey(vmid), 'whyStopped', node];

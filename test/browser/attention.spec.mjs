@@ -1,4 +1,4 @@
-import { button, expect, tap, test, text } from '../support/browser.mjs';
+import { button, demoConnection, expect, tap, test, text } from '../support/browser.mjs';
 import { makeHealthy, nodeCard, recordTask } from '../support/monitoring.mjs';
 
 const job = (storage) => ({
@@ -116,4 +116,22 @@ test('a hundred problems leave the nodes within reach', async ({ page, startClus
   await tap(page, 'Show fewer');
   await expect(button(page, 'Show fewer')).toHaveCount(0);
   await expect(nodeCard(page, 'cygnus')).toBeInViewport();
+});
+
+test('the start screen checks each server without credentials', async ({
+  page,
+  startCluster,
+  openApp,
+}) => {
+  const [live, dead] = [await startCluster(), await startCluster()];
+  dead.faults.add({ cut: 'before' });
+  await openApp([
+    demoConnection(live, 'token', { name: 'Live' }),
+    demoConnection(dead, 'root', { name: 'Dead' }),
+  ]);
+  await expect(page.getByRole('button', { name: /^Live/ })).toContainText('Reachable');
+  await expect(page.getByRole('button', { name: /^Dead/ })).toContainText('Unreachable');
+  expect(
+    live.sent().map(({ path, headers }) => [path, headers.authorization, headers.cookie]),
+  ).toEqual([['/access/domains', undefined, undefined]]);
 });

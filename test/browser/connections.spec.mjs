@@ -204,7 +204,7 @@ test('a new address gets neither pin, session nor secret unasked', async ({
 
   await toggle(page, 'Send the saved secret to the new address');
   await tap(page, 'Save');
-  await expect(card(page)).toContainText('Not connected');
+  await expect(card(page)).toContainText('Reachable');
   expect(await stored(page)).toMatchObject([{ certFingerprint: null, hasSecret: true }]);
   expect(other.sent()).toEqual([]);
 });

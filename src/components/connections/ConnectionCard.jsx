@@ -2,6 +2,7 @@ import MoreHorizontalIcon from '@hugeicons/core-free-icons/MoreHorizontalIcon';
 import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import LastKnownHealth from '@/src/components/health/LastKnownHealth';
 import {
   Card,
   Divider,
@@ -15,31 +16,41 @@ import {
 import { shortAddress } from '@/src/domain/address';
 import { loginOf } from '@/src/domain/connection';
 import { formatAge } from '@/src/domain/format';
+import { useReachability } from '@/src/hooks/health/useReachability';
 import { useNow } from '@/src/hooks/server/useNow';
 import { useConnectionStatuses } from '@/src/stores/connectionStatuses';
 import { useSessions } from '@/src/stores/sessions';
 import { size, space } from '@/src/theme';
 
-const CHECK_CERTIFICATE = ['certificate', 'danger'];
-const STATUS_BY_RESULT = {
-  ok: ['reachable', 'good'],
-  unauthorized: ['signInNeeded', 'warning'],
-  certificateChanged: CHECK_CERTIFICATE,
-  certificateUntrusted: CHECK_CERTIFICATE,
+// None is green: that a server answers does not mean that it is well.
+const TONES = {
+  connected: 'accent',
+  reachable: 'accent',
+  checking: 'muted',
+  offline: 'muted',
+  signInNeeded: 'warning',
+  certificate: 'danger',
+  unreachable: 'danger',
 };
 
-function useStatus(id) {
-  const signedIn = useSessions(({ sessions }) => Boolean(sessions[id]));
-  const result = useConnectionStatuses((results) => results[id]);
-  if (signedIn && (result ?? 'ok') === 'ok') return ['connected', 'good'];
-  if (!result) return ['idle', 'muted'];
-  return STATUS_BY_RESULT[result] ?? ['unreachable', 'danger'];
+const STATUS_BY_LAST_ERROR = {
+  unauthorized: 'signInNeeded',
+  certificateChanged: 'certificate',
+  certificateUntrusted: 'certificate',
+};
+
+function useStatus(connection) {
+  const reachability = useReachability(connection);
+  const signedIn = useSessions(({ sessions }) => Boolean(sessions[connection.id]));
+  const lastContact = useConnectionStatuses((statuses) => statuses[connection.id]);
+  if (reachability !== 'reachable') return reachability;
+  return STATUS_BY_LAST_ERROR[lastContact] ?? (signedIn ? 'connected' : 'reachable');
 }
 
 export default function ConnectionCard({ connection, onOpen, onMenu }) {
   const { t } = useTranslation();
   const { id, name, lastSeenAt } = connection;
-  const [status, tone] = useStatus(id);
+  const status = useStatus(connection);
   const stacked = useShouldStack();
   const age = formatAge(Date.parse(lastSeenAt), useNow(15_000));
 
@@ -60,8 +71,13 @@ export default function ConnectionCard({ connection, onOpen, onMenu }) {
             </View>
           </View>
           <Divider />
+          <LastKnownHealth
+            connectionId={id}
+            answers={status === 'connected' || status === 'reachable'}
+            style={styles.bottom}
+          />
           <View style={styles.bottom}>
-            <Pill dot tone={tone} label={t(`connections.status.${status}`)} />
+            <Pill dot tone={TONES[status]} label={t(`connections.status.${status}`)} />
             <Text variant="detail" tone="muted">
               {lastSeenAt ? t('connections.lastSeen', { age }) : t('connections.neverSeen')}
             </Text>

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider, Row, Sheet, Text } from '@/src/components/kit';
+import { Button, Divider, Row, Sheet, Text } from '@/src/components/kit';
 import { formatAge } from '@/src/domain/format';
 
 const capitalised = (words) => words[0].toUpperCase() + words.slice(1);
@@ -45,6 +45,7 @@ export default function ChecksSheet({ report: { results, facts }, ...sheet }) {
           </Fragment>
         ))}
       </View>
+      <Button variant="secondary" label={t('common.close')} onPress={sheet.onClose} />
     </Sheet>
   );
 }

@@ -1,8 +1,8 @@
 import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon';
 import Certificate01Icon from '@hugeicons/core-free-icons/Certificate01Icon';
 import ComputerRemoveIcon from '@hugeicons/core-free-icons/ComputerRemoveIcon';
+import CubeIcon from '@hugeicons/core-free-icons/CubeIcon';
 import Database01Icon from '@hugeicons/core-free-icons/Database01Icon';
-import Database02Icon from '@hugeicons/core-free-icons/Database02Icon';
 import Folder01Icon from '@hugeicons/core-free-icons/Folder01Icon';
 import FolderLibraryIcon from '@hugeicons/core-free-icons/FolderLibraryIcon';
 import HardDriveIcon from '@hugeicons/core-free-icons/HardDriveIcon';
@@ -46,6 +46,9 @@ const spaceLeft = ({ used, size, free }) =>
     free: formatBytes(free ?? Math.max(0, size - used)),
     size: formatBytes(size),
   });
+
+// Errors quote a whole command or volume name, and give their cause only after it.
+const withoutLongQuotes = (error) => error?.replace(/ '.{30,}'(?=[: ])/, '');
 
 const whenRead = (readAt) => t('health.read', { age: formatAge(readAt) });
 
@@ -110,7 +113,7 @@ const BY_KIND = {
     route: toNode(node),
   }),
   ceph: ({ status, messages, askOn }) => ({
-    icon: Database02Icon,
+    icon: CubeIcon,
     title: t('health.ceph.title', { status }),
     reason: inLines(...messages),
     advice: t('health.ceph.advice'),
@@ -191,15 +194,14 @@ const BY_KIND = {
     advice: t('health.hotCpu.advice'),
     route: toNode(node),
   }),
-  replication: ({ job: { vmid, target, error, lastSuccess, failCount }, guest }) => ({
+  replication: ({ job: { vmid, target, error, lastSuccess, failCount }, guest }, { inFull }) => ({
     icon: RepeatIcon,
     title: t('health.replication.title', { name: nameOf(guest, vmid), target: target ?? NO_VALUE }),
     reason: inLines(
       lastSuccess
         ? t('health.replication.lastSuccess', { time: formatTime(lastSuccess) })
         : t('health.replication.never'),
-      // The failed command is hundreds of characters long, and the cause comes after it.
-      error?.replace(/^command '(?:set -o pipefail && )?(\S+) .*' failed/, '$1 failed'),
+      inFull ? error : withoutLongQuotes(error),
     ),
     advice: t('health.replication.advice', { count: failCount }),
     route: toGuest(vmid),

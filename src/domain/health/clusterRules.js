@@ -2,6 +2,9 @@ import { temperatureTone } from '@/src/domain/temperature';
 
 const WEEK = 7 * 24 * 3600;
 
+// Ceph gives a lost OSD the same HEALTH_WARN as a flag that is set.
+const CEPH_DATA_AT_RISK = /down|degraded|availability|full/i;
+
 export function lostQuorum({ clusterStatus, nodes }) {
   if (clusterStatus?.quorate !== false) return [];
   const askOn = clusterStatus.localNode ?? nodes[0]?.name;
@@ -59,11 +62,14 @@ export function cephProblems({ ceph }) {
   const checks = [...ceph.checks].sort(
     (a, b) => isError(b) - isError(a) || (a.code < b.code ? -1 : 1),
   );
+  const warningSeverity = checks.some(({ code }) => CEPH_DATA_AT_RISK.test(code))
+    ? 'danger'
+    : 'warning';
   return [
     {
       kind: 'ceph',
       id: 'health',
-      severity: isError(ceph) ? 'critical' : 'warning',
+      severity: isError(ceph) ? 'critical' : warningSeverity,
       // Counts of objects and placement groups rise and fall all through a recovery.
       measures: checks.map(({ code, count }) => [code, /down/i.test(code) ? (count ?? 1) : 1]),
       status: ceph.status,

@@ -1,0 +1,34 @@
+import pLimit from 'p-limit';
+import { createClient } from './client';
+import { isSilence } from './errors';
+
+const LIMIT_MS = 6000;
+
+// A phone may hold hundreds of connections.
+const inLane = pLimit(8);
+
+async function knock(address, cancelled) {
+  const signal = AbortSignal.any([cancelled, AbortSignal.timeout(LIMIT_MS)]);
+  try {
+    // A gateway's extra headers are credentials too.
+    await createClient({ address: { ...address, headerNames: [] }, signal }).get('/access/domains');
+    return 'reachable';
+  } catch (error) {
+    if (error.kind === 'certificateChanged') return 'certificate';
+    const answered =
+      error.status > 0 || ['certificateUntrusted', 'notProxmox'].includes(error.kind);
+    return answered && !isSilence(error) ? 'reachable' : 'unreachable';
+  }
+}
+
+/**
+ * Whether a connection answers, asked without credentials: "reachable", "unreachable", or
+ * "certificate" when that of its own address, the first, has changed.
+ */
+export const checkReachability = ([own, ...others], signal) =>
+  inLane(async () => {
+    const found = await knock(own, signal);
+    if (found !== 'unreachable') return found;
+    const answers = await Promise.all(others.map((address) => knock(address, signal)));
+    return answers.includes('reachable') ? 'reachable' : found;
+  });
