@@ -3,6 +3,7 @@ import { finishDeletions } from '@/src/actions/connections/editConnections';
 import { checkTickets } from '@/src/actions/connections/tickets';
 import { checkScreenLock, lockAtLaunch, startAppLock } from '@/src/actions/lock/appLock';
 import { adoptCachedEntitlement, recheckPro } from '@/src/actions/pro/purchases';
+import { followPhoneClock, notePhoneClock } from '@/src/actions/server/clockJumps';
 import { eraseSavedData, loadSavedData } from '@/src/actions/settings/savedData';
 import { forgetTasks } from '@/src/actions/tasks/followTask';
 import { forgetLinuxLoginsOf } from '@/src/actions/terminal/linuxLogins';
@@ -18,9 +19,11 @@ import { forgetConnectionStatus, setConnectionStatus } from '@/src/stores/connec
 import { forgetCpuTemperatures } from '@/src/stores/cpuTemperatures';
 import { forgetGuestStates } from '@/src/stores/freshGuestStates';
 import { forgetGuestActions } from '@/src/stores/guestActions';
+import { forgetHealthRecords } from '@/src/stores/healthRecords';
 import { forgetOutages } from '@/src/stores/nodeOutages';
 import { forgetResumablesOf } from '@/src/stores/resumableShells';
 import { useSavedData } from '@/src/stores/savedData';
+import { forgetServerClock } from '@/src/stores/serverClocks';
 import { forgetSession, useSessions } from '@/src/stores/sessions';
 
 const MINUTE_MS = 60_000;
@@ -36,16 +39,17 @@ const FORGET_LOGIN = [
   forgetGuestStates,
   forgetCpuTemperatures,
   dropServerData,
+  forgetServerClock,
   forgetConnectionStatus,
 ];
 
 /** What happens, in order, on each event. The events of a connection pass its id. */
 const STEPS = {
-  launch: [lockAtLaunch, adoptCachedEntitlement, recheckPro, finishDeletions],
+  launch: [notePhoneClock, lockAtLaunch, adoptCachedEntitlement, recheckPro, finishDeletions],
   // Timers stop in the background.
-  foreground: [checkScreenLock, checkTickets, recheckPro, checkShells],
+  foreground: [followPhoneClock, checkScreenLock, checkTickets, recheckPro, checkShells],
   networkChange: [checkShells],
-  minute: [checkTickets],
+  minute: [followPhoneClock, checkTickets],
 
   signIn: [resumeFailedShells],
   // The same user is expected back, so shells stay open and actions are still followed.
@@ -53,10 +57,23 @@ const STEPS = {
   signOut: FORGET_LOGIN,
   // Saving the form begins. One of the next two follows if the save succeeds and needs it.
   edit: [dropServerData, forgetConnectionStatus],
-  loginChange: [forgetSession, ...FORGET_LOGIN, forgetLinuxLoginsOf],
+  loginChange: [forgetSession, ...FORGET_LOGIN, forgetHealthRecords, forgetLinuxLoginsOf],
   // The new address may lead to the same cluster, so its resumable shells are remembered.
-  serverChange: [forgetSession, ...FORGET_LOGIN, forgetLinuxLoginsOf, forgetOutages],
-  removal: [forgetSession, ...FORGET_LOGIN, forgetOutages, forgetResumablesOf, forgetHeaders],
+  serverChange: [
+    forgetSession,
+    ...FORGET_LOGIN,
+    forgetHealthRecords,
+    forgetLinuxLoginsOf,
+    forgetOutages,
+  ],
+  removal: [
+    forgetSession,
+    ...FORGET_LOGIN,
+    forgetHealthRecords,
+    forgetOutages,
+    forgetResumablesOf,
+    forgetHeaders,
+  ],
 
   // After each connection's removal.
   allDataDeleted: [adoptCachedEntitlement],
