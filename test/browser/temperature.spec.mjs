@@ -47,6 +47,6 @@ test('turned on, stock nodes are read on opening and on refresh, and a hot one n
 
   cluster.world.node('cygnus').tempC = 88;
   await tap(page, 'Refresh');
-  await expect(page.getByRole('button', { name: /CPU.*cygnus.*88 °C/ })).toBeVisible();
+  await expect(text(page, 'The CPU of cygnus is at 88 °C')).toBeVisible();
   expect(shellsOpened(cluster)).toEqual(['cygnus', 'cygnus']);
 });
