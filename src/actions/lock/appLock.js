@@ -18,9 +18,11 @@ const readClocks = () => ({ clock: Date.now(), uptime: performance.now() });
 const getPhase = () => useAppLock.getState().phase;
 const send = (event) => useAppLock.setState({ phase: nextPhase(getPhase(), event) });
 
+const hasSavedSecret = ({ hasSecret, headerNames }) => hasSecret || headerNames.length > 0;
+
 // A shell stays open after its session has expired.
 const holdsAccess = () =>
-  useConnections.getState().connections.some(({ hasSecret }) => hasSecret) ||
+  useConnections.getState().connections.some(hasSavedSecret) ||
   Object.values(useSessions.getState().sessions).some(Boolean) ||
   useShells.getState().shells.length > 0;
 

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Backdrop, Mark, Text, useIsShortScreen } from '@/src/components/kit';
+import { Backdrop, Mark, Text } from '@/src/components/kit';
 import { size, space } from '@/src/theme';
+
+const HEIGHT_FOR_BOTH = 540;
 
 /** Hides the whole app behind its mark. Children sit at the bottom, in reach of a thumb. */
 export default function LockCover({ children, ...props }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const crowded = useIsShortScreen() && children;
+  const { height, fontScale } = useWindowDimensions();
+  const crowded = children && height / fontScale < HEIGHT_FOR_BOTH;
   return (
     <Backdrop testID="lock-cover" style={StyleSheet.absoluteFill} {...props}>
       <ScrollView
