@@ -7,10 +7,10 @@ import {
 } from '../../dev/cluster/problems.mjs';
 import { signIn } from '../support/device';
 import { connectAs } from './demoLogin';
-import { openScreen, readAgain, settle, shown } from './screens';
+import { openScreen, press, readAgain, shown } from './screens';
 
 const DAY_MS = 86_400_000;
-const VERSIONS = [4, 5, 6, 7, 8, 9];
+const NOT_PROBLEMS = ['ha-maintenance', 'no-backup-job'];
 
 const WORDS = {
   'no-quorum': /The cluster has lost quorum\nGuests cannot be started/,
@@ -24,7 +24,7 @@ const WORDS = {
   'guest-died': /opnsense is not running\nIt is set to start at boot, and no task stopped it/,
   'zfs-degraded': /Pool tank on atlas is at risk\nState DEGRADED/,
   'ssd-failing': /\/dev\/sdc on atlas may be failing\n24 pending sectors/,
-  'storage-offline': /local is not available\n3 nodes cannot reach/,
+  'storage-offline': /local is not available\n.* cannot reach/,
   'storage-full': /backup-nfs is 97% full\n120 GiB left/,
   'thin-metadata': /Metadata of (pve\/)?data on atlas is 93% full/,
   'container-disk': /The disk of jellyfin is 96% full\n1.3 GiB left/,
@@ -37,40 +37,44 @@ const WORDS = {
   'no-backup-job': /2 guests are in no backup job\npihole and jellyfin/,
 };
 
-test.each(VERSIONS)(
-  'on version %i a healthy cluster shows no problem, and each one appears and clears',
-  async (pve) => {
-    const server = await connectAs('auditor', { pve, guests: 24 });
-    // A token's session outlasts the days that pass between two readings of a disk.
-    signIn('lab', { token: 'token' });
-    const { world } = server;
-    makeHealthy(world);
-    addCeph(world);
-    addReplication(world);
-    await openScreen('Dashboard', server);
-    expect(shown()).toContain('All is well');
+async function openHealthyDashboard(pve) {
+  const server = await connectAs('auditor', { pve, guests: 24 });
+  // A token's session outlasts the day that passes between two readings of a disk.
+  signIn('lab', { token: 'token' });
+  [makeHealthy, addCeph, addReplication].forEach((prepare) => prepare(server.world));
+  await openScreen('Dashboard', server);
+  expect(shown()).toContain('All is well');
+  return server.world;
+}
 
-    for (const [name, { since = 4 }] of Object.entries(PROBLEMS)) {
-      if (pve < since) continue;
-      const look = async () => {
-        if (name === 'ssd-failing') jest.setSystemTime(Date.now() + DAY_MS);
-        await readAgain();
-        await settle();
-        return `${name}\n${shown()}`;
-      };
-      const mend = stageProblem(world, name);
-      const staged = await look();
-      expect(staged).toMatch(WORDS[name]);
-      expect([name, staged.includes('All is well')]).toEqual([
-        name,
-        ['ha-maintenance', 'no-backup-job'].includes(name),
-      ]);
+async function expectToAppearAndClear(world, names) {
+  const passADay = () => names.includes('ssd-failing') && jest.setSystemTime(Date.now() + DAY_MS);
+  const seen = () => names.filter((name) => WORDS[name].test(shown()));
 
-      mend();
-      const mended = await look();
-      expect(mended).not.toMatch(WORDS[name]);
-      expect(mended).toContain('All is well');
-    }
-  },
-  120_000,
-);
+  passADay();
+  const mends = names.map((name) => stageProblem(world, name));
+  await readAgain(10);
+  if (/^Show \d+ more/m.test(shown())) await press(/^Show \d+ more/);
+  expect(seen()).toEqual(names);
+  expect(shown().includes('All is well')).toBe(names.every((name) => NOT_PROBLEMS.includes(name)));
+
+  passADay();
+  mends.reverse().forEach((mend) => mend());
+  await readAgain(10);
+  expect(seen()).toEqual([]);
+  expect(shown()).toContain('All is well');
+}
+
+test('a healthy cluster shows no problem, and each problem alone appears and clears', async () => {
+  const world = await openHealthyDashboard(9);
+  for (const name of Object.keys(PROBLEMS)) await expectToAppearAndClear(world, [name]);
+}, 180_000);
+
+test.each([4, 5, 6, 7, 8])('so do all the problems of version %i together', async (pve) => {
+  const world = await openHealthyDashboard(pve);
+  const [noQuorum, ...others] = Object.keys(PROBLEMS).filter(
+    (name) => pve >= (PROBLEMS[name].since ?? 4),
+  );
+  await expectToAppearAndClear(world, others);
+  await expectToAppearAndClear(world, [noQuorum]);
+});

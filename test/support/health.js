@@ -4,7 +4,7 @@ import { reportOf } from '@/src/domain/health/report';
 import { configuredStorages } from '@/src/domain/storageSpace';
 
 const LISTS =
-  'nodes guests storages haNodes stoppedGuests pools disks thinPools zfsCaches temperatures replicatedGuests replicationJobs failedTasks certificates';
+  'nodes guests storages haNodes stoppedGuests pools disks thinPools zfsCaches temperatures replicatedGuests replicationJobs newestTasks failedTasks certificates';
 
 /** The report of every check on these facts. Any other list of facts is empty. */
 export function reportOn(facts, acknowledgements = []) {

@@ -114,6 +114,8 @@ function stoppedGuests(facts, ask) {
       key: guestConfigKey(guest),
       read: (client) => fetchGuestConfig(client, guest),
       everyMs: ({ startsAtBoot }) => (startsAtBoot ? HOUR_MS : 24 * HOUR_MS),
+      // The setting may be changed before the guest next stops.
+      gcTime: 5 * MINUTE_MS,
     });
     if (!config.data?.startsAtBoot) return [];
     const { data } = ask({

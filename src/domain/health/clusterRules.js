@@ -11,7 +11,10 @@ export function lostQuorum({ clusterStatus, nodes }) {
   return [{ kind: 'noQuorum', id: 'cluster', severity: 'critical', askOn }];
 }
 
-export const silentNodes = ({ nodes, guests }) =>
+const lastTaskOn = (name, tasks) =>
+  Math.max(0, ...tasks.filter(({ node }) => node === name).map(({ starttime }) => starttime));
+
+export const silentNodes = ({ nodes, guests, newestTasks }) =>
   nodes
     .filter(({ status }) => status !== 'online')
     .map(({ name, status }) => ({
@@ -19,6 +22,8 @@ export const silentNodes = ({ nodes, guests }) =>
       id: name,
       node: name,
       severity: status === 'offline' ? 'critical' : 'warning',
+      // A newer task shows that the node was back in between.
+      measures: [['lastTask', lastTaskOn(name, newestTasks)]],
       status,
       guestCount: guests.filter(({ node }) => node === name).length,
     }));

@@ -29,13 +29,15 @@ const LEAVES_RUNNING = /^(qm|vz)(start|reboot|reset|resume)$/;
 const LEAVES_STOPPED = /^(qm|vz|ha)(stop|shutdown|suspend|create|restore|rollback)$/;
 
 /** Start-at-boot guests that are off although their last power task, if any, left them running. */
-export const guestsThatDied = ({ stoppedGuests, serverTime }) =>
+export const guestsThatDied = ({ stoppedGuests, failedTasks, serverTime }) =>
   stoppedGuests.flatMap(({ guest, tasks }) => {
     const last = tasks.find(({ type }) => LEAVES_RUNNING.test(type) || LEAVES_STOPPED.test(type));
     if (last && LEAVES_STOPPED.test(last.type)) return [];
     const isStarting = last?.endtime > serverTime - STATUS_LAG_SECONDS;
     if (isStarting || tasks.some(({ outcome }) => outcome === 'running')) return [];
     const failedStart = last?.outcome === 'failed' && last.type.endsWith('start') ? last : null;
+    // For a day, the failed task has a row of its own.
+    if (failedStart && failedTasks.some(({ upid }) => upid === failedStart.upid)) return [];
     const measures = [['started', last?.starttime ?? 0]];
     return [problemOf('guestDied', guest, { failedStart, measures })];
   });
