@@ -1,5 +1,4 @@
-// HA leaves a guest alone while its state is "ignored".
-export const managedByHa = ({ haState }) => Boolean(haState) && haState !== 'ignored';
+import { managedByHa } from './guestPower';
 
 // Hibernation is a lock too, and the server's Start all clears backup locks that a crash has left.
 const LIFTED_BY_STARTING = ['suspended', 'backup'];

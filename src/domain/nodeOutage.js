@@ -1,4 +1,4 @@
-import { managedByHa } from './bulkPower';
+import { managedByHa } from './guestPower';
 import { plainText } from './plainText';
 
 // A node first shuts its guests down, and each that ignores it holds things up for minutes.

@@ -1,3 +1,4 @@
+import { managedByHa } from '@/src/domain/guestPower';
 import { guestPath } from './guests';
 import { sendOnce } from './sendOnce';
 import { versionAtLeast } from './version';
@@ -15,11 +16,14 @@ export function nextStepAfter({ type }) {
   return type === 'qmreboot' ? 'restart' : null;
 }
 
-/** Resolves with the action's task. `recovery` is sendOnce's `askedAt`, `onLost` and `reread`. */
+/** Whether a task failed because another one held the guest's lock. */
+export const metHeldLock = ({ status }) => status.startsWith("can't lock file");
+
+/** Resolves with the action's task. `recovery` is sendOnce's `askedAt` and `search`. */
 export function sendGuestAction(client, guest, action, recovery) {
-  const { node, vmid, type, haState } = guest;
+  const { node, vmid, type } = guest;
   // A shutdown that hangs holds the guest's lock, and would make Stop fail.
-  const overrule = action === 'stop' && !haState && client.since('8.2');
+  const overrule = action === 'stop' && !managedByHa(guest) && client.since('8.2');
   const types = [`${type === 'qemu' ? 'qm' : 'vz'}${action}`, ...(HA_TASKS[action] ?? [])];
   return sendOnce(client, {
     path: `${guestPath(guest)}/status/${action}`,

@@ -27,7 +27,7 @@ export async function sendNodePower(client, { node, action }) {
       params: { command: action },
       expected: { node, types: [] },
       // These leave no task that could settle a lost answer.
-      reread: () => Promise.reject(new ProxmoxError('unconfirmed')),
+      search: () => null,
     });
     return true;
   } catch (error) {

@@ -15,6 +15,7 @@ export const guestConfigKey = ({ vmid, node }) => [...guestKey(vmid), 'config', 
 export const guestStateKey = ({ vmid, node }) => [...guestKey(vmid), 'state', node];
 export const guestTasksKey = ({ vmid, node }) => [...guestKey(vmid), 'tasks', node];
 export const guestAddressesKey = ({ vmid, node }) => [...guestKey(vmid), 'addresses', node];
+export const guestStopKey = ({ vmid }, startUpid) => [...guestKey(vmid), 'stop', startUpid];
 export const lostActionKey = (vmid) => ['lostAction', vmid];
 
 export const storageConfigsKey = () => ['storageConfigs'];

@@ -16,21 +16,27 @@ function tolerateRefusal(error) {
   return null;
 }
 
-const readOrGiveUp = (client) => (read) =>
-  read(client).catch(() => Promise.reject(new ProxmoxError('unconfirmed')));
+async function searchBriefly(findTask, client) {
+  for (const ms of LOOK_AFTER_MS) {
+    await pause(ms);
+    const task = await findTask(client).catch(() => null);
+    if (task) return task;
+  }
+  return null;
+}
 
 /**
  * Posts a write that starts a task, and resolves with that task, or null if the server began none.
  *
- * If the answer is lost, it calls `onLost` and looks for a task like `expected`
- * (`{ node, vmid, types }`) that was not there before the write. The server's clock plays no part.
- * A rejection therefore means that no task was begun, unless its kind is `unconfirmed`: the look
- * failed too. To outlast such failures, pass `reread(read)`, which runs `read(client)`.
- * `askedAt` is when the user gave the order, if that was before this call.
+ * If the answer is lost, it looks for a task like `expected` (`{ node, vmid, types }`) that was not
+ * there before the write. If it finds none, it rejects as `unconfirmed`: the write may still run.
+ * Any other rejection means that no task was begun.
+ * To look for longer, pass `search(findTask)`, which repeats `findTask(client)` and gives its result.
+ * `askedAt` is when the user confirmed, if that was before this call.
  */
 export async function sendOnce(
   client,
-  { path, params, expected, askedAt = Date.now(), onLost, reread = readOrGiveUp(client) },
+  { path, params, expected, askedAt = Date.now(), search = searchBriefly },
 ) {
   const listTasks = (reader) => fetchLatestTasks(reader, expected);
   const earlier = await listTasks(client).catch(tolerateRefusal);
@@ -43,13 +49,9 @@ export async function sendOnce(
     return parseUpid(await client.post(path, params));
   } catch (error) {
     if (!answerWasLost(error)) throw error;
-    if (!earlier) throw new ProxmoxError('unconfirmed');
-    onLost?.();
-    for (const ms of LOOK_AFTER_MS) {
-      await pause(ms);
-      const task = (await reread(listTasks)).find(isOurs);
-      if (task) return task;
-    }
-    throw error;
+    const findTask = async (reader) => (await listTasks(reader)).find(isOurs) ?? null;
+    const task = earlier && (await search(findTask, client));
+    if (!task) throw new ProxmoxError('unconfirmed');
+    return task;
   }
 }

@@ -151,7 +151,7 @@ test.describe('on the newest version', () => {
     await openGuest(page, 'gpu-render');
     const release = holdTasks(cluster);
     await tap(page, 'Start');
-    await expectText(page, 'Start under way');
+    await expectText(page, 'Start in progress');
     cluster.accounts.expireTickets();
     release();
     await tap(page, 'Sign in');

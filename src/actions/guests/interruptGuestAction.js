@@ -22,11 +22,11 @@ export async function cancelGuestAction(connectionId, vmid) {
   }
 }
 
-/** A hanging shutdown or reboot holds the guest's lock, so its task has to go first. */
-export async function forceStopGuest(connectionId, guest) {
+/** Ends the task that holds the guest's lock, which is ours or `blocker`, then stops the guest. */
+export async function forceStopGuest(connectionId, guest, blocker) {
   const { action, phase, upid, cancelled } = getGuestAction(connectionId, guest.vmid) ?? {};
   if (phase && action === 'stop') return undefined;
   forgetGuestAction(connectionId, guest.vmid);
-  const supersedes = phase === 'running' && !cancelled ? upid : undefined;
+  const supersedes = blocker?.upid ?? (phase === 'running' && !cancelled ? upid : undefined);
   return runGuestAction(connectionId, guest, 'stop', { supersedes });
 }

@@ -1,15 +1,21 @@
 import { clientFor } from '@/src/actions/server/clientFor';
 import { pollUntil, serverQuery } from '@/src/actions/server/serverQuery';
-import { followTask, refreshAfterTask } from '@/src/actions/tasks/followTask';
-import { statusAfter } from '@/src/domain/guestPower';
-import { nextStepAfter, sendGuestAction } from '@/src/proxmox/guestPower';
+import { followingSignal, followTask, refreshAfterTask } from '@/src/actions/tasks/followTask';
+import { LIST_LAG_SECONDS } from '@/src/domain/freshGuestStates';
+import { fetchLatestTasks } from '@/src/proxmox/latestTasks';
+import { actionOfTask, bootsGuest, statusAfter } from '@/src/domain/guestPower';
+import { metHeldLock, nextStepAfter, sendGuestAction } from '@/src/proxmox/guestPower';
 import { queryClient } from '@/src/proxmox/queryClient';
 import { lostActionKey } from '@/src/proxmox/queryKeys';
 import { stopTask } from '@/src/proxmox/tasks';
 import { forgetGuestAction, getGuestAction, putGuestAction } from '@/src/stores/guestActions';
-import { guestStateQuery } from './guestStateQuery';
+import { pause } from '@/src/domain/pause';
+import { guestStateQuery, STATE_POLL_MS } from './guestStateQuery';
 
-const RETRY_MS = 2000;
+const SEARCH_EVERY_MS = 2000;
+// An overloaded node can carry a request out long after the app stopped waiting for its answer.
+const SEARCH_FOR_MS = 120_000;
+const WATCH_AFTER_BOOT_MS = (LIST_LAG_SECONDS - 4) * 1000;
 
 const NEXT_STEPS = {
   ha: { phase: 'awaitingHa', limitMs: 180_000, overdue: 'haSilent' },
@@ -33,52 +39,82 @@ function beginRun(connectionId, guest, action) {
   return { connectionId, guest, action, signal, progress, update, poll, follow };
 }
 
-/** Resolves with 'reached' once the guest has the status asked for, else with an ending. */
-async function awaitStatus({ guest, action, update, poll }, { phase, limitMs, overdue }) {
+/** The start that followed a reboot's task, if it has failed. */
+async function failedRestart({ connectionId, guest: { node, vmid } }, reboot) {
+  const client = clientFor(connectionId);
+  const tasks = await fetchLatestTasks(client, { node, vmid, limit: 10 }).catch(() => []);
+  const start = tasks.find((task) => actionOfTask(task) === 'start');
+  return start?.outcome === 'failed' && start.starttime >= reboot.starttime ? start : null;
+}
+
+/** Waits until the guest has the status asked for, or until it is clear that it will not. */
+async function awaitStatus(run, task, { phase, limitMs, overdue }) {
   const giveUpAt = Date.now() + limitMs;
-  function endingFor(state) {
-    if (!state) return 'unknown';
-    if (state.status === statusAfter(action)) return 'reached';
-    if (state.haState === 'error') return 'haFailed';
-    return Date.now() > giveUpAt && overdue;
+  run.update({ phase });
+  do {
+    const state = await run.poll(guestStateQuery(run.guest));
+    if (!state) return { ending: 'unknown' };
+    if (state.status === statusAfter(run.action)) return { ending: task.outcome };
+    if (state.haState === 'error') return { ending: 'haFailed' };
+    const start = phase === 'restarting' && (await failedRestart(run, task));
+    if (start) return { ending: 'restartFailed', upid: start.upid, words: start.status };
+    if (Date.now() > giveUpAt) return { ending: overdue };
+    await pause(STATE_POLL_MS);
+  } while (!run.signal.aborted);
+  return { ending: 'unknown' };
+}
+
+function searchForTask({ guest, update, poll }, findTask) {
+  const giveUpAt = Date.now() + SEARCH_FOR_MS;
+  update({ phase: 'searching' });
+  return poll(
+    { key: lostActionKey(guest.vmid), read: findTask, refetchInterval: SEARCH_EVERY_MS },
+    (task) => Boolean(task) || Date.now() > giveUpAt,
+  );
+}
+
+async function resultOfTask({ connectionId, guest, action, progress }, task) {
+  // The result is known, so no failure holds it back: the cluster's list follows anyway.
+  const state = await queryClient
+    .fetchQuery(serverQuery(connectionId, { ...guestStateQuery(guest), networkMode: 'always' }))
+    .catch(() => null);
+  if (task.outcome !== 'failed') {
+    const died = bootsGuest(action) && state?.status === 'stopped';
+    return { ending: died ? 'stoppedAgain' : task.outcome };
   }
-  update({ phase });
-  return endingFor(await poll(guestStateQuery(guest), endingFor));
+  if (progress()?.cancelled) return { ending: 'cancelled' };
+  return { ending: metHeldLock(task) ? 'lockHeld' : 'failed', words: task.status };
 }
 
 async function carryOut(run, supersedes) {
   const { connectionId, guest, action, signal } = run;
   const client = clientFor(connectionId, signal);
   const askedAt = Date.now();
-  // If that task lives on, this action's own result says what stood in its way.
+  // If that task keeps running, this action fails and says why.
   if (supersedes) await stopTask(client, supersedes).catch(() => {});
-  const task = await sendGuestAction(client, guest, action, {
-    askedAt,
-    onLost: () => run.update({ phase: 'searching' }),
-    reread: (read) => run.poll({ key: lostActionKey(guest.vmid), read, refetchInterval: RETRY_MS }),
-  });
+  const search = (findTask) => searchForTask(run, findTask);
+  const task = await sendGuestAction(client, guest, action, { askedAt, search });
   if (!task) return { ending: 'unknown' };
   run.update({ phase: 'running', upid: task.upid });
 
   const ended = await run.follow(task);
   if (!ended) return { ending: 'unknown' };
-  const { outcome, status } = ended;
-  const failed = outcome === 'failed';
-  const nextStep = !failed && nextStepAfter(task);
-  if (nextStep) {
-    const ending = await awaitStatus(run, NEXT_STEPS[nextStep]);
-    return { ending: ending === 'reached' ? outcome : ending };
-  }
-  // The result is known, so no failure holds it back: the cluster's list follows anyway.
-  await queryClient.prefetchQuery(
-    serverQuery(connectionId, { ...guestStateQuery(guest), networkMode: 'always' }),
-  );
-  return { ending: failed && run.progress()?.cancelled ? 'cancelled' : outcome, words: status };
+  const nextStep = ended.outcome !== 'failed' && nextStepAfter(task);
+  return nextStep ? awaitStatus(run, ended, NEXT_STEPS[nextStep]) : resultOfTask(run, ended);
 }
 
 function resultOfError({ progress }, error) {
-  if (error.kind === 'unconfirmed') return { ending: 'unknown' };
-  return { ending: progress()?.phase === 'searching' ? 'notFound' : 'refused', error };
+  if (progress()?.phase === 'searching') return { ending: 'notFound', error };
+  return error.kind === 'unconfirmed' ? { ending: 'unknown' } : { ending: 'refused', error };
+}
+
+/** Keeps asking the node while the cluster's list is too old to show that the guest has died. */
+function watchAfterBoot(connectionId, guest) {
+  const until = Date.now() + WATCH_AFTER_BOOT_MS;
+  pollUntil(connectionId, guestStateQuery(guest), {
+    isDone: (state) => state?.status !== 'running' || Date.now() > until,
+    signal: followingSignal(connectionId),
+  }).catch(() => {});
 }
 
 /**
@@ -100,5 +136,6 @@ export async function runGuestAction(connectionId, guest, action, options) {
   else putGuestAction(connectionId, guest.vmid, { action, upid, supersedes, ...result });
   // followTask has refreshed what the task itself changed.
   if (phase !== 'running') refreshAfterTask(connectionId, { vmid: guest.vmid });
+  if (bootsGuest(action) && ['ok', 'warning'].includes(result.ending)) watchAfterBoot(connectionId, guest);
   return result.ending;
 }

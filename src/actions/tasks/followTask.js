@@ -28,6 +28,9 @@ function followerOf(connectionId) {
   return followers.get(connectionId);
 }
 
+/** Aborts when nothing more may be followed for this connection, as after a sign-out. */
+export const followingSignal = (connectionId) => followerOf(connectionId).controller.signal;
+
 export function forgetTasks(connectionId) {
   followers.get(connectionId)?.controller.abort();
   followers.delete(connectionId);
@@ -70,7 +73,7 @@ export function followTask(connectionId, task, options) {
     },
     {
       isDone: (latest) => !isRunning(latest),
-      signal: followerOf(connectionId).controller.signal,
+      signal: followingSignal(connectionId),
       ...options,
     },
   ).catch(() => null);

@@ -27,7 +27,7 @@ function describeRow(guest, progress, showNode) {
 
 function GuestRow({ guest, showNode, selected, onOpen }) {
   const styles = useStyles();
-  const progress = useGuestProgress(guest.vmid);
+  const progress = useGuestProgress(guest);
   const { status, remark, place } = describeRow(guest, progress, showNode);
   const cpu = formatPercent(guest.cpu);
   const ram = guest.mem !== null && formatBytes(guest.mem);

@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Notice, RowGroup, Section, Text } from '@/src/components/kit';
+import { Card, RowGroup, Section, Text } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
 import TaskRow from '@/src/components/tasks/TaskRow';
-import { wasLastStarted } from '@/src/domain/guestPower';
-import { useGuestTasks } from '@/src/hooks/guests/useGuestTasks';
 
 const SHOWN = 5;
 
-export default function GuestTasks({ guest }) {
+export default function GuestTasks({ guest, query }) {
   const { t } = useTranslation();
-  const query = useGuestTasks(guest);
   return (
     <Section title={t('guests.detail.recentTasks')}>
       <QueryView query={query} needs="Sys.Audit">
@@ -27,9 +24,6 @@ export default function GuestTasks({ guest }) {
           )
         }
       </QueryView>
-      {guest.status === 'stopped' && query.data && wasLastStarted(query.data) && (
-        <Notice tone="muted" message={t('guests.detail.noStopTask', { node: guest.node })} />
-      )}
     </Section>
   );
 }

@@ -4,6 +4,9 @@ import { describeError } from '@/src/components/server/describeError';
 import { needsCooperation } from '@/src/domain/guestPower';
 import { useOnline } from '@/src/hooks/server/useOnline';
 
+// These can last minutes, and no task can be cancelled to end them.
+const LONG_PHASES = ['searching', 'awaitingHa', 'restarting'];
+
 export default function PendingNotice({ power }) {
   const { t } = useTranslation();
   const online = useOnline();
@@ -11,6 +14,13 @@ export default function PendingNotice({ power }) {
   const waitsForGuest = phase === 'running' && needsCooperation(action);
   const stage = waitsForGuest ? 'awaitingGuest' : phase;
   const facts = { action: t(`guests.actions.${action}.label`) };
+  const stopWaiting = (
+    <Button label={t('guests.pending.stopWaiting')} variant="secondary" onPress={power.dismiss} />
+  );
+  const message =
+    phase === 'awaitingHa' && action === 'shutdown'
+      ? t('guests.haShutdown', { context: power.guest.type })
+      : t(`guests.pending.${stage}.message`);
 
   if (trouble) {
     return (
@@ -20,11 +30,7 @@ export default function PendingNotice({ power }) {
         title={t('guests.pending.trouble.title', facts)}
         message={t('guests.pending.trouble.message', { reason: describeError(trouble).title })}
       >
-        <Button
-          label={t('guests.pending.stopWaiting')}
-          variant="secondary"
-          onPress={power.dismiss}
-        />
+{stopWaiting}
       </Notice>
     );
   }
@@ -32,8 +38,9 @@ export default function PendingNotice({ power }) {
     <Notice
       busy
       title={t(`guests.pending.${stage}.title`, facts)}
-      message={t(`guests.pending.${stage}.message`)}
+      message={message}
     >
+{LONG_PHASES.includes(phase) && stopWaiting}
       {waitsForGuest && (
         <ButtonRow>
           <Button

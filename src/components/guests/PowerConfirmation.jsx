@@ -1,3 +1,4 @@
+import { managedByHa } from '@/src/domain/guestPower';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Notice } from '@/src/components/kit';
 import { useOnline } from '@/src/hooks/server/useOnline';
@@ -22,6 +23,9 @@ export default function PowerConfirmation({ guest, power }) {
       confirmDisabled={blocked}
       onConfirm={() => power.run(action)}
     >
+      {action === 'shutdown' && managedByHa(guest) && (
+<Notice tone="warning" message={t('guests.haShutdown', { context: type })} />
+)}
       {blocked && (
         <Notice
           tone="warning"

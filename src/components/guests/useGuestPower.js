@@ -3,7 +3,7 @@ import { runGuestAction } from '@/src/actions/guests/runGuestAction';
 import { showToast, useSheet } from '@/src/components/kit';
 import { describeError } from '@/src/components/server/describeError';
 import { joinFacts } from '@/src/domain/format';
-import { interruptsGuest, offeredActions, suitsStatus } from '@/src/domain/guestPower';
+import { canForceStop, interruptsGuest, offeredActions, suitsStatus } from '@/src/domain/guestPower';
 import { useConnection } from '@/src/hooks/connections/useConnection';
 import { useGuestProgress } from '@/src/hooks/guests/useGuestProgress';
 import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
@@ -34,10 +34,13 @@ function announce(connectionId, { vmid, name }, action, ending) {
 const sayNotCancelled = (error) =>
   showToast(t('guests.pending.notCancelled', { reason: describeError(error).title }), 'danger');
 
-/** What the power buttons, their confirmation and the notice of one guest share. */
-export function useGuestPower(guest) {
+/**
+ * What the power buttons, their confirmation and the notices of one guest share.
+ * `blocker` is the task that holds the guest's lock, if one is known.
+ */
+export function useGuestPower(guest, blocker) {
   const connection = useConnection();
-  const progress = useGuestProgress(guest.vmid);
+  const progress = useGuestProgress(guest);
   const online = useOnline();
   const denied = useLacksPrivilege()('VM.PowerMgmt');
   const confirmation = useSheet();
@@ -45,13 +48,21 @@ export function useGuestPower(guest) {
 
   async function run(action) {
     if (action === 'forceStop') {
-      announce(id, guest, 'stop', await forceStopGuest(id, guest));
+      announce(id, guest, 'stop', await forceStopGuest(id, guest, blocker));
     } else {
       announce(id, guest, action, await runGuestAction(id, guest, action));
     }
   }
 
+  function request(action) {
+    if (!interruptsGuest(action)) return run(action);
+    // A plain Stop would wait for the lock and fail.
+    const forced = action === 'stop' && blocker && canForceStop(guest, blocker);
+    return confirmation.show(forced ? 'forceStop' : action);
+  }
+
   return {
+    guest,
     progress,
     denied,
     confirmation,
@@ -62,7 +73,7 @@ export function useGuestPower(guest) {
       !denied &&
       suitsStatus(action, guest.status) &&
       (action === 'forceStop' || !progress?.phase),
-    request: (action) => (interruptsGuest(action) ? confirmation.show(action) : run(action)),
+    request,
     cancel: () => cancelGuestAction(id, guest.vmid).catch(sayNotCancelled),
     dismiss: () => forgetGuestAction(id, guest.vmid),
   };

@@ -4,13 +4,14 @@ import { useServerQuery } from '@/src/hooks/server/useServerQuery';
 import { fetchLatestTasks } from '@/src/proxmox/latestTasks';
 import { guestTasksKey } from '@/src/proxmox/queryKeys';
 
-// Each look at a console is a task, and a few would crowd out those that tell what happened.
-const telling = (tasks) => tasks.filter((task) => !isConsole(task));
+// Opening a console is a task too, and a few of those would hide the important ones.
+const withoutConsoles = (tasks) => tasks.filter((task) => !isConsole(task));
 
-export const useGuestTasks = ({ node, vmid }) =>
+export const useGuestTasks = ({ node, vmid }, options) =>
   useServerQuery({
     key: guestTasksKey({ node, vmid }),
-    read: (client) => fetchLatestTasks(client, { node, vmid, limit: 25 }).then(telling),
+    read: (client) => fetchLatestTasks(client, { node, vmid, limit: 25 }).then(withoutConsoles),
     onData: noteTasks,
     poll: true,
+    ...options,
   });
