@@ -17,8 +17,8 @@ export function stopWindow(points, startedAt) {
 
 /** The lines about this guest, memory or crashes. Times after @ mean the same in every time zone. */
 export function journalCommand({ vmid }, { from, to }) {
-  const until = Number.isFinite(to) ? ` -U @${Math.ceil(to)}` : '';
-  return `journalctl -S @${Math.floor(from)}${until} | grep -iwE '${vmid}|oom|segfault|boot' | tail -n 40`;
+  const until = Number.isFinite(to) ? ` --until @${Math.ceil(to)}` : '';
+  return `journalctl --since @${Math.floor(from)}${until} | grep -iwE '${vmid}|oom|segfault|boot' | tail -n 40`;
 }
 
 export const enterCommand = ({ vmid }) => `pct enter ${vmid}`;

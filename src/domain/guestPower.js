@@ -45,7 +45,8 @@ export const canForceStop = (guest, task) =>
 /** The newest task to change a guest's power, if that was a successful start. */
 export function lastStart(tasks) {
   const last = tasks.find(({ type }) => /start|stop|shutdown|reboot|suspend|migrate/.test(type));
-  const started = last && actionOfTask(last) === 'start' && ['ok', 'warning'].includes(last.outcome);
+  const started =
+    last && actionOfTask(last) === 'start' && ['ok', 'warning'].includes(last.outcome);
   return started ? last : undefined;
 }
 

@@ -6,7 +6,8 @@ export const useFreshGuestStates = create(() => ({}));
 
 const stillAhead = ([, { readAt }]) => Math.abs(Date.now() - readAt) < LIST_LAG_SECONDS * 1000;
 
-const isSameRun = (before, after) => before.status === after.status && before.uptime <= after.uptime;
+const isSameRun = (before, after) =>
+  before.status === after.status && before.uptime <= after.uptime;
 
 /**
  * Shows a guest's state on every screen at once, until the cluster's list has caught up.

@@ -65,7 +65,8 @@ function failureOf(world, guest, name) {
 function changeStatus(world, guest, name) {
   delete guest.lock;
   if (name === 'reboot') world.setGuestStatus(guest, 'stopped');
-  if (name === 'reboot' && guest.type === 'qemu') world.after(0, () => carryOut(world, guest, 'start'));
+  if (name === 'reboot' && guest.type === 'qemu')
+    world.after(0, () => carryOut(world, guest, 'start'));
   else world.setGuestStatus(guest, ACTIONS[name].leaves);
 }
 

@@ -2,14 +2,14 @@ import { clientFor } from '@/src/actions/server/clientFor';
 import { pollUntil, serverQuery } from '@/src/actions/server/serverQuery';
 import { followingSignal, followTask, refreshAfterTask } from '@/src/actions/tasks/followTask';
 import { LIST_LAG_SECONDS } from '@/src/domain/freshGuestStates';
-import { fetchLatestTasks } from '@/src/proxmox/latestTasks';
 import { actionOfTask, bootsGuest, statusAfter } from '@/src/domain/guestPower';
+import { pause } from '@/src/domain/pause';
 import { metHeldLock, nextStepAfter, sendGuestAction } from '@/src/proxmox/guestPower';
+import { fetchLatestTasks } from '@/src/proxmox/latestTasks';
 import { queryClient } from '@/src/proxmox/queryClient';
 import { lostActionKey } from '@/src/proxmox/queryKeys';
 import { stopTask } from '@/src/proxmox/tasks';
 import { forgetGuestAction, getGuestAction, putGuestAction } from '@/src/stores/guestActions';
-import { pause } from '@/src/domain/pause';
 import { guestStateQuery, STATE_POLL_MS } from './guestStateQuery';
 
 const SEARCH_EVERY_MS = 2000;
@@ -136,6 +136,7 @@ export async function runGuestAction(connectionId, guest, action, options) {
   else putGuestAction(connectionId, guest.vmid, { action, upid, supersedes, ...result });
   // followTask has refreshed what the task itself changed.
   if (phase !== 'running') refreshAfterTask(connectionId, { vmid: guest.vmid });
-  if (bootsGuest(action) && ['ok', 'warning'].includes(result.ending)) watchAfterBoot(connectionId, guest);
+  if (bootsGuest(action) && ['ok', 'warning'].includes(result.ending))
+    watchAfterBoot(connectionId, guest);
   return result.ending;
 }

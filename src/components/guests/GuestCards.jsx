@@ -1,11 +1,10 @@
-import { blockingTask, lastStart } from '@/src/domain/guestPower';
-import { useGuestTasks } from '@/src/hooks/guests/useGuestTasks';
-import BlockingTaskNotice from './BlockingTaskNotice';
-import StoppedByItselfNotice from './StoppedByItselfNotice';
 import { useState } from 'react';
 import LastBackup from '@/src/components/backups/LastBackup';
 import HistoryCard from '@/src/components/charts/HistoryCard';
+import { blockingTask, lastStart } from '@/src/domain/guestPower';
 import { useGuestConfig } from '@/src/hooks/guests/useGuestConfig';
+import { useGuestTasks } from '@/src/hooks/guests/useGuestTasks';
+import BlockingTaskNotice from './BlockingTaskNotice';
 import EndingNotice from './EndingNotice';
 import GuestConfig from './GuestConfig';
 import GuestNotices from './GuestNotices';
@@ -14,6 +13,7 @@ import GuestUsage from './GuestUsage';
 import PendingNotice from './PendingNotice';
 import PowerCard from './PowerCard';
 import PowerConfirmation from './PowerConfirmation';
+import StoppedByItselfNotice from './StoppedByItselfNotice';
 import { useGuestPower } from './useGuestPower';
 
 /** A node that is not online is asked nothing: each request would only wait for its timeout. */

@@ -30,17 +30,13 @@ export default function PendingNotice({ power }) {
         title={t('guests.pending.trouble.title', facts)}
         message={t('guests.pending.trouble.message', { reason: describeError(trouble).title })}
       >
-{stopWaiting}
+        {stopWaiting}
       </Notice>
     );
   }
   return (
-    <Notice
-      busy
-      title={t(`guests.pending.${stage}.title`, facts)}
-      message={message}
-    >
-{LONG_PHASES.includes(phase) && stopWaiting}
+    <Notice busy title={t(`guests.pending.${stage}.title`, facts)} message={message}>
+      {LONG_PHASES.includes(phase) && stopWaiting}
       {waitsForGuest && (
         <ButtonRow>
           <Button

@@ -1,6 +1,6 @@
-import { managedByHa } from '@/src/domain/guestPower';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Notice } from '@/src/components/kit';
+import { managedByHa } from '@/src/domain/guestPower';
 import { useOnline } from '@/src/hooks/server/useOnline';
 import { actionLooks } from './guestLooks';
 
@@ -24,8 +24,8 @@ export default function PowerConfirmation({ guest, power }) {
       onConfirm={() => power.run(action)}
     >
       {action === 'shutdown' && managedByHa(guest) && (
-<Notice tone="warning" message={t('guests.haShutdown', { context: type })} />
-)}
+        <Notice tone="warning" message={t('guests.haShutdown', { context: type })} />
+      )}
       {blocked && (
         <Notice
           tone="warning"

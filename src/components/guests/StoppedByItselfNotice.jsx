@@ -20,7 +20,11 @@ export default function StoppedByItselfNotice({ guest, start }) {
       title={words('title')}
       message={`${words(stop.seenAt ? 'when' : 'whenUnknown')} ${words('causes')}`}
     >
-      <NodeCommandButton label={words('journal')} node={node} command={journalCommand(guest, stop)} />
+      <NodeCommandButton
+        label={words('journal')}
+        node={node}
+        command={journalCommand(guest, stop)}
+      />
     </Notice>
   );
 }

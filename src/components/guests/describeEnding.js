@@ -1,7 +1,13 @@
 import { describeError } from '@/src/components/server/describeError';
 import { t } from '@/src/strings';
 
-const tones = { warning: 'warning', unknown: 'warning', haSilent: 'warning', notFound: 'warning', cancelled: 'muted' };
+const tones = {
+  warning: 'warning',
+  unknown: 'warning',
+  haSilent: 'warning',
+  notFound: 'warning',
+  cancelled: 'muted',
+};
 
 function whyRefused(error) {
   // This is read after signing in again, when the usual advice to do so would mislead.

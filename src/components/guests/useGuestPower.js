@@ -3,7 +3,12 @@ import { runGuestAction } from '@/src/actions/guests/runGuestAction';
 import { showToast, useSheet } from '@/src/components/kit';
 import { describeError } from '@/src/components/server/describeError';
 import { joinFacts } from '@/src/domain/format';
-import { canForceStop, interruptsGuest, offeredActions, suitsStatus } from '@/src/domain/guestPower';
+import {
+  canForceStop,
+  interruptsGuest,
+  offeredActions,
+  suitsStatus,
+} from '@/src/domain/guestPower';
 import { useConnection } from '@/src/hooks/connections/useConnection';
 import { useGuestProgress } from '@/src/hooks/guests/useGuestProgress';
 import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
