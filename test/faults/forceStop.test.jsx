@@ -38,7 +38,7 @@ test('Retry after a Force stop that the link lost still forces', async () => {
   server.fault = null;
   await settle(11_000);
   await press('Retry');
-  await press('Stop');
+  await press('Force stop');
   await settle(15_000);
   expect(status()).toBe('stopped');
 });

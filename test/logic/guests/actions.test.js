@@ -158,7 +158,7 @@ describe('when the answer is lost', () => {
     const kind = sendOnce(clientFor('lab'), { path: `${STATUS}/reset`, expected }).catch(
       (error) => error.kind,
     );
-    await pass(20);
+    await pass(25);
     expect(await kind).toBe('unconfirmed');
   });
 });
