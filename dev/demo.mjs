@@ -85,10 +85,12 @@ async function main() {
   const connections = empty
     ? []
     : loginsOn(cluster.world).map((login) => demoConnection(cluster, login));
-  const preview = await startPreview({ port: port ?? USUAL_PORT, connections }).catch((error) => {
+  // Unlike a test, the demo's user may add a real cluster.
+  const served = { connections, mayDial: () => true };
+  const preview = await startPreview({ ...served, port: port ?? USUAL_PORT }).catch((error) => {
     if (error.code !== 'EADDRINUSE') throw error;
     if (port !== undefined) throw new Error(`Port ${port} is in use. Choose another with --port.`);
-    return startPreview({ connections });
+    return startPreview(served);
   });
   const url = lock ? `${preview.url}?screen-lock` : preview.url;
 

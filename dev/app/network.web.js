@@ -15,7 +15,11 @@ function settle({ id, failure, ...answer }) {
 
 function openRelay() {
   const socket = new WebSocket(`ws://${location.host}/relay/${window.quoratePreview.key}`);
-  socket.onmessage = ({ data }) => settle(decodeFrame(data));
+  socket.onmessage = ({ data }) => {
+    const frame = decodeFrame(data);
+    if (frame.progress) waiting.get(frame.id)?.onProgress?.();
+    else settle(frame);
+  };
   socket.onclose = () => {
     relay = undefined;
     [...waiting.keys()].forEach((id) => settle({ id, failure: { kind: 'unreachable' } }));
@@ -30,7 +34,7 @@ function tell(message, payload) {
   return id;
 }
 
-const ask = (message, signal) =>
+const ask = (message, signal, onProgress) =>
   new Promise((resolve, reject) => {
     const id = tell(message);
     function abort() {
@@ -41,14 +45,15 @@ const ask = (message, signal) =>
     waiting.set(id, {
       resolve,
       reject,
+      onProgress,
       unlisten: () => signal?.removeEventListener('abort', abort),
     });
   });
 
 /** The network contract in a browser: the preview server does the work. */
 export const network = {
-  async request({ signal, ...options }) {
-    const { result, payload } = await ask({ call: 'request', options }, signal);
+  async request({ signal, onProgress, ...options }) {
+    const { result, payload } = await ask({ call: 'request', options }, signal, onProgress);
     return { ...result, body: payload };
   },
 

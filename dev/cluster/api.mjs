@@ -40,6 +40,7 @@ function checkParameters(pve, declared = {}, given) {
  *   answer(call)      gives `data`; `call.beside` takes fields that stand beside it
  */
 export function answerRequest({ world, accounts }, request) {
+  const { localNode = world.nodes[0] } = request;
   const line = `${request.method} ${request.path}`;
   const { route, pattern } =
     matchers.find((each) => existsOn(world.pve, each.route) && each.pattern.test(line)) ?? {};
@@ -62,10 +63,21 @@ export function answerRequest({ world, accounts }, request) {
     const node = world.node(params.node);
     if (!node) throw new ApiFailure(500, `hostname lookup '${params.node}' failed`);
     if (!node.online) throw new ApiFailure(595, 'No route to host');
+    // A node checks a forwarded ticket again, by its own clock.
+    if (node.clockBehind && !grant.account.secret)
+      throw new ApiFailure(401, 'permission denied - invalid PVE ticket');
   }
   checkParameters(world.pve, route.params, request.params);
 
   const beside = {};
-  const data = route.answer({ world, accounts, grant, user: grant.account, params, beside });
+  const data = route.answer({
+    world,
+    accounts,
+    grant,
+    user: grant.account,
+    params,
+    beside,
+    localNode,
+  });
   return { data: inServerOrder(world, route, data) ?? null, ...beside };
 }

@@ -37,7 +37,8 @@ async function carryOut(cluster, request, fault) {
 }
 
 /** The reply to send, or nothing when a fault has cut or swallowed it. */
-async function replyTo(cluster, pathPrefix, incoming, form) {
+async function replyTo(cluster, { pathPrefix = '', localNode }, incoming, form) {
+  if (localNode?.online === false) return undefined;
   // The app never sends Origin, so this is a web page reaching for the developer's shell.
   if (!addressedToLoopback(incoming) || incoming.headers.origin) return { status: 403, body: '' };
 
@@ -55,6 +56,7 @@ async function replyTo(cluster, pathPrefix, incoming, form) {
     method,
     headers,
     params,
+    localNode,
     fullPath: pathname,
     path: pathname.slice(root.length),
   };
@@ -83,8 +85,8 @@ function send(incoming, outgoing, { status, reason, headers, body, halfway }) {
   else outgoing.end(bytes);
 }
 
-/** Makes an HTTP server speak as pveproxy does, or as a reverse proxy in front of it. */
-export function serveApi(server, cluster, pathPrefix = '') {
+/** Makes an HTTP server speak as the pveproxy of `place.localNode`, under any `place.pathPrefix`. */
+export function serveApi(server, cluster, place = {}) {
   const abandon = (socket) => (error) => {
     if (!socket.destroyed) console.error(error);
     socket.destroy();
@@ -93,13 +95,13 @@ export function serveApi(server, cluster, pathPrefix = '') {
   server.keepAliveTimeout = 5000;
   server.on('request', (incoming, outgoing) =>
     text(incoming)
-      .then((form) => replyTo(cluster, pathPrefix, incoming, form))
+      .then((form) => replyTo(cluster, place, incoming, form))
       .then((reply) => reply && send(incoming, outgoing, reply))
       .catch(abandon(incoming.socket)),
   );
   server.on('upgrade', (incoming, socket) => {
     socket.on('error', () => socket.destroy());
-    replyTo(cluster, pathPrefix, incoming, '')
+    replyTo(cluster, place, incoming, '')
       .then((reply) => {
         if (reply?.tunnel) reply.tunnel(acceptWebSocket(incoming, socket, cluster.world.pve));
         else if (reply)

@@ -23,6 +23,7 @@ export function createWorld({
   pace = 1,
 }) {
   const nodes = makeNodes(nodeCount, seed);
+  const nodeListeners = [];
   const timers = new Set();
   const cleanUps = [() => timers.forEach(clearTimeout)];
 
@@ -66,8 +67,14 @@ export function createWorld({
       world.after(STATUS_LAG_MS, () => delete guest.listedStatus);
     },
 
-    setNodeOnline: (name, online) =>
-      Object.assign(world.node(name), { online, [online ? 'bootedAt' : 'lostAt']: nowSeconds() }),
+    setNodeOnline(name, online) {
+      const node = world.node(name);
+      Object.assign(node, { online, [online ? 'bootedAt' : 'lostAt']: nowSeconds() });
+      nodeListeners.forEach((listener) => listener(node));
+      return node;
+    },
+
+    onNodeChange: (listener) => nodeListeners.push(listener),
 
     after(ms, action) {
       const timer = setTimeout(() => timers.delete(timer) && action(), ms * world.pace);

@@ -3,6 +3,7 @@ import http from 'node:http';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { WebSocket } from 'ws';
+import { isTestServer } from '../loopback.mjs';
 import { connect, networkFailure } from './connect.mjs';
 import { pulledSocket } from './pulledSocket.mjs';
 
@@ -17,7 +18,7 @@ async function withFailureKind(signal, call) {
   }
 }
 
-async function readBody(reply, maxBytes) {
+async function readBody(reply, maxBytes, onProgress) {
   const stream =
     reply.headers['content-encoding'] === 'gzip'
       ? pipeline(reply, createGunzip(), () => {})
@@ -28,16 +29,21 @@ async function readBody(reply, maxBytes) {
     size += chunk.length;
     if (size > maxBytes) throw networkFailure('tooLarge');
     chunks.push(chunk);
+    onProgress?.();
   }
   return Buffer.concat(chunks).toString();
 }
 
-/** The contract of src/device/network.js in Node. `trustedRoots` replaces the system's. */
-export function createNodeNetwork({ trustedRoots } = {}) {
+/**
+ * The contract of src/device/network.js in Node. `trustedRoots` replaces the system's.
+ * It dials only loopback, unless `mayDial(url)` says otherwise.
+ */
+export function createNodeNetwork({ trustedRoots, mayDial = isTestServer } = {}) {
   const agents = new Map();
 
   // One pool per server and pin, so that a connection checked under one pin never serves another.
   function agentFor(url, pin) {
+    if (!mayDial(url)) throw networkFailure('unreachable');
     const key = `${url.origin} ${pin}`;
     if (!agents.has(key)) {
       const agent = new http.Agent({ keepAlive: true, timeout: IDLE_MS });
@@ -52,7 +58,7 @@ export function createNodeNetwork({ trustedRoots } = {}) {
     return agents.get(key);
   }
 
-  const request = ({ url: address, method, headers, body, pin, maxBytes, signal }) =>
+  const request = ({ url: address, method, headers, body, pin, maxBytes, signal, onProgress }) =>
     withFailureKind(signal, async () => {
       const url = new URL(address);
       const outgoing = http.request({
@@ -70,7 +76,7 @@ export function createNodeNetwork({ trustedRoots } = {}) {
         status: reply.statusCode,
         reason: reply.statusMessage,
         headers: reply.headers,
-        body: await readBody(reply, maxBytes),
+        body: await readBody(reply, maxBytes, onProgress),
       };
     });
 

@@ -1,15 +1,23 @@
 import { createNodeNetwork } from '../network/nodeNetwork.mjs';
 import { decodeFrame, encodeFrame } from './relayFrames.mjs';
 
+const PROGRESS_EVERY_MS = 500;
+
 /** Carries out one page's network calls in Node, where certificates can be read and pinned. */
-export function relayNetwork(page) {
-  const network = createNodeNetwork();
+export function relayNetwork(page, mayDial) {
+  const network = createNodeNetwork({ mayDial });
   const underWay = new Map();
   const sockets = new Map();
 
   const calls = {
-    async request({ options }, signal) {
-      const { body, ...result } = await network.request({ ...options, signal });
+    async request({ id, options }, signal) {
+      let toldAt = Date.now();
+      function onProgress() {
+        if (Date.now() - toldAt < PROGRESS_EVERY_MS) return;
+        toldAt = Date.now();
+        page.send(encodeFrame({ id, progress: true }));
+      }
+      const { body, ...result } = await network.request({ ...options, signal, onProgress });
       return { result, payload: body };
     },
     async openSocket({ id, options }, signal) {

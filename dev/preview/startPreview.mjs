@@ -16,8 +16,11 @@ function pageWith(settings) {
   );
 }
 
-/** Serves the built app with `connections` ready to tap, and relays its network calls. */
-export async function startPreview({ port, connections = [] } = {}) {
+/**
+ * Serves the built app with `connections` ready to tap, and relays its network calls.
+ * `mayDial` is createNodeNetwork's.
+ */
+export async function startPreview({ port, connections = [], mayDial } = {}) {
   const key = randomUUID();
   const run = randomUUID();
   const serveFile = sirv(PREVIEW_DIR, { dev: true });
@@ -34,12 +37,12 @@ export async function startPreview({ port, connections = [] } = {}) {
     return response.end(pageWith({ key, run, connections }));
   });
 
-  // The relay can reach any host, so only this server's own page may use it.
+  // The demo's relay can reach any host, so only this server's own page may use it.
   server.on('upgrade', (request, socket, head) => {
     const ownPage =
       addressedToLoopback(request) && request.headers.origin === `http://${request.headers.host}`;
     if (ownPage && request.url === `/relay/${key}`)
-      relays.handleUpgrade(request, socket, head, relayNetwork);
+      relays.handleUpgrade(request, socket, head, (page) => relayNetwork(page, mayDial));
     else socket.destroy();
   });
 

@@ -12,6 +12,8 @@ function checkCode(world, account, code) {
     account.wrongCodes += 1;
     throw refusal();
   }
+  // The code's use cannot be saved.
+  if (world.pve >= 8 && !world.quorate()) throw refusal();
   Object.assign(account, { wrongCodes: 0, lastCode: code });
 }
 

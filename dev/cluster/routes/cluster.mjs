@@ -1,5 +1,6 @@
 import { can } from '../accounts.mjs';
 import { guestCounters, guestUsage, lastReading, nodeFigures } from '../figures.mjs';
+import { fingerprintOf, ipOf } from '../nodeAddresses.mjs';
 import { nowSeconds } from '../units.mjs';
 
 const STALE_SECONDS = 300;
@@ -15,7 +16,9 @@ const AT_REST = {
 };
 
 // A dead node's last figures linger for five minutes, and its guests go on "running".
-const forgotten = (node) => !node.online && nowSeconds() - node.lostAt > STALE_SECONDS;
+// Those of a node whose pvestatd is stuck are gone too, although its API works.
+const forgotten = (node) =>
+  node.pvestatdStuck || (!node.online && nowSeconds() - node.lostAt > STALE_SECONDS);
 const readingOf = (node) => (node.online ? lastReading() : node.lostAt);
 
 export const guestReading = (guest, status, time) => ({
@@ -28,7 +31,8 @@ export const guestReading = (guest, status, time) => ({
 
 function nodeRow({ world, user }, node) {
   const row = { id: `node/${node.name}`, type: 'node', node: node.name, level: '' };
-  if (world.pve > 4) row.status = node.online ? 'online' : 'offline';
+  const whileOnline = node.pvestatdStuck ? 'unknown' : 'online';
+  if (world.pve > 4) row.status = node.online ? whileOnline : 'offline';
   if (forgotten(node) || !can(user, 'Sys.Audit')) return row;
   Object.assign(row, { maxcpu: node.cores, maxmem: node.maxmem, maxdisk: node.maxdisk });
   if (!node.online) return row;
@@ -72,7 +76,8 @@ function storageRow(world, storage, node) {
 }
 
 function resources(call) {
-  const { world, user } = call;
+  const { world, user, params } = call;
+  if (params.type === 'node') return world.nodes.map((node) => nodeRow(call, node));
   const nodes = new Map(world.nodes.map((node) => [node.name, node]));
   const guests = can(user, 'VM.Audit') ? world.guests : [];
   const storagesOn = (node) => (can(user, 'Datastore.Audit') ? world.storagesOn(node.name) : []);
@@ -91,16 +96,16 @@ function resources(call) {
   ];
 }
 
-function status({ world }) {
+function status({ world, localNode }) {
   const standalone = world.nodes.length === 1;
-  const nodes = world.nodes.map(({ name, online }, index) => ({
-    id: `node/${name}`,
+  const nodes = world.nodes.map((node, index) => ({
+    id: `node/${node.name}`,
     type: 'node',
-    name,
+    name: node.name,
     nodeid: standalone ? 0 : index + 1,
-    ip: `192.0.2.${index + 11}`,
-    online: Number(online),
-    local: Number(index === 0),
+    ip: ipOf(world, node),
+    online: Number(node.online),
+    local: Number(node === localNode),
     level: '',
   }));
   if (standalone) return nodes;
@@ -117,7 +122,14 @@ function status({ world }) {
   ];
 }
 
+const nodeIndex = (call) =>
+  call.world.nodes.map((node) => ({
+    ...nodeRow(call, node),
+    ssl_fingerprint: call.world.pve > 4 ? fingerprintOf(node) : undefined,
+  }));
+
 export const clusterRoutes = [
-  { on: 'GET /cluster/resources', answer: resources },
+  { on: 'GET /nodes', answer: nodeIndex },
+  { on: 'GET /cluster/resources', params: { type: { oneOf: ['node'] } }, answer: resources },
   { on: 'GET /cluster/status', needs: ['/', 'Sys.Audit'], answer: status },
 ];
