@@ -8,26 +8,37 @@ const NO_FIGURES = { cpu: null, mem: null, disk: null, uptime: null };
 
 export const namesNode = (typed, name) => plainText(typed).toLowerCase() === name.toLowerCase();
 
+/** The votes that stay when only the nodes named `staying` do. Unless `known`, each node has one. */
+function countVotes(nodes, staying, votes) {
+  const sum = (names) => names.reduce((total, name) => total + (votes?.byNode[name] ?? 1), 0);
+  const qdevice = votes?.qdevice ?? { votes: 0 };
+  return {
+    left: sum(staying) + (qdevice.connected && staying.length > 0 ? qdevice.votes : 0),
+    total: sum(nodes.map(({ name }) => name)) + qdevice.votes,
+    known: Boolean(votes),
+  };
+}
+
 /**
- * What taking a node down would cost. `cluster` is the cluster's status, where the user may read
- * it, and `leaving` names the nodes already on their way down.
+ * What taking a node down would cost. `cluster` and `votes` are missing where the user may not read
+ * them, and `leaving` names the nodes already on their way down.
  * `isEntryNode` tells whether the app is connected through the node, and is null when not known.
  */
-export function outageImpact(name, { nodes, guests }, cluster, leaving) {
+export function outageImpact(name, { resources: { nodes, guests }, cluster, votes }, leaving) {
   const residents = guests.filter(({ node, status }) => node === name && status !== 'stopped');
   const count = (wanted) => residents.filter(({ status }) => status === wanted).length;
-  const nodesLeft = nodes.filter(
-    (node) => node.status === 'online' && node.name !== name && !leaving.includes(node.name),
-  ).length;
+  const staying = nodes
+    .filter((node) => node.status === 'online' && node.name !== name && !leaving.includes(node.name))
+    .map((node) => node.name);
+  const counted = countVotes(nodes, staying, votes);
   const alone = nodes.length === 1;
   return {
     running: count('running'),
     unknown: count('unknown'),
     halted: residents.length - count('running') - count('unknown'),
     underHa: residents.filter(managedByHa).length,
-    nodesLeft,
-    nodeCount: nodes.length,
-    losesQuorum: !alone && cluster?.quorate !== false && nodesLeft <= nodes.length / 2,
+    votes: counted,
+    losesQuorum: !alone && cluster?.quorate !== false && counted.left <= counted.total / 2,
     isEntryNode: alone || (cluster?.localNode ? cluster.localNode === name : null),
   };
 }

@@ -48,6 +48,8 @@ function cannedReplies() {
       },
       { type: 'storage', node: 'pve1', storage: 'local', status: 'available', ...usage },
     ],
+    'GET /nodes/pve1/lxc': [{ vmid: '100', name: 'web', status: 'running' }],
+    'GET /nodes/pve1/qemu': () => [{ vmid: 101, name: 'db', status: startedStatus() }],
     'GET /cluster/tasks': [],
     'GET /nodes/pve1/tasks': [],
     'POST /nodes/pve1/qemu/101/status/start': UPID,

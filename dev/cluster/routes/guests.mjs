@@ -1,9 +1,10 @@
+import { can } from '../accounts.mjs';
+import { ApiFailure } from '../ApiFailure.mjs';
 import { guestRates, guestUsage, history, HISTORY_PARAMS, wasDown } from '../figures.mjs';
 import { GiB, nowSeconds } from '../units.mjs';
 import { guestReading } from './cluster.mjs';
 
-function currentStatus({ world, params }) {
-  const guest = world.guestAt(params);
+function presentState(world, guest) {
   return {
     ...guestReading(guest, guest.status, nowSeconds()),
     // As on a server worker's first reading.
@@ -16,6 +17,45 @@ function currentStatus({ world, params }) {
     // A paused VM is "running" here; only qmpstatus tells.
     status: guest.status === 'stopped' ? 'stopped' : 'running',
     qmpstatus: guest.type === 'qemu' ? guest.status : undefined,
+  };
+}
+
+const currentStatus = ({ world, params }) => presentState(world, world.guestAt(params));
+
+const nodeGuests = ({ world, user, params }) =>
+  (can(user, 'VM.Audit') ? world.guests : [])
+    .filter(({ node, type }) => node === params.node && type === params.type)
+    .map((guest) => {
+      const { ha, qmpstatus, ...row } = presentState(world, guest);
+      return { ...row, template: guest.template && 1, ...(params.full === '1' && { qmpstatus }) };
+    });
+
+const interfacesOf = ({ vmid }) => [
+  { name: 'lo', inet: '127.0.0.1/8', inet6: '::1/128' },
+  { name: 'eth0', inet: `10.20.${vmid >> 8}.${vmid & 255}/16`, inet6: `fe80::be24:11ff:fe5e:${vmid}/64` },
+];
+
+const containerInterfaces = ({ world, params }) => {
+  const guest = world.guestAt(params);
+  return guest.status === 'stopped' ? null : interfacesOf(guest);
+};
+
+function agentInterfaces({ world, user, params }) {
+  const guest = world.guestAt({ ...params, type: 'qemu' });
+  const privilege = world.pve >= 9 ? 'VM.GuestAgent.Audit' : 'VM.Monitor';
+  if (!can(user, privilege))
+    throw new ApiFailure(403, `Permission check failed (/vms/${guest.vmid}, ${privilege})`);
+  if (guest.ignoresShutdown) throw new ApiFailure(500, 'No QEMU guest agent configured');
+  if (guest.status !== 'running') throw new ApiFailure(500, 'QEMU guest agent is not running');
+  const address = (cidr, type) => {
+    const [ip, prefix] = cidr.split('/');
+    return { 'ip-address': ip, 'ip-address-type': type, prefix: Number(prefix) };
+  };
+  return {
+    result: interfacesOf(guest).map(({ name, inet, inet6 }) => ({
+      name,
+      'ip-addresses': [address(inet, 'ipv4'), address(inet6, 'ipv6')],
+    })),
   };
 }
 
@@ -77,6 +117,9 @@ function guestHistory({ world, params }) {
 const needs = ['/vms/{vmid}', 'VM.Audit'];
 
 export const guestRoutes = [
+  { on: 'GET /nodes/{node}/{type}', params: { full: {} }, answer: nodeGuests },
+  { on: 'GET /nodes/{node}/{type}/{vmid}/interfaces', since: 8, needs, answer: containerInterfaces },
+  { on: 'GET /nodes/{node}/qemu/{vmid}/agent/network-get-interfaces', since: 5, answer: agentInterfaces },
   { on: 'GET /nodes/{node}/{type}/{vmid}/status/current', needs, answer: currentStatus },
   { on: 'GET /nodes/{node}/{type}/{vmid}/config', needs, params: { current: {} }, answer: config },
   {

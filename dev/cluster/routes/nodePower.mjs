@@ -1,16 +1,19 @@
 import { endTask, openTask } from '../tasks.mjs';
+import { labelOf, lockError, taskFacts } from './guestPower.mjs';
 
 const STEP_MS = 1500;
 const LONGEST_TASK_MS = 20_000;
 const GOES_DOWN_MS = 2000;
 const REBOOT_MS = 30_000;
 
-const labelOf = ({ type, vmid }) => `${type === 'qemu' ? 'VM' : 'CT'} ${vmid}`;
-
 const residentsOf = (world, node) =>
   world.guests.filter((guest) => guest.node === node && !guest.template);
 
-const lockError = ({ lock }) => lock && lock !== 'suspended' && `VM is locked (${lock})`;
+/** Each guest gets a task of its own, and only that one fails. */
+function changeGuest(world, guest, name, error) {
+  endTask(openTask(world, taskFacts(guest, name)), error || 'OK');
+  if (!error) world.setGuestStatus(guest, name === 'start' ? 'running' : 'stopped');
+}
 
 const backingUp = ({ tasks }, node) =>
   tasks.some((task) => task.node === node && task.type === 'vzdump' && !task.endtime);
@@ -22,15 +25,15 @@ const STEPS = {
     if (guest.lock === 'backup' && !backingUp(world, guest.node)) delete guest.lock;
     const line = `Starting ${labelOf(guest)}`;
     const error = lockError(guest) || guest.startError;
+    changeGuest(world, guest, 'start', error);
     if (error) return [line, `${line} failed: ${error}`];
     delete guest.lock;
-    world.setGuestStatus(guest, 'running');
     return [line];
   },
   stopall(world, guest) {
     if (guest.status === 'stopped') return [];
     const timeout = guest.type === 'lxc' && world.pve <= 6 ? 60 : 180;
-    if (!lockError(guest)) world.setGuestStatus(guest, 'stopped');
+    changeGuest(world, guest, 'shutdown', lockError(guest));
     return [`Stopping ${labelOf(guest)} (timeout = ${timeout} seconds)`];
   },
 };
@@ -75,7 +78,19 @@ const bulkRoute = (type, params) => ({
   answer: (call) => runBulk(type, call),
 });
 
+const corosyncNodes = ({ world: { nodes } }) =>
+  (nodes.length === 1 ? [] : nodes).map(({ name, votes = 1 }, index) => ({
+    name,
+    node: name,
+    nodeid: String(index + 1),
+    quorum_votes: String(votes),
+  }));
+
+const needs = ['/', 'Sys.Audit'];
+
 export const nodePowerRoutes = [
+  { on: 'GET /cluster/config/nodes', needs, answer: corosyncNodes },
+  { on: 'GET /cluster/config/qdevice', since: 6, needs, answer: ({ world }) => world.qdevice ?? {} },
   bulkRoute('startall', { force: {} }),
   bulkRoute('stopall'),
   {

@@ -1,5 +1,5 @@
 import { clientFor } from '@/src/actions/server/clientFor';
-import { followTask } from '@/src/actions/tasks/followTask';
+import { checkBulkPower } from './checkBulkPower';
 import { changeOf } from '@/src/domain/connection';
 import { sendBulkPower, sendNodePower } from '@/src/proxmox/nodePower';
 import { getConnection } from '@/src/stores/connections';
@@ -10,15 +10,15 @@ import { hasPro } from '@/src/stores/pro';
  * The one way to a node action, and so the one place that asks for Pro.
  *
  * `order` is `{ node, action }`, with `vmids` for startAll and stopAll, or with the node's `uptime`
- * and `isEntryNode` for reboot and shutdown. Resolves with `{ locked: true }`, `{ task }` or `{}`.
+ * and `isEntryNode` for reboot and shutdown. Resolves with `{ locked: true }`, with `{}`, or with
+ * the `task` and `checked`, which is checkBulkPower's promise.
  */
 export async function runNodeAction(connectionId, order) {
   if (!hasPro()) return { locked: true };
   const client = clientFor(connectionId);
   if (order.vmids) {
     const task = await sendBulkPower(client, order);
-    followTask(connectionId, task);
-    return { task };
+    return { task, checked: checkBulkPower(connectionId, task, order) };
   }
   const connection = getConnection(connectionId);
   const answered = await sendNodePower(client, order);

@@ -1,50 +1,30 @@
 import { useTranslation } from 'react-i18next';
+import PowerPlan from '@/src/components/guests/PowerPlan';
 import { ConfirmSheet, Notice } from '@/src/components/kit';
 import { planBulkPower } from '@/src/domain/bulkPower';
-import GuestChips from './GuestChips';
 
-export default function BulkPowerSheet({
-  node,
-  action,
-  resources,
-  cluster,
-  blocked,
-  onRun,
-  ...sheet
-}) {
+export default function BulkPowerSheet({ node, action, snapshot, fallback, blocked, onRun, ...sheet }) {
   const { t } = useTranslation();
-  const { touched, skipped } = planBulkPower(action, node.name, resources);
-  const idle = touched.length === 0;
+  const plan = snapshot && planBulkPower(action, node.name, snapshot.resources);
+  const touched = plan?.touched ?? [];
+  const count = touched.length;
   const halted = touched.filter(({ status }) => status !== 'running').length;
+  const words = (name) => t(`nodeActions.${action}.${name}`, { count });
 
   return (
     <ConfirmSheet
-      message={t(`nodeActions.${action}.${idle ? 'nothing' : 'effect'}`)}
-      confirmLabel={t(`nodeActions.${action}.label`)}
-      confirmDisabled={blocked || idle}
+      message={plan && words(count === 0 ? 'nothing' : 'effect')}
+      confirmLabel={words('label')}
+      confirmDisabled={blocked || count === 0}
       onConfirm={() => onRun({ vmids: touched.map(({ vmid }) => vmid) })}
       {...sheet}
     >
-      {!idle && (
-        <GuestChips
-          title={t(`nodeActions.${action}.touched`, { count: touched.length })}
-          tone={sheet.tone}
-          guests={touched}
-        />
-      )}
-      {skipped.map(({ reason, guests }) => (
-        <GuestChips
-          key={reason}
-          title={t(`nodeActions.skipped.${reason}`, { count: guests.length })}
-          tone="muted"
-          guests={guests}
-        />
-      ))}
+      {plan ? <PowerPlan plan={plan} title={words('touched')} tone={sheet.tone} /> : fallback}
       {action === 'stopAll' && halted > 0 && (
         <Notice tone="warning" message={t('nodeActions.stopAll.halted', { count: halted })} />
       )}
-      {action === 'startAll' && !idle && cluster?.quorate === false && (
-        <Notice tone="warning" message={t('nodeActions.startAll.noQuorum')} />
+      {action === 'startAll' && count > 0 && snapshot.cluster?.quorate === false && (
+        <Notice tone="warning" message={words('noQuorum')} />
       )}
     </ConfirmSheet>
   );

@@ -1,31 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { useClusterStatus } from '@/src/hooks/cluster/useClusterStatus';
-import { useResources } from '@/src/hooks/cluster/useResources';
+import { Skeleton } from '@/src/components/kit';
+import QueryFallback from '@/src/components/server/QueryFallback';
+import { useNodeSnapshot } from '@/src/hooks/nodes/useNodeSnapshot';
 import BulkPowerSheet from './BulkPowerSheet';
 import { nodeActionLooks } from './nodeActionLooks';
 import NodePowerSheet from './NodePowerSheet';
 
-const sheets = {
-  startAll: BulkPowerSheet,
-  stopAll: BulkPowerSheet,
-  reboot: NodePowerSheet,
-  shutdown: NodePowerSheet,
-};
-
-/** Mounted before an `action` is chosen, so that the cluster's status is read in good time. */
-export default function NodeActionQuestion({ node, action, onRun, ...sheet }) {
+/** The confirmation of a node action. Each new `opening` reads the node afresh. */
+export default function NodeActionQuestion({ node, action, opening, onRun, ...sheet }) {
   const { t } = useTranslation();
-  const resources = useResources().data;
-  const cluster = useClusterStatus().data;
-  if (!action || !resources) return null;
-
-  const Question = sheets[action];
+  const forOutage = action === 'reboot' || action === 'shutdown';
+  const query = useNodeSnapshot(node.name, { opening, forOutage });
+  const Question = forOutage ? NodePowerSheet : BulkPowerSheet;
   return (
     <Question
       node={node}
       action={action}
-      resources={resources}
-      cluster={cluster}
+      snapshot={query.data}
+      fallback={<QueryFallback query={query} skeleton={<Skeleton rows={2} />} />}
       title={t(`nodeActions.${action}.question`, { name: node.name })}
       onRun={(facts) => onRun({ ...facts, action })}
       {...nodeActionLooks[action]}

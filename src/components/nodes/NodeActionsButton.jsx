@@ -5,7 +5,6 @@ import ProPill from '@/src/components/pro/ProPill';
 import { useProGate } from '@/src/hooks/pro/useProGate';
 import { useProStanding } from '@/src/hooks/pro/useProStanding';
 import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
-import { useRefresh } from '@/src/hooks/server/useRefresh';
 import { space } from '@/src/theme';
 import { nodeActionLooks } from './nodeActionLooks';
 import { nodeActionPrivileges } from './nodeActionPrivileges';
@@ -17,16 +16,11 @@ export default function NodeActionsButton({ node, actions }) {
   const withPro = useProGate();
   const locked = useProStanding() !== 'active';
   const lacks = useLacksPrivilege();
-  const refresh = useRefresh();
   const menu = useSheet();
   const question = useSheet();
   const pill = locked && <ProPill />;
 
-  function ask(action) {
-    // Buying Pro can take minutes.
-    if (locked) refresh();
-    question.show(action);
-  }
+  const ask = (action) => question.show({ action, opening: (question.subject?.opening ?? 0) + 1 });
 
   const items = Object.entries(nodeActionLooks).map(([action, looks]) => ({
     ...looks,
@@ -41,12 +35,6 @@ export default function NodeActionsButton({ node, actions }) {
     }),
   }));
 
-  function openMenu() {
-    menu.show(node.name);
-    // The confirmations count guests and votes, and the last poll may be a minute old.
-    if (!locked) refresh();
-  }
-
   return (
     <>
       <Button
@@ -56,13 +44,13 @@ export default function NodeActionsButton({ node, actions }) {
         busy={actions.busy}
         disabled={!actions.possible}
         style={styles.button}
-        onPress={openMenu}
+        onPress={() => menu.show()}
       />
       <MenuSheet title={node.name} items={items} {...menu.props} />
-      {menu.subject && (
+      {question.subject && (
         <NodeActionQuestion
           node={node}
-          action={question.subject}
+          {...question.subject}
           blocked={!actions.possible}
           onRun={actions.run}
           {...question.props}

@@ -2,20 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Field } from '@/src/components/kit';
 import { namesNode } from '@/src/domain/nodeOutage';
-import { useOutageImpact } from '@/src/hooks/nodes/useNodeOutage';
+import { useOutageImpact } from '@/src/hooks/nodes/useOutageImpact';
 import OutageImpact from './OutageImpact';
 
 export default function NodePowerSheet({
   node: { name, uptime },
   action,
-  resources,
-  cluster,
+  snapshot,
+  fallback,
   blocked,
   onRun,
   ...sheet
 }) {
   const { t } = useTranslation();
-  const impact = useOutageImpact(name, resources, cluster);
+  const impact = useOutageImpact(name, snapshot);
   const [named, setNamed] = useState(false);
   if (named && !sheet.open) setNamed(false);
 
@@ -24,14 +24,15 @@ export default function NodePowerSheet({
       {...sheet}
       tone="danger"
       confirmLabel={t(`nodeActions.${action}.label`)}
-      confirmDisabled={blocked || !named}
+      confirmDisabled={blocked || !named || !impact}
       onConfirm={() => onRun({ uptime, isEntryNode: impact.isEntryNode })}
     >
-      <OutageImpact action={action} impact={impact} />
+      {impact ? <OutageImpact action={action} impact={impact} /> : fallback}
       <Field
         label={t('nodeActions.name.label')}
         hint={t('nodeActions.name.hint', { name })}
         autoComplete="off"
+maxLength={100}
         enterKeyHint="done"
         onChangeText={(typed) => setNamed(namesNode(typed, name))}
       />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Notice, Text } from '@/src/components/kit';
 import { space } from '@/src/theme';
+import { outageWarnings } from './outageWarnings';
 
 const GUEST_KINDS = ['running', 'halted', 'underHa'];
 
@@ -10,7 +11,7 @@ const GUEST_KINDS = ['running', 'halted', 'underHa'];
 export default function OutageImpact({ action, impact }) {
   const { t } = useTranslation();
   const typing = useKeyboardState(({ isVisible }) => isVisible);
-  const { running, unknown, losesQuorum, isEntryNode, nodesLeft, nodeCount } = impact;
+  const { running, unknown } = impact;
 
   const headlines = [
     (running > 0 || unknown === 0) && t('nodeActions.impact.count', { count: running }),
@@ -19,11 +20,6 @@ export default function OutageImpact({ action, impact }) {
   const effects = GUEST_KINDS.filter((kind) => impact[kind] > 0).map((kind) =>
     t(`nodeActions.impact.${kind}`, { count: impact[kind] }),
   );
-  const warning = (name) => ({
-    title: t(`nodeActions.impact.${name}.title`),
-    message:
-      !typing && t(`nodeActions.impact.${name}.message`, { context: action, nodesLeft, nodeCount }),
-  });
 
   return (
     <>
@@ -33,10 +29,9 @@ export default function OutageImpact({ action, impact }) {
           <Text tone="muted">{[...effects, t(`nodeActions.${action}.effect`)].join(' ')}</Text>
         )}
       </View>
-      {losesQuorum && <Notice tone="danger" {...warning('quorum')} />}
-      {isEntryNode !== false && (
-        <Notice tone="warning" {...warning(isEntryNode ? 'link' : 'maybeLink')} />
-      )}
+      {outageWarnings(action, impact).map(({ tone, title, message }) => (
+        <Notice key={title} tone={tone} title={title} message={!typing && message} />
+      ))}
     </>
   );
 }

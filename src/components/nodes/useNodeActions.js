@@ -6,6 +6,7 @@ import { describeError } from '@/src/components/server/describeError';
 import { joinFacts } from '@/src/domain/format';
 import { useConnectionId } from '@/src/hooks/connections/useConnection';
 import { useOnline } from '@/src/hooks/server/useOnline';
+import { t } from '@/src/strings';
 import { describeOutcome } from './describeOutcome';
 
 /** Sends a node's actions, one at a time, and leads on to the task or the paywall. */
@@ -19,7 +20,11 @@ export function useNodeActions({ name, status }) {
   const { mutate, error, variables, reset } = useMutation({
     mutationKey,
     mutationFn: (order) => runNodeAction(connectionId, { ...order, node: name }),
-    onSuccess({ locked, task }, { action }) {
+    onSuccess({ locked, task, checked }, { action }) {
+      checked?.then((unchanged) => {
+        const count = unchanged?.length;
+        if (count > 0) showToast(joinFacts(name, t(`nodeActions.${action}.unchanged`, { count })), 'danger');
+      });
       if (!navigation.isFocused()) {
         if (!locked) showToast(joinFacts(name, describeOutcome(action)));
       } else if (locked) navigation.navigate('Paywall');

@@ -1,5 +1,3 @@
-import { useShallow } from 'zustand/react/shallow';
-import { outageImpact } from '@/src/domain/nodeOutage';
 import { useConnectionId } from '@/src/hooks/connections/useConnection';
 import { selectOutage, useNodeOutages } from '@/src/stores/nodeOutages';
 
@@ -13,13 +11,3 @@ export function useEntryNodeOutage() {
   );
 }
 
-/** outageImpact, counting as gone the nodes that were told to go down and still look online. */
-export function useOutageImpact(name, resources, cluster) {
-  const connectionId = useConnectionId();
-  const leaving = useNodeOutages(
-    useShallow(({ outages }) =>
-      outages.filter((each) => each.connectionId === connectionId).map(({ node }) => node),
-    ),
-  );
-  return outageImpact(name, resources, cluster, leaving);
-}

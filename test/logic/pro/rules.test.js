@@ -49,12 +49,12 @@ test('Stop all accounts for every guest of the node', () => {
 
 describe('taking node a down', () => {
   /** In `members`, a capital letter is a node that is offline. */
-  function impact(members, cluster, leaving = []) {
+  function impact(members, cluster, leaving = [], votes = null) {
     const nodes = [...members].map((name) => ({
       name,
       status: /[a-z]/.test(name) ? 'online' : 'offline',
     }));
-    return outageImpact('a', { nodes, guests }, cluster, leaving);
+    return outageImpact('a', { resources: { nodes, guests }, cluster, votes }, leaving);
   }
 
   test('counts its own guests', () => {
@@ -71,6 +71,16 @@ describe('taking node a down', () => {
     ['abcdE', false],
   ])('among %s loses quorum: %s', (members, loses) => {
     expect(impact(members).losesQuorum).toBe(loses);
+  });
+
+  test.each([
+    ['ab', { a: 1, b: 2 }, null, false],
+    ['abc', { a: 3, b: 1, c: 1 }, null, true],
+    ['ab', { a: 1, b: 1 }, { connected: true, votes: 1 }, false],
+    ['ab', { a: 1, b: 1 }, { connected: false, votes: 1 }, true],
+    ['abC', { a: 1, b: 1, C: 1 }, { connected: true, votes: 2 }, false],
+  ])('among %s with votes %j and QDevice %j loses quorum: %s', (members, byNode, qdevice, loses) => {
+    expect(impact(members, undefined, [], { byNode, qdevice }).losesQuorum).toBe(loses);
   });
 
   test('counts a node already told to go down as gone, and lost quorum as lost', () => {

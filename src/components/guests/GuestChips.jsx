@@ -5,12 +5,11 @@ import { Button, Pill, Text } from '@/src/components/kit';
 import { joinFacts } from '@/src/domain/format';
 import { space } from '@/src/theme';
 
-const SHOWN_AT_FIRST = 10;
 const SHOWN_PER_TAP = 100;
 
-export default function GuestChips({ title, tone, guests }) {
+export default function GuestChips({ title, tone, guests, atFirst = 10 }) {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const [shown, setShown] = useState(atFirst);
   const hidden = guests.length - shown;
   return (
     <View role="group" aria-label={title} style={styles.group}>

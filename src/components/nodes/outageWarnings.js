@@ -1,0 +1,56 @@
+import { taskSubject, taskTitle } from '@/src/components/tasks/taskTitle';
+import { formatAge, formatTime, joinFacts } from '@/src/domain/format';
+import { t } from '@/src/strings';
+
+const describeTask = (task, guestNames) =>
+  joinFacts(taskTitle(task, taskSubject(task, guestNames)), formatTime(task.starttime), task.user);
+
+const describeShell = ({ command }) => command || t('nodeActions.impact.shells.unnamed');
+
+/** Each warning as `[name, tone, facts(impact)]`. Without facts for its words, it does not apply. */
+const WARNINGS = [
+  ['sent', 'danger', ({ sent }) => sent && { context: sent.action, age: formatAge(sent.sentAt) }],
+  [
+    'quorum',
+    'danger',
+    ({ losesQuorum, votes }) => losesQuorum && { ...votes, context: votes.known ? 'votes' : 'nodes' },
+  ],
+  [
+    'ceph',
+    'danger',
+    ({ ceph }) =>
+      ceph &&
+      ceph.status !== 'HEALTH_OK' && {
+        health: joinFacts(ceph.status, ...ceph.checks.map(({ message }) => message)),
+      },
+  ],
+  [
+    'tasks',
+    'warning',
+    ({ tasks, guestNames }) =>
+      tasks?.length > 0 && {
+        count: tasks.length,
+        list: tasks.map((task) => describeTask(task, guestNames)).join('\n'),
+      },
+  ],
+  ['tasksUnknown', 'warning', ({ tasks }) => !tasks && {}],
+  [
+    'shells',
+    'warning',
+    ({ shells }) =>
+      shells.length > 0 && {
+        count: shells.length,
+        list: [...new Set(shells.map(describeShell))].join('\n'),
+      },
+  ],
+  ['connected', 'warning', ({ isEntryNode }) => isEntryNode && {}],
+  ['maybeConnected', 'warning', ({ isEntryNode }) => isEntryNode === null && {}],
+];
+
+/** What to know before a node goes down, worst first, each as a Notice's props. */
+export const outageWarnings = (action, impact) =>
+  WARNINGS.flatMap(([name, tone, factsOf]) => {
+    const facts = factsOf(impact);
+    const words = (part) => t(`nodeActions.impact.${name}.${part}`, { context: action, ...facts });
+    return facts ? [{ tone, title: words('title'), message: words('message') }] : [];
+  });
