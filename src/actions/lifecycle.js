@@ -14,11 +14,14 @@ import { isInUse } from '@/src/domain/appLock';
 import { changeOf } from '@/src/domain/connection';
 import { dropServerData, queryClient } from '@/src/proxmox/queryClient';
 import { useAppLock } from '@/src/stores/appLock';
+import { forgetBulkPowerChecks } from '@/src/stores/bulkPowerChecks';
 import { useConnections } from '@/src/stores/connections';
 import { forgetConnectionStatus, setConnectionStatus } from '@/src/stores/connectionStatuses';
 import { forgetCpuTemperatures } from '@/src/stores/cpuTemperatures';
 import { forgetGuestStates } from '@/src/stores/freshGuestStates';
 import { forgetGuestActions } from '@/src/stores/guestActions';
+import { forgetGuestBatches } from '@/src/stores/guestBatches';
+import { forgetGuestRates } from '@/src/stores/guestRates';
 import { forgetHealthRecords } from '@/src/stores/healthRecords';
 import { forgetOutages } from '@/src/stores/nodeOutages';
 import { forgetResumablesOf } from '@/src/stores/resumableShells';
@@ -35,6 +38,9 @@ const showWhyItEnded = (connectionId, { error }) =>
 const FORGET_LOGIN = [
   closeShellsOf,
   forgetGuestActions,
+  forgetGuestBatches,
+  forgetGuestRates,
+  forgetBulkPowerChecks,
   forgetTasks,
   forgetGuestStates,
   forgetCpuTemperatures,

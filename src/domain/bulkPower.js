@@ -4,7 +4,16 @@ import { actionOfTask, managedByHa, suitsStatus } from './guestPower';
 const LIFTED_BY_STARTING = ['suspended', 'backup'];
 
 // What the user would least expect comes first.
-const SKIP_REASONS = ['ha', 'busy', 'locked', 'unknown', 'paused', 'running', 'stopped', 'template'];
+const SKIP_REASONS = [
+  'ha',
+  'busy',
+  'locked',
+  'unknown',
+  'paused',
+  'running',
+  'stopped',
+  'template',
+];
 
 function statusReason(action, { status }) {
   if (suitsStatus(action, status)) return null;
@@ -38,7 +47,9 @@ export function planBulkPower(action, node, { guests, templates }) {
 export const planSelection = (action, guests, isBusy) =>
   planOf(guests, (guest) => {
     if (isBusy(guest)) return 'busy';
-    return statusReason(action, guest) ?? (guest.lock && guest.lock !== 'suspended' ? 'locked' : null);
+    return (
+      statusReason(action, guest) ?? (guest.lock && guest.lock !== 'suspended' ? 'locked' : null)
+    );
   });
 
 /** The guests that a finished Start all or Stop all left as they were, with their own task's error. */
@@ -46,6 +57,8 @@ export const unchangedGuests = ({ action, vmids }, guests, tasks) =>
   vmids.flatMap((vmid) => {
     const guest = guests.find((each) => each.vmid === vmid);
     if (guest?.status === (action === 'startAll' ? 'running' : 'stopped')) return [];
-    const task = tasks.find((each) => each.vmid === vmid && each.outcome === 'failed' && actionOfTask(each));
+    const task = tasks.find(
+      (each) => each.vmid === vmid && each.outcome === 'failed' && actionOfTask(each),
+    );
     return [{ vmid, name: guest?.name, reason: task?.status }];
   });

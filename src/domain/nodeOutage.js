@@ -28,7 +28,9 @@ export function outageImpact(name, { resources: { nodes, guests }, cluster, vote
   const residents = guests.filter(({ node, status }) => node === name && status !== 'stopped');
   const count = (wanted) => residents.filter(({ status }) => status === wanted).length;
   const staying = nodes
-    .filter((node) => node.status === 'online' && node.name !== name && !leaving.includes(node.name))
+    .filter(
+      (node) => node.status === 'online' && node.name !== name && !leaving.includes(node.name),
+    )
     .map((node) => node.name);
   const counted = countVotes(nodes, staying, votes);
   const alone = nodes.length === 1;

@@ -22,6 +22,8 @@ async function askNode(client, guest) {
     uptime: figure('uptime'),
     netin: figure('netin'),
     netout: figure('netout'),
+    diskread: figure('diskread'),
+    diskwrite: figure('diskwrite'),
   };
 }
 

@@ -28,6 +28,7 @@ export const poolStatusKey = (node, name) => ['poolStatus', node, name];
 
 export const taskListKey = (node, filter) => ['taskList', node, filter];
 export const taskStatusKey = (upid) => ['taskStatus', upid];
+export const bulkPowerCheckKey = (upid) => ['bulkPowerCheck', upid];
 export const taskDetailKey = (upid) => ['taskDetail', upid];
 export const taskEndTimeKey = (upid) => ['taskEndTime', upid];
 export const earlierLogKey = (upid, end) => ['earlierLog', upid, end];

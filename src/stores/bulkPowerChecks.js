@@ -7,7 +7,9 @@ import { create } from 'zustand';
 export const useBulkPowerChecks = create(() => ({}));
 
 export const noteBulkPowerCheck = (connectionId, upid, check) =>
-  useBulkPowerChecks.setState((all) => ({ [connectionId]: { ...all[connectionId], [upid]: check } }));
+  useBulkPowerChecks.setState((all) => ({
+    [connectionId]: { ...all[connectionId], [upid]: check },
+  }));
 
 export const forgetBulkPowerChecks = (connectionId) =>
   useBulkPowerChecks.setState(({ [connectionId]: checks, ...others }) => others, true);

@@ -74,7 +74,7 @@ describe('Back up now', () => {
 
   test("does not take last night's task for a request that never arrived", async () => {
     await loseAnswer(9, { arrives: false });
-    expect(shown()).toContain("Can't reach the server");
+    expect(shown()).toContain('No answer came back');
   });
 
   test.each([

@@ -32,7 +32,11 @@ const nodeGuests = ({ world, user, params }) =>
 
 const interfacesOf = ({ vmid }) => [
   { name: 'lo', inet: '127.0.0.1/8', inet6: '::1/128' },
-  { name: 'eth0', inet: `10.20.${vmid >> 8}.${vmid & 255}/16`, inet6: `fe80::be24:11ff:fe5e:${vmid}/64` },
+  {
+    name: 'eth0',
+    inet: `10.20.${vmid >> 8}.${vmid & 255}/16`,
+    inet6: `fe80::be24:11ff:fe5e:${vmid}/64`,
+  },
 ];
 
 const containerInterfaces = ({ world, params }) => {
@@ -118,8 +122,17 @@ const needs = ['/vms/{vmid}', 'VM.Audit'];
 
 export const guestRoutes = [
   { on: 'GET /nodes/{node}/{type}', params: { full: {} }, answer: nodeGuests },
-  { on: 'GET /nodes/{node}/{type}/{vmid}/interfaces', since: 8, needs, answer: containerInterfaces },
-  { on: 'GET /nodes/{node}/qemu/{vmid}/agent/network-get-interfaces', since: 5, answer: agentInterfaces },
+  {
+    on: 'GET /nodes/{node}/{type}/{vmid}/interfaces',
+    since: 8,
+    needs,
+    answer: containerInterfaces,
+  },
+  {
+    on: 'GET /nodes/{node}/qemu/{vmid}/agent/network-get-interfaces',
+    since: 5,
+    answer: agentInterfaces,
+  },
   { on: 'GET /nodes/{node}/{type}/{vmid}/status/current', needs, answer: currentStatus },
   { on: 'GET /nodes/{node}/{type}/{vmid}/config', needs, params: { current: {} }, answer: config },
   {

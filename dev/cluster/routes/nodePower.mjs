@@ -90,7 +90,12 @@ const needs = ['/', 'Sys.Audit'];
 
 export const nodePowerRoutes = [
   { on: 'GET /cluster/config/nodes', needs, answer: corosyncNodes },
-  { on: 'GET /cluster/config/qdevice', since: 6, needs, answer: ({ world }) => world.qdevice ?? {} },
+  {
+    on: 'GET /cluster/config/qdevice',
+    since: 6,
+    needs,
+    answer: ({ world }) => world.qdevice ?? {},
+  },
   bulkRoute('startall', { force: {} }),
   bulkRoute('stopall'),
   {

@@ -4,6 +4,7 @@ import { clusterStatusKey, resourcesKey } from '@/src/proxmox/queryKeys';
 import { fetchResources } from '@/src/proxmox/resources';
 import { setConnectionStatus } from '@/src/stores/connectionStatuses';
 import { dropOldGuestStates } from '@/src/stores/freshGuestStates';
+import { noteGuestCounters } from '@/src/stores/guestRates';
 import { advanceOutages, noteClusterSilent } from '@/src/stores/nodeOutages';
 
 const offlineNodes = ({ nodes }) =>
@@ -25,6 +26,7 @@ export const resourcesQuery = {
 
   onData(connectionId, resources, before) {
     dropOldGuestStates(connectionId);
+    noteGuestCounters(connectionId, resources.guests);
     advanceOutages(connectionId, resources.nodes);
     // Slower polls must not go on saying what this reply has outdated.
     if (before?.error) retryFailedQueries(connectionId);

@@ -1,10 +1,10 @@
 import { clientFor } from '@/src/actions/server/clientFor';
-import { checkBulkPower } from './checkBulkPower';
 import { changeOf } from '@/src/domain/connection';
 import { sendBulkPower, sendNodePower } from '@/src/proxmox/nodePower';
 import { getConnection } from '@/src/stores/connections';
 import { beginOutage } from '@/src/stores/nodeOutages';
 import { hasPro } from '@/src/stores/pro';
+import { checkBulkPower } from './checkBulkPower';
 
 /**
  * The one way to a node action, and so the one place that asks for Pro.

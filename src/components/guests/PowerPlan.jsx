@@ -6,7 +6,9 @@ export default function PowerPlan({ plan: { touched, skipped }, title, tone }) {
   const { t } = useTranslation();
   return (
     <>
-      {touched.length > 0 && <GuestChips title={title} tone={tone} guests={touched} atFirst={100} />}
+      {touched.length > 0 && (
+        <GuestChips title={title} tone={tone} guests={touched} atFirst={100} />
+      )}
       {skipped.map(({ reason, guests }) => (
         <GuestChips
           key={reason}

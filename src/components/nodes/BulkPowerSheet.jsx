@@ -3,7 +3,15 @@ import PowerPlan from '@/src/components/guests/PowerPlan';
 import { ConfirmSheet, Notice } from '@/src/components/kit';
 import { planBulkPower } from '@/src/domain/bulkPower';
 
-export default function BulkPowerSheet({ node, action, snapshot, fallback, blocked, onRun, ...sheet }) {
+export default function BulkPowerSheet({
+  node,
+  action,
+  snapshot,
+  fallback,
+  blocked,
+  onRun,
+  ...sheet
+}) {
   const { t } = useTranslation();
   const plan = snapshot && planBulkPower(action, node.name, snapshot.resources);
   const touched = plan?.touched ?? [];

@@ -13,7 +13,8 @@ const WARNINGS = [
   [
     'quorum',
     'danger',
-    ({ losesQuorum, votes }) => losesQuorum && { ...votes, context: votes.known ? 'votes' : 'nodes' },
+    ({ losesQuorum, votes }) =>
+      losesQuorum && { ...votes, context: votes.known ? 'votes' : 'nodes' },
   ],
   [
     'ceph',

@@ -23,7 +23,8 @@ export function useNodeActions({ name, status }) {
     onSuccess({ locked, task, checked }, { action }) {
       checked?.then((unchanged) => {
         const count = unchanged?.length;
-        if (count > 0) showToast(joinFacts(name, t(`nodeActions.${action}.unchanged`, { count })), 'danger');
+        if (count > 0)
+          showToast(joinFacts(name, t(`nodeActions.${action}.unchanged`, { count })), 'danger');
       });
       if (!navigation.isFocused()) {
         if (!locked) showToast(joinFacts(name, describeOutcome(action)));

@@ -9,6 +9,7 @@ import {
   useAnnouncement,
   useShouldStack,
 } from '@/src/components/kit';
+import { useBulkPowerResult } from '@/src/components/nodes/useBulkPowerResult';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
 import { formatTime, joinFacts } from '@/src/domain/format';
 import { isRunning } from '@/src/domain/taskList';
@@ -29,7 +30,8 @@ export default function TaskSummary({ task, log, title, guestNames }) {
   const stopping = useStopTask(task.upid);
   const running = isRunning(task);
   const hasGuest = task.vmid in guestNames;
-  const { icon, tone, label } = describeOutcome(task);
+  const bulkPower = useBulkPowerResult(task);
+  const { icon, tone, label } = bulkPower.outcome ?? describeOutcome(task);
   useAnnouncement(label);
 
   return (
@@ -53,6 +55,7 @@ export default function TaskSummary({ task, log, title, guestNames }) {
           <FailureReason task={task} log={log} guestNames={guestNames} />
         )}
         {task.outcome === 'warning' && <Text>{t('tasks.detail.warned')}</Text>}
+        {bulkPower.details}
         {(running || hasGuest) && (
           <ButtonRow>
             {hasGuest && (

@@ -10,4 +10,3 @@ export function useEntryNodeOutage() {
     outages.find((each) => each.connectionId === connectionId && each.phase === 'silent'),
   );
 }
-

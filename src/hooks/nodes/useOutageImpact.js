@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 import { outageImpact } from '@/src/domain/nodeOutage';
+import { useResources } from '@/src/hooks/cluster/useResources';
 import { useConnectionId } from '@/src/hooks/connections/useConnection';
 import { useCephHealth } from '@/src/hooks/health/useCephHealth';
 import { useRunningShells, useShellsOf } from '@/src/hooks/terminal/useShellsOf';
@@ -11,9 +12,7 @@ function useShellsOn(connectionId, name) {
   const resumable = useRunningShells(connectionId).filter(({ node }) => node === name);
   const plain = useShellsOf(connectionId).tabs.filter(
     (tab) =>
-      isLive(tab) &&
-      tab.target.node === name &&
-      !resumable.some(({ id }) => id === tab.resumeId),
+      isLive(tab) && tab.target.node === name && !resumable.some(({ id }) => id === tab.resumeId),
   );
   return [...resumable, ...plain];
 }
@@ -25,13 +24,19 @@ export function useOutageImpact(name, snapshot) {
     useShallow((state) => state.outages.filter((each) => each.connectionId === connectionId)),
   );
   const shells = useShellsOn(connectionId, name);
-  const ceph = useCephHealth(snapshot?.resources);
+  const ceph = useCephHealth(useResources().data);
   if (!snapshot) return null;
   return {
-    ...outageImpact(name, snapshot, outages.map(({ node }) => node)),
+    ...outageImpact(
+      name,
+      snapshot,
+      outages.map(({ node }) => node),
+    ),
     sent: outages.find(({ node }) => node === name),
     tasks: snapshot.tasks,
-    guestNames: Object.fromEntries(snapshot.resources.guests.map((guest) => [guest.vmid, guest.name])),
+    guestNames: Object.fromEntries(
+      snapshot.resources.guests.map((guest) => [guest.vmid, guest.name]),
+    ),
     shells,
     ceph,
   };

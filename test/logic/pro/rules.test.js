@@ -79,9 +79,12 @@ describe('taking node a down', () => {
     ['ab', { a: 1, b: 1 }, { connected: true, votes: 1 }, false],
     ['ab', { a: 1, b: 1 }, { connected: false, votes: 1 }, true],
     ['abC', { a: 1, b: 1, C: 1 }, { connected: true, votes: 2 }, false],
-  ])('among %s with votes %j and QDevice %j loses quorum: %s', (members, byNode, qdevice, loses) => {
-    expect(impact(members, undefined, [], { byNode, qdevice }).losesQuorum).toBe(loses);
-  });
+  ])(
+    'among %s with votes %j and QDevice %j loses quorum: %s',
+    (members, byNode, qdevice, loses) => {
+      expect(impact(members, undefined, [], { byNode, qdevice }).losesQuorum).toBe(loses);
+    },
+  );
 
   test('counts a node already told to go down as gone, and lost quorum as lost', () => {
     expect(impact('abc', { quorate: true }, ['b']).losesQuorum).toBe(true);
