@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { focusManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 const settledStates = new WeakMap();
 
@@ -15,8 +15,12 @@ function onSettled(data, error, query) {
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({ onSettled }),
   defaultOptions: {
-    // A failure shows at once, with Retry; the next poll is the automatic second try.
-    queries: { retry: false },
+    queries: {
+      // A failure shows at once, with Retry; the next poll is the automatic second try.
+      retry: false,
+      // Not in the background or behind the app lock. Returning to the app reads them again.
+      refetchOnReconnect: () => focusManager.isFocused(),
+    },
     // The default would hold a write while offline and send it later, unasked.
     mutations: { networkMode: 'always' },
   },

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
 import * as authentication from 'expo-local-authentication';
 import * as capture from 'expo-screen-capture';
@@ -190,6 +191,17 @@ describe('on return', () => {
     await answerPrompt();
     await dashboard();
     expect(signIns(standIn)).toHaveLength(2);
+  });
+
+  test('the start screen checks no server before the unlock, even on a new network', async () => {
+    const { requests } = await launch();
+    await answerPrompt();
+    await waitFor(() => expect(requests).toHaveLength(1));
+    await goAway(60);
+    for (const online of [false, true]) await act(async () => onlineManager.setOnline(online));
+    expect(requests).toHaveLength(1);
+    await answerPrompt();
+    await waitFor(() => expect(requests).toHaveLength(2));
   });
 
   test('a long trip to the authenticator app loses nothing', async () => {

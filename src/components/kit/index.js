@@ -20,6 +20,7 @@ export { default as Input } from './Input';
 export { default as JumpToBottom } from './JumpToBottom';
 export { default as OpenUrlSheet } from './OpenUrlSheet';
 export { default as ListBody } from './ListBody';
+export { default as Logo } from './Logo';
 export { default as Mark } from './Mark';
 export { default as MenuSheet } from './MenuSheet';
 export { default as Meter } from './Meter';
