@@ -111,6 +111,13 @@ describe('at a shell prompt', () => {
 });
 
 describe.each(['-- INSERT --', '^X Exit'])('in the editor that shows "%s"', (lastRow) => {
+  test('the first key is guessed', () => {
+    const screen = atKnownPrompt();
+    screen.exchange('vi\r', `vi${ACCEPTED}\x1b[?1049h${READING}\x1b[6H${lastRow}\x1b[H`);
+    screen.type('a');
+    expect(screen.row()).toBe('a|');
+  });
+
   test('guessing goes on once Enter is answered', () => {
     const screen = inEditor(lastRow);
     screen.exchange('\r', '\x1b[2H');

@@ -138,6 +138,17 @@ test('a password is not shown when typed ahead for a command in vim', () => {
   expect(screen.guessed()).toBe('');
 });
 
+test('a password is not shown on the screen of an editor whose ssh connection broke', () => {
+  const screen = inEditor();
+  screen.output(`\r\n${NEXT_PROMPT}`);
+  screen.exchange('sudo ls\r', 'sudo ls\r\n');
+  screen.type('SECRET');
+  expect(screen.guessed()).toBe('');
+  screen.output('\x1b[?2004l\r');
+  screen.type('SECRET');
+  expect(screen.guessed()).toBe('');
+});
+
 test('a password is not shown in the tmux pane above an editor', () => {
   const screen = inEditor();
   screen.output(`\x1b[4H${'─'.repeat(40)}\x1b[H➜ `);

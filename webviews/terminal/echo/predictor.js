@@ -55,8 +55,9 @@ export function createPredictor(terminal, now = () => performance.now()) {
 
   function enterLine() {
     doubt();
-    const atEmptyPrompt = line?.bracketedPaste && !line.inEditor && line.head === line.prompt;
-    if (atEmptyPrompt && earlierEcho()?.bracketedPaste && !mayBeAhead) lettersEchoed = 1;
+    if (!line?.bracketedPaste || mayBeAhead) return;
+    const atKnownPrompt = line.head === line.prompt && earlierEcho()?.bracketedPaste;
+    if (line.inEditor || atKnownPrompt) lettersEchoed = 1;
   }
 
   /** An echo proves less if keys before it had none, above all an Enter. */
