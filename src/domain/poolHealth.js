@@ -34,13 +34,20 @@ export function poolConcerns({ state, dataErrors, scan, groups = [] }) {
   ].filter(Boolean);
 }
 
-/** The disk that a member of a pool lives on, if its path tells. */
-export function diskOfMember({ name, state }, disks) {
+/** The disk that a member of a pool lives on, if its path tells. A lost member has a note "was PATH". */
+export function diskOfMember({ name, state, note }, disks) {
+  const path = /\bwas (\/\S+)/.exec(note)?.[1] ?? name;
   // The /dev name of a device that dropped out may have gone to another disk since.
   const device =
-    ['ONLINE', 'DEGRADED'].includes(state) && name.replace(/(\d)p\d+$|(d[a-z]+)\d+$/, '$1$2');
-  const link = name.replace(/(_\d)?(-part\d+)?$/, '');
+    ['ONLINE', 'DEGRADED'].includes(state) && path.replace(/(\d)p\d+$|(d[a-z]+)\d+$/, '$1$2');
+  const id = path.replace(/(_\d)?(-part\d+)?$/, '');
+  const worldwideName = /\b(?:wwn-0x|scsi-3|nvme-eui\.)([\da-f]{16,})$/.exec(id)?.[1];
   return disks.find(
-    ({ devpath, serial }) => devpath === device || (serial && link.endsWith(`_${serial}`)),
+    ({ devpath, serial, wwn }) =>
+      devpath === device ||
+      (serial && id.endsWith(`_${serial}`)) ||
+      (worldwideName && wwn?.endsWith(worldwideName)),
   );
 }
+
+export const hasErrorCounts = ({ members }) => errorConcerns(members).length > 0;

@@ -4,6 +4,16 @@ import { asNumber, asText, expectRows } from './fields';
 
 const TYPES = ['hdd', 'ssd', 'nvme', 'usb'];
 
+const DRIVE_MAKERS = /^(ATA|SEAGATE|HGST|HITACHI|TOSHIBA|WDC?|SAMSUNG|KIOXIA|MICRON|SANDISK)$/i;
+
+/** A RAID volume, a virtual disk or a disk behind a USB bridge may never have given a report. */
+const hasSmart = ({ type, vendor, model }) =>
+  type === 'hdd' ||
+  type === 'nvme' ||
+  (type !== 'usb' &&
+    DRIVE_MAKERS.test(asText(vendor)) &&
+    !/VD$|RAID|VBOX|Virtual/i.test(asText(model)));
+
 const known = (value) => (value === 'unknown' ? null : asText(value));
 
 function readDisk(row) {
@@ -15,6 +25,8 @@ function readDisk(row) {
     devpath,
     model: known(row.model)?.replaceAll('_', ' ') ?? null,
     serial: known(row.serial),
+    wwn: known(row.wwn),
+    hasSmart: hasSmart({ ...row, type }),
     size: asNumber(row.size),
     type: TYPES.includes(type) ? type : null,
     usedFor: osd >= 0 ? `Ceph osd.${osd}` : asText(row.used),

@@ -1,5 +1,6 @@
 import { apiPath } from './apiPath';
 import { asNumber, asRows, asText, expectRecord } from './fields';
+import { wearOf } from './smartWear';
 
 // What an attribute or a line measures, best source first. Makers reuse ids, so names decide.
 const ATTRIBUTE_MEASURES = [
@@ -10,15 +11,11 @@ const ATTRIBUTE_MEASURES = [
   ['pending', /^197 Current_Pending_Sector/],
   ['uncorrectable', /^198 Offline_Uncorrectable/],
   ['mediaErrors', /^187 .*Uncorrect/],
-  // WD's 230 has this name too, but counts up on some firmware and down on others.
-  ['wear', /^(?!230 )\d+ Media_Wearout_Indicator/],
-  ['wear', / SSD_Life_Left/],
-  ['wear', / Wear_Leveling_Count/],
-  ['wear', /Life(time)?_(Left|Remain|Used)|Remaining_Life/],
 ];
 
 const LINE_MEASURES = [
   ['temperature', /^(Current Drive )?Temperature$/],
+  ['tripTemperature', /^Drive Trip Temperature$/],
   ['hours', /^(Power On Hours|number of hours powered up|Accumulated power on time)/],
   ['criticalWarning', /^Critical Warning$/],
   ['reallocated', /^Elements in grown defect list$/],
@@ -34,35 +31,51 @@ function measureOf(name, measures) {
 const leadingNumber = (text) =>
   asNumber(/^(0x[\da-f]+|\d[\d,]*)/i.exec(text ?? '')?.[0].replaceAll(',', ''));
 
+// Without a sensor a disk reports 0 or 128 °C. Some count their hours in minutes, or from 894,794.
+const TEMPERATURES = [1, 119];
+const POSSIBLE = { temperature: TEMPERATURES, tripTemperature: TEMPERATURES, hours: [0, 175_000] };
+// An ATA attribute's 48 bits can hold three counters, and then read as one huge number.
+const ONE_COUNTER = [0, 0xffff];
+
+function amountOf(raw, measure, otherwise = [0, Infinity]) {
+  const [least, most] = POSSIBLE[measure] ?? otherwise;
+  const amount = leadingNumber(raw);
+  return amount >= least && amount <= most ? amount : null;
+}
+
 function failureOf(mark) {
   if (!mark || mark === '-') return null;
   return /past/i.test(mark) ? 'past' : 'now';
 }
 
-// A wear attribute's value is the percentage of life left, and its raw figure the maker's own.
-const wearOf = (value) => (value !== null && value <= 100 ? 100 - value : null);
-
 function readAttribute(row) {
-  const [id, name, raw] = [row.id, row.name, row.raw].map(asText);
-  const value = asNumber(row.normalized ?? row.value);
-  const meaning = measureOf(`${id} ${name}`, ATTRIBUTE_MEASURES);
+  const [id, name, raw, flags] = [row.id, row.name, row.raw, row.flags].map(asText);
+  const [value, worst, threshold] = [row.normalized ?? row.value, row.worst, row.threshold].map(
+    asNumber,
+  );
+  const wear = wearOf({ id, name, flags, value, worst, threshold, count: leadingNumber(raw) });
+  const meaning =
+    wear === null
+      ? measureOf(`${id} ${name}`, ATTRIBUTE_MEASURES)
+      : { measure: 'wear', rank: -wear };
   return {
     id,
     name: name.replaceAll('_', ' '),
     value,
-    worst: asNumber(row.worst),
-    threshold: asNumber(row.threshold),
+    worst,
+    threshold,
     raw,
     failed: failureOf(asText(row.fail)),
     ...meaning,
-    amount: meaning.measure === 'wear' ? wearOf(value) : leadingNumber(raw),
+    amount: wear ?? amountOf(raw, meaning.measure, ONE_COUNTER),
   };
 }
 
 function readLine(line) {
   const [name, ...rest] = line.replace('hours:minutes ', 'hours:minutes: ').split(/: | = /);
   const raw = asText(rest.join(': '));
-  return { name, raw, ...measureOf(name, LINE_MEASURES), amount: leadingNumber(raw) };
+  const meaning = measureOf(name, LINE_MEASURES);
+  return { name, raw, ...meaning, amount: amountOf(raw, meaning.measure) };
 }
 
 const readLines = (text) =>
@@ -78,13 +91,21 @@ function verdictOf(health) {
   return !health || health.startsWith('UNKNOWN') ? 'unknown' : 'failed';
 }
 
+/** From 9.1 a disk that does not answer is UNKNOWN. Before, it was an error. */
+function asUnknownIfProbeFailed(error) {
+  if (error.kind !== 'server' || !/S\.M\.A\.R\.T|block device/.test(error.detail)) throw error;
+  return {};
+}
+
 /**
  * Wakes the disk. ATA disks give `attributes`; NVMe and SAS disks give `lines`.
- * An entry of either that is understood has a `measure` and its `amount`.
+ * An entry of either that is understood has a `measure`, and its `amount` if that is believable.
  */
 export async function fetchSmart(client, node, devpath) {
   const reply = expectRecord(
-    await client.get(apiPath`/nodes/${node}/disks/smart`, { disk: devpath }),
+    await client
+      .get(apiPath`/nodes/${node}/disks/smart`, { disk: devpath })
+      .catch(asUnknownIfProbeFailed),
   );
   const attributes = asRows(reply.attributes)
     .filter(({ name }) => asText(name))
@@ -100,8 +121,8 @@ export async function fetchSmart(client, node, devpath) {
   return {
     health,
     verdict: verdictOf(health),
-    // A disk without a sensor may report 0.
-    tempC: amountsOf('temperature').find((celsius) => celsius > 0 && celsius < 150) ?? null,
+    tempC: amountsOf('temperature')[0] ?? null,
+    tripTempC: amountsOf('tripTemperature')[0] ?? null,
     hours: amountsOf('hours')[0] ?? null,
     wearPercent: amountsOf('wear')[0] ?? null,
     attributes,

@@ -27,7 +27,14 @@ export default function DiskScreen({ route }) {
     >
       <ScrollBody onRefresh={refresh}>
         <QueryView query={report} needs="Sys.Audit">
-          {(smart) => <DiskVerdict devpath={devpath} smart={smart} readAt={report.dataUpdatedAt} />}
+          {(smart) => (
+            <DiskVerdict
+              devpath={devpath}
+              disk={disk}
+              smart={smart}
+              readAt={report.dataUpdatedAt}
+            />
+          )}
         </QueryView>
         {disk && <DiskFacts disk={disk} />}
         {!disks.data && report.isSuccess && <QueryFallback query={disks} needs="Sys.Audit" />}

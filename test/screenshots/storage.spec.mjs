@@ -5,7 +5,7 @@ import { openStorage, rowNamed, startResilver } from '../support/storage.mjs';
 test('a node with a failing disk', async ({ page, startCluster, enter, shoot }) => {
   await enter(await startCluster());
   await openStorage(page, 'borealis');
-  await expect(text(page, 'PASSED')).toHaveCount(4);
+  await expect(text(page, 'PASSED')).toHaveCount(2);
   await shoot('storage-trouble');
   await text(page, /^Backup Server/).scrollIntoViewIfNeeded();
   await shoot('storage-volumes');
@@ -15,6 +15,22 @@ test('a node with a failing disk', async ({ page, startCluster, enter, shoot }) 
   await shoot('storage-disk-failing');
   await text(page, 'UDMA CRC Error Count').scrollIntoViewIfNeeded();
   await shoot('storage-disk-attributes');
+});
+
+test('a hot disk and a silent one', async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  const [, hot, silent] = hardwareOf(cluster.world, 'atlas').disks;
+  hot.tempC = 68;
+  silent.silent = true;
+  await enter(cluster);
+  await openStorage(page, 'atlas');
+  await rowNamed(page, /^\/dev\/sdb No answer/).waitFor();
+  await shoot('storage-hot-and-silent');
+  await rowNamed(page, /^\/dev\/sda Too hot/).tap();
+  await shoot('storage-disk-hot');
+  await tap(page, 'Back');
+  await rowNamed(page, /^\/dev\/sdb No answer/).tap();
+  await shoot('storage-disk-silent');
 });
 
 test('a healthy node, and a bad night', async ({ page, context, startCluster, enter, shoot }) => {

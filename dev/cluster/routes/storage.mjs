@@ -1,3 +1,4 @@
+import { can } from '../accounts.mjs';
 import { ApiFailure } from '../ApiFailure.mjs';
 import { hardwareOf } from '../storage/hardware.mjs';
 import { poolState, poolStatus } from '../storage/poolStatus.mjs';
@@ -5,19 +6,26 @@ import { smartReport } from '../storage/smartReports.mjs';
 import { GiB } from '../units.mjs';
 
 const listDisks = ({ disks }, { world }) =>
-  disks.map(({ devpath, model, serial, size, type, used }) => ({
+  disks.map(({ devpath, model, serial, wwn, size, type, used, report }) => ({
     devpath,
     model,
     serial,
     size,
     used,
     type: type === 'nvme' && world.pve < 6 ? 'ssd' : type,
-    vendor: 'unknown',
+    wwn,
+    vendor: { ata: 'ATA     ', sas: 'SEAGATE ' }[report] ?? 'unknown',
     gpt: 1,
     osdid: -1,
     health: 'UNKNOWN',
     wearout: 'N/A',
   }));
+
+/** This refusal names no privilege. */
+function listDisksIfAllowed(hardware, call) {
+  if (!can(call.user, 'Sys.Audit')) throw new ApiFailure(403, 'Permission check failed');
+  return listDisks(hardware, call);
+}
 
 function smart({ disks }, { world, params }) {
   const disk = disks.find(({ devpath }) => devpath === params.disk);
@@ -77,7 +85,7 @@ const route = (path, answer, more) => ({
 });
 
 export const storageRoutes = [
-  route('list', listDisks, { params: { skipsmart: { since: 5 } } }),
+  route('list', listDisksIfAllowed, { needs: undefined, params: { skipsmart: { since: 5 } } }),
   route('smart', smart, { params: { disk: { required: true } } }),
   route('lvm', volumeGroups, { since: 5 }),
   route('lvmthin', thinPools, { since: 5 }),

@@ -47,6 +47,7 @@ function makeHardware({ name, seed }) {
   const disks = Object.entries(DISKS[name] ?? RACK_DISKS).map(([device, disk], index) => ({
     ...disk,
     devpath: `/dev/${device}`,
+    wwn: `0x5000c500${hex8(Math.floor(noise(seed, index) * 2 ** 32)).toLowerCase()}`,
     serial: `${disk.model[0]}K${hex8(Math.floor(noise(seed, index) * 2 ** 32))}`,
   }));
   const devices = disks

@@ -70,7 +70,7 @@ const sas = ({ tempC, hours, reallocated = 0 }) => ({
 });
 
 export function smartReport(disk, pve) {
-  if (disk.report) return { ata, nvme, sas }[disk.report](disk, pve);
+  if (disk.report && !disk.silent) return { ata, nvme, sas }[disk.report](disk, pve);
   if (pve >= 9) return { health: 'UNKNOWN' };
   throw new ApiFailure(500, 'Error getting S.M.A.R.T. data: Exit code: 1');
 }

@@ -9,12 +9,12 @@ import { useSettings } from '@/src/stores/settings';
 import { explainConcerns, healthLook } from './diskWords';
 import Vitals from './Vitals';
 
-export default function DiskVerdict({ devpath, smart, readAt }) {
+export default function DiskVerdict({ devpath, disk, smart, readAt }) {
   const { t } = useTranslation();
   const unit = useSettings(({ tempUnit }) => tempUnit);
   const age = formatAge(readAt, useNow());
   const { tempC, hours, wearPercent } = smart;
-  const concerns = diskConcerns(smart);
+  const concerns = diskConcerns(smart, disk);
   const { label, tone } = healthLook(smart, concerns);
   const wear = fractionOf(wearPercent, 100);
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, RowGroup, Section, Text } from '@/src/components/kit';
 import { formatBytes, formatPercent, NO_VALUE } from '@/src/domain/format';
-import { diskOfMember, poolConcerns, stateTone } from '@/src/domain/poolHealth';
+import { diskOfMember, hasErrorCounts, poolConcerns, stateTone } from '@/src/domain/poolHealth';
 import { fractionOf } from '@/src/domain/usage';
 import { useDisks } from '@/src/hooks/storage/useDisks';
 import { usePools } from '@/src/hooks/storage/usePools';
@@ -56,6 +56,9 @@ export default function PoolDetail({ node, name, status }) {
               />
             ))}
           </RowGroup>
+          {hasErrorCounts({ members }) && (
+            <Notice tone="muted" message={t('storage.zfs.lostUnit', { name })} />
+          )}
         </Section>
       ))}
       {ownWords ? (

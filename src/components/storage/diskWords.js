@@ -1,26 +1,29 @@
-import { t } from '@/src/strings';
+import { isHeat } from '@/src/domain/diskHealth';
+import { t, wordFor } from '@/src/strings';
 
 export const diskTypeName = (type) => type && t(`storage.disks.types.${type}`);
 
 export const describeDiskConcern = ({ kind, name, count }) =>
   t(`storage.smart.concerns.${kind}`, { name, count });
 
-/** A disk's own verdict as a `label`, whose `tone` is good only when nothing speaks against it. */
-export function healthLook({ verdict, health }, concerns) {
-  const passed = verdict === 'passed';
-  return {
-    label: passed ? health : t(`storage.disks.verdicts.${verdict}`),
-    tone: concerns[0]?.tone ?? (passed ? 'good' : 'muted'),
-  };
+/** Quorate's verdict as a `label` and a `tone`. With nothing against it, that is the disk's own word. */
+export function healthLook({ verdict, health }, [worst]) {
+  if (worst) {
+    const byTone = t(`storage.disks.verdicts.${worst.tone}`);
+    return { label: wordFor('storage.disks.verdicts', worst.kind, byTone), tone: worst.tone };
+  }
+  return verdict === 'passed'
+    ? { label: health, tone: 'good' }
+    : { label: t(`storage.disks.verdicts.${verdict}`), tone: 'muted' };
 }
 
 /** Every concern on a line of its own, then what to do about them. */
 export function explainConcerns({ verdict, health }, concerns) {
-  const lines = concerns.map(describeDiskConcern);
+  const [worst] = concerns;
   const caveats = { passed: 'storage.smart.stillPasses', failed: 'storage.smart.ownWords' };
   const advice = [
-    t(`storage.smart.advice.${concerns[0].tone}`),
-    caveats[verdict] && t(caveats[verdict], { health }),
+    wordFor('storage.smart.advice', worst.kind, t(`storage.smart.advice.${worst.tone}`)),
+    caveats[verdict] && !isHeat(worst) && t(caveats[verdict], { health }),
   ];
-  return [...lines, '', advice.filter(Boolean).join(' ')].join('\n');
+  return [...concerns.map(describeDiskConcern), '', advice.filter(Boolean).join(' ')].join('\n');
 }

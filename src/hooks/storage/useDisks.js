@@ -32,5 +32,5 @@ export const useDiskReports = (node, disks) =>
   useBackgroundReads(disks, ({ devpath }) => smartOf(node, devpath)).map(({ data, ...disk }) => ({
     ...disk,
     smart: data,
-    concerns: data ? diskConcerns(data) : [],
+    concerns: data ? diskConcerns(data, disk) : [],
   }));

@@ -63,12 +63,18 @@ test.each([
   ['/dev/nvme0n1p3', 'ONLINE', '/dev/nvme0n1'],
   ['/dev/disk/by-id/ata-Model_S1-part1', 'FAULTED', '/dev/sda'],
   ['/dev/disk/by-id/nvme-Model_S12_1-part3', 'ONLINE', '/dev/nvme0n1'],
-])('the member %s (%s) is on %s', (name, state, devpath) => {
+  ['/dev/disk/by-id/wwn-0x5000c500a1b2c3d4-part1', 'FAULTED', '/dev/sda'],
+  ['/dev/disk/by-id/scsi-35000c500a1b2c3d4-part1', 'FAULTED', '/dev/sda'],
+  ['/dev/disk/by-id/nvme-eui.0025385b01407a1c-part3', 'FAULTED', '/dev/nvme0n1'],
+  ['9134471820563301122 was /dev/disk/by-id/ata-Model_S1-part1', 'UNAVAIL', '/dev/sda'],
+  ['9134471820563301122 was /dev/sda1', 'UNAVAIL', undefined],
+])('the member %s (%s) is on %s', (line, state, devpath) => {
+  const [name, note] = line.split(/ (.*)/);
   const disks = [
-    { devpath: '/dev/sda', serial: 'S1' },
-    { devpath: '/dev/nvme0n1', serial: 'S12' },
+    { devpath: '/dev/sda', serial: 'S1', wwn: '0x5000c500a1b2c3d4' },
+    { devpath: '/dev/nvme0n1', serial: 'S12', wwn: 'eui.0025385b01407a1c' },
   ];
-  expect(diskOfMember({ name, state }, disks)?.devpath).toBe(devpath);
+  expect(diskOfMember({ name, state, note }, disks)?.devpath).toBe(devpath);
 });
 
 test('a full thin pool is reported once, and a storage that is switched off not at all', async () => {
