@@ -10,7 +10,10 @@ import { useHealth } from '@/src/hooks/health/useHealth';
 import { space } from '@/src/theme';
 import ClusterOverview from './ClusterOverview';
 
-const DRAW_AHEAD = 250;
+const DRAW_AHEAD = 120;
+
+// Until it has measured its header, FlashList would draw enough rows to fill the whole screen.
+const ROWS_IN_FIRST_FRAME = 6;
 
 const keyOf = ({ vmid, name }) => String(vmid ?? name);
 
@@ -22,6 +25,7 @@ export default function DashboardList({ resources, status, onRefresh }) {
   const [, setHeaderHeight] = useState(0);
   const { nodes, guests } = resources.data;
   const single = nodes.length === 1 ? nodes[0] : null;
+  const rows = single ? guests : nodes;
   const stale = resources.isError;
   const cached = report.facts ? nodesFullOfCache(report.facts).join() : '';
 
@@ -40,7 +44,7 @@ export default function DashboardList({ resources, status, onRefresh }) {
 
   return (
     <ListBody
-      data={single ? guests : nodes}
+      data={report.facts ? rows : rows.slice(0, ROWS_IN_FIRST_FRAME)}
       keyExtractor={keyOf}
       drawDistance={DRAW_AHEAD}
       renderRow={renderRow}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { watchFacts } from '@/src/actions/health/watchFacts';
 import { useConnectionId } from '@/src/hooks/connections/useConnection';
 
@@ -9,10 +9,11 @@ import { useConnectionId } from '@/src/hooks/connections/useConnection';
  */
 export function useFacts(sources, given) {
   const connectionId = useConnectionId();
-  const focused = useIsFocused();
+  const hasPainted = useDeferredValue(true, false);
+  const active = useIsFocused() && hasPainted;
   const [gathered, setGathered] = useState(null);
   const [watcher] = useState(() => watchFacts(connectionId, sources, setGathered));
   useEffect(() => watcher.update(given), [watcher, given]);
-  useEffect(() => (focused ? watcher.start() : undefined), [watcher, focused]);
+  useEffect(() => (active ? watcher.start() : undefined), [watcher, active]);
   return gathered;
 }
