@@ -11,7 +11,7 @@ const NEXT_PHASE = {
   inactive: { active: 'open', background: 'away' },
   // Android can launch the app again without restarting its JavaScript.
   away: { active: 'open', lock: 'prompting', launchOpen: 'open', launchLocked: 'lockedAway' },
-  prompting: { confirmed: 'open', refused: 'locked' },
+  prompting: { confirmed: 'open', confirmedAway: 'away', refused: 'locked' },
   locked: { prompt: 'prompting', background: 'lockedAway' },
   lockedAway: { active: 'prompting', prompt: 'prompting' },
 };

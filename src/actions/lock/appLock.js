@@ -47,9 +47,9 @@ async function askOwner() {
   return services.screenLock.prompt(t('lock.prompt')).catch(() => 'failed');
 }
 
-function leave(graceMs = 0) {
+function leave(event = 'background', graceMs = 0) {
   if (getPhase() !== 'away') departure = { ...readClocks(), graceMs };
-  send('background');
+  send(event);
 }
 
 /** Shows the phone's prompt. A new call replaces one that has not been answered. */
@@ -61,8 +61,9 @@ export async function unlock() {
   if (prompt !== latestPrompt) return;
 
   useAppLock.setState({ answer });
-  send(answer === 'confirmed' ? 'confirmed' : 'refused');
-  if (answer === 'confirmed' && getAppState() === 'background') leave(RETURN_FROM_PROMPT_MS);
+  if (answer !== 'confirmed') send('refused');
+  else if (getAppState() === 'background') leave('confirmedAway', RETURN_FROM_PROMPT_MS);
+  else send('confirmed');
 }
 
 function wasAwayTooLong() {
