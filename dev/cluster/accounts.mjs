@@ -10,6 +10,8 @@ const ADMINISTRATOR = [
   'Sys.Modify',
   'Sys.PowerMgmt',
   'VM.Console',
+  'VM.Monitor',
+  'VM.GuestAgent.Audit',
   'VM.PowerMgmt',
   'VM.Backup',
   'Datastore.Allocate',

@@ -63,6 +63,9 @@ export function answerRequest({ world, accounts }, request) {
     const node = world.node(params.node);
     if (!node) throw new ApiFailure(500, `hostname lookup '${params.node}' failed`);
     if (!node.online) throw new ApiFailure(595, 'No route to host');
+    // pveproxy hands such requests to pvedaemon, so a standalone node can answer 595 too.
+    if (node.daemonDown && (request.method !== 'GET' || /\/(rrddata|storage)$/.test(route.on)))
+      throw new ApiFailure(595, 'Connection refused');
     // A node checks a forwarded ticket again, by its own clock.
     if (node.clockBehind && !grant.account.secret)
       throw new ApiFailure(401, 'permission denied - invalid PVE ticket');

@@ -19,23 +19,23 @@ export const guestUsage = ({ seed, load, maxmem, maxdisk, diskShare, type, statu
   disk: type === 'lxc' ? Math.round(maxdisk * (diskShare ?? 0.2 + noise(seed, 2) * 0.5)) : 0,
 });
 
-export const guestRates = ({ seed, load }, time) => ({
-  netin: traffic(seed + 2, time, load * 6e6),
-  netout: traffic(seed + 3, time, load * 2e6),
-  diskread: traffic(seed + 4, time, load * 3e6),
-  diskwrite: traffic(seed + 5, time, load * 5e6),
-});
+const BYTES_PER_SECOND = { netin: 6e6, netout: 2e6, diskread: 3e6, diskwrite: 5e6 };
 
-export function guestCounters({ load, bootedAt }, time) {
-  const uptime = Math.max(1, time - bootedAt);
-  const total = (rate) => Math.round(uptime * load * rate);
-  return {
-    uptime,
-    netin: total(6e6),
-    netout: total(2e6),
-    diskread: total(3e6),
-    diskwrite: total(5e6),
-  };
+/** Maps each of a guest's usual rates. The guest that loads the disks is not the one with most CPU. */
+const mapRates = ({ seed, load, rates }, change) =>
+  Object.fromEntries(
+    Object.entries(BYTES_PER_SECOND).map(([name, rate], index) => [
+      name,
+      change(rates?.[name] ?? rate * load * (0.1 + 4 * noise(seed, index + 3) ** 3), index),
+    ]),
+  );
+
+export const guestRates = (guest, time) =>
+  mapRates(guest, (rate, index) => traffic(guest.seed + 2 + index, time, rate));
+
+export function guestCounters(guest, time) {
+  const uptime = Math.max(1, time - guest.bootedAt);
+  return { uptime, ...mapRates(guest, (rate) => Math.round(uptime * rate)) };
 }
 
 const SPANS = { hour: HOUR, day: DAY, week: 7 * DAY, month: 30 * DAY, year: 365 * DAY };

@@ -1,4 +1,4 @@
-import { searchWords } from './guestList';
+import { searchWords } from './guestSearch';
 import { plainText } from './plainText';
 
 export const BACKUP_MODES = ['snapshot', 'suspend', 'stop'];

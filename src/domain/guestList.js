@@ -1,55 +1,53 @@
+import { totalRate } from './guestRates';
+import { searchEntry, searchGuests } from './guestSearch';
 import { naturalKey } from './naturalKey';
-import { plainText } from './plainText';
 
 const filters = {
   all: () => true,
   vms: ({ type }) => type === 'qemu',
   containers: ({ type }) => type === 'lxc',
-  running: ({ status }) => status === 'running',
+  // A paused or halted VM is still on, and holds its memory.
+  running: ({ status }) => status !== 'stopped' && status !== 'unknown',
   stopped: ({ status }) => status === 'stopped',
 };
+
+export const coresUsed = ({ cpu, maxcpu }) => (cpu === null ? null : cpu * (maxcpu ?? 1));
+
+const largestFirst = (figure) => -(figure ?? -1);
 
 const sortKeys = {
   id: ({ vmid }) => vmid,
   name: ({ name }) => naturalKey(name),
-  cpu: ({ cpu }) => -(cpu ?? -1),
-  ram: ({ mem }) => -(mem ?? -1),
+  cpu: (guest) => largestFirst(coresUsed(guest)),
+  ram: ({ mem }) => largestFirst(mem),
+  disk: ({ rates }) => largestFirst(totalRate(rates, 'disk')),
+  network: ({ rates }) => largestFirst(totalRate(rates, 'network')),
 };
 
 export const GUEST_FILTERS = Object.keys(filters);
 export const GUEST_SORTS = Object.keys(sortKeys);
 
-/** The guests in order and ready to search, so that a keystroke need only pick among them. */
-export const indexGuests = (guests, sort) =>
+/** The guests that pass the filter, sorted and ready to search. A keystroke only picks among them. */
+export const indexGuests = (guests, sort, filter) =>
   guests
-    .map((guest) => ({
-      guest,
-      key: sortKeys[sort](guest),
-      text: `${guest.vmid} ${guest.name} ${guest.tags.join(' ')}`.toLowerCase(),
-    }))
-    .sort((a, b) => (a.key > b.key) - (a.key < b.key) || a.guest.vmid - b.guest.vmid);
+    .filter(filters[filter])
+    .map((guest) => ({ key: sortKeys[sort](guest), guest }))
+    .sort((a, b) => (a.key > b.key) - (a.key < b.key) || a.guest.vmid - b.guest.vmid)
+    .map(({ guest }) => searchEntry(guest));
 
-// An ID as alerts and logs write it: "VM 104", "ct101", "qemu/104", "#104".
-const ID_LABEL = /(?:^(?:vm|ct|qemu|lxc)[\s:/#]*|#)(?=\d{3})/;
+export const findGuests = (index, search) => searchGuests(index, search).map(({ guest }) => guest);
 
-export const searchWords = (search) =>
-  plainText(search)
-    .toLowerCase()
-    .replace(ID_LABEL, '')
-    .split(/[.:]?(?:[\s,;()'"`]+|$)/);
+const GONE = {
+  status: 'gone',
+  cpu: null,
+  mem: null,
+  uptime: null,
+  rates: null,
+  lock: null,
+  haState: null,
+};
 
-/** The guests that pass the filter and have every word of the search in their name, ID or tags. */
-export function findGuests(index, { filter, search }) {
-  const words = searchWords(search).filter(Boolean);
-  const passes = filters[filter];
-  return index
-    .filter(({ guest, text }) => passes(guest) && words.every((w) => text.includes(w)))
-    .map(({ guest }) => guest);
-}
-
-const GONE = { status: 'gone', cpu: null, mem: null, lock: null, haState: null };
-
-/** Renews the rows on show without moving them. Newly found guests join at the end. */
+/** Updates the rows without moving them. Newly found guests join at the end. */
 export function renewInPlace(rows, guests, found) {
   const current = new Map(guests.map((guest) => [guest.vmid, guest]));
   const shown = new Set(rows.map(({ vmid }) => vmid));

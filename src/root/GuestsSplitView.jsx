@@ -24,7 +24,7 @@ export default function GuestsSplitView({ route }) {
     setVmid(chosen);
   }, []);
 
-  // Turned upright, the phone goes on showing the guest that was open.
+  // When the phone is turned upright, it keeps showing the guest that was open.
   useFocusEffect(
     useCallback(() => {
       if (wide || !vmid) return;
@@ -40,7 +40,7 @@ export default function GuestsSplitView({ route }) {
           <PaneWidth value={wide ? LIST_WIDTH : width}>
             <GuestList
               focusSearch={route.params?.search}
-              selectedVmid={wide ? vmid : null}
+              openVmid={wide ? vmid : null}
               onOpen={wide ? choose : openGuest}
             />
           </PaneWidth>

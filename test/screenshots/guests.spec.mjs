@@ -1,3 +1,4 @@
+import { openTask } from '../../dev/cluster/tasks.mjs';
 import {
   expectStatus,
   expectText,
@@ -136,4 +137,67 @@ test('guest actions', async ({ page, startCluster, enter, shoot }) => {
   await tap(page, 'Resume');
   await expectText(page, 'VM.PowerMgmt');
   await shoot('guest-denied');
+});
+
+test('finding the culprit', async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  const { world } = cluster;
+  Object.assign(world.guest('home-assistant'), {
+    status: 'stopped',
+    lostAt: Date.now() / 1000 - 1200,
+  });
+  openTask(world, { node: 'borealis', type: 'qmreboot', id: 114, user: 'oncall@pve' });
+  await enter(cluster);
+  await openGuestList(page);
+  await tap(page, 'Sort');
+  await page.getByRole('radio', { name: 'CPU' }).tap();
+  await shoot('guests-by-cpu');
+
+  await switchTo(page, 'home-assistant');
+  await expectText(page, 'Stopped without a task');
+  await shoot('guest-died');
+  await switchTo(page, 'legacy-erp');
+  await expectText(page, 'A reboot is waiting');
+  await shoot('guest-blocked');
+  await switchTo(page, 'postgres-01');
+  await tap(page, 'Shutdown');
+  await shoot('guest-ha-shutdown');
+  await tap(page, 'Cancel');
+  await switchTo(page, 'nextcloud');
+  await expectText(page, '10.20.0.106');
+  await shoot('guest-container');
+  await text(page, 'Network total').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await shoot('guest-rates');
+
+  if (!(await page.getByRole('searchbox').isVisible())) await tap(page, 'Back');
+  await tap(page, 'Clear search');
+  await tap(page, 'Sort');
+  await page.getByRole('dialog').getByRole('radio', { name: 'Disk' }).tap();
+  await text(page, 'Measuring the rates').waitFor({ state: 'hidden', timeout: 30_000 });
+  await shoot('guests-by-disk');
+});
+
+test('acting on many guests', async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  cluster.world.guest('mail').startError = "storage 'tank' is not online";
+  await enter(cluster);
+  await tap(page, 'Search guests');
+  await page.getByRole('searchbox').fill('production');
+  await tap(page, 'Select all');
+  await shoot('guests-selected');
+  await tap(page, 'Reboot');
+  await expectText(page, 'Will reboot 5 guests');
+  await shoot('guests-batch-confirm');
+  const release = cluster.faults.add({
+    on: /tasks\/.*\/status/,
+    edit: () => ({ status: 'running' }),
+  });
+  await tap(page.getByRole('dialog'), 'Reboot');
+  await expectText(page, '4 in progress');
+  await shoot('guests-batch-running');
+  release();
+  await expectText(page, '1 failed · 4 done');
+  await shoot('guests-batch-results');
+  await tap(page, 'Close');
+  await shoot('guests-batch-notice');
 });

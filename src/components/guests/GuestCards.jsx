@@ -7,6 +7,7 @@ import { useGuestTasks } from '@/src/hooks/guests/useGuestTasks';
 import BlockingTaskNotice from './BlockingTaskNotice';
 import EndingNotice from './EndingNotice';
 import GuestConfig from './GuestConfig';
+import GuestLocation from './GuestLocation';
 import GuestNotices from './GuestNotices';
 import GuestTasks from './GuestTasks';
 import GuestUsage from './GuestUsage';
@@ -42,6 +43,7 @@ export default function GuestCards({ guest: listed, nodeOnline }) {
       {tasksFirst && tasks}
       {nodeOnline && <HistoryCard guest={guest} />}
       <GuestUsage guest={guest} />
+      <GuestLocation guest={guest} agent={config.data?.agent} />
       {!tasksFirst && tasks}
       {nodeOnline && <LastBackup guest={guest} />}
       {nodeOnline && <GuestConfig query={config} tags={guest.tags} />}

@@ -1,38 +1,23 @@
+import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import { memo } from 'react';
-import { Row, Text } from '@/src/components/kit';
-import { formatBytes, formatPercent } from '@/src/domain/format';
+import { View } from 'react-native';
+import { Icon, Row, Text } from '@/src/components/kit';
 import { useGuestProgress } from '@/src/hooks/guests/useGuestProgress';
-import { t, wordFor } from '@/src/strings';
+import { t } from '@/src/strings';
 import { radius, space, themedStyles } from '@/src/theme';
-import { describeEnding } from './describeEnding';
+import { describeRow, recentUptime, rowFigures } from './describeRow';
 import { typeLooks } from './guestLooks';
-import { describeStatus, guestLabel, isLocked } from './guestWords';
+import { guestLabel } from './guestWords';
 
-/** The guest's status, and the one thing besides that a row has room to say. */
-function describeRow(guest, progress, showNode) {
-  const status = describeStatus(guest, progress);
-  const withRemark = (label, tone) => ({ status, remark: { label, tone } });
-  if (progress?.phase) return { status };
-  if (guest.haState === 'error') return withRemark(t('guests.haStates.error'), 'danger');
-  if (progress) {
-    const { title, tone } = describeEnding({ action: progress.action, ending: progress.ending });
-    return withRemark(title, tone);
-  }
-  if (!isLocked(guest)) return { status, place: showNode && guest.node };
-
-  const activity = guest.status === 'running' && wordFor('guests.activities', guest.lock, null);
-  if (activity) return { status: { label: activity, tone: 'accent' } };
-  return withRemark(t('guests.list.locked'), 'warning');
-}
-
-function GuestRow({ guest, showNode, selected, onOpen }) {
+/** While guests are being selected, `checked` is true or false and a tap selects. */
+function GuestRow({ guest, sort, showNode, current, checked, onOpen, onSelect }) {
   const styles = useStyles();
   const progress = useGuestProgress(guest);
   const { status, remark, place } = describeRow(guest, progress, showNode);
-  const cpu = formatPercent(guest.cpu);
-  const ram = guest.mem !== null && formatBytes(guest.mem);
-  const usage = ram && t('guests.list.usage', { cpu, ram });
-  const spoken = [guest.name, guestLabel(guest), status.label, remark?.label, place, usage];
+  const { kind, main, minor } = rowFigures(guest, sort);
+  const figures = kind && t(`guests.list.figures.${kind}`, { main, minor });
+  const spoken = [guest.name, guestLabel(guest), status.label, remark?.label, place, figures];
+  const select = onSelect && (() => onSelect(guest.vmid));
 
   return (
     <Row
@@ -56,49 +41,68 @@ function GuestRow({ guest, showNode, selected, onOpen }) {
       figures={
         <>
           <Text live variant="label">
-            {cpu}
+            {main}
           </Text>
-          {ram && (
+          {minor && (
             <Text live variant="detail" tone="muted">
-              {ram}
+              {minor}
             </Text>
           )}
         </>
       }
       aria-label={spoken.filter(Boolean).join(', ')}
-      aria-current={selected}
-      style={selected && styles.selected}
+      aria-current={current}
+      style={current && styles.current}
       onPress={() => onOpen(guest.vmid)}
+      onLongPress={select}
+      {...(checked !== undefined && {
+        role: 'checkbox',
+        'aria-checked': checked,
+        onPress: select,
+        trailing: (
+          <View style={[styles.box, checked && styles.ticked]}>
+            {checked && <Icon icon={Tick02Icon} tone="onFill" size={18} />}
+          </View>
+        ),
+      })}
     />
   );
 }
 
-// Uptime and traffic change with every poll, but a row shows neither.
-const whatShows = ({ guest, showNode, selected, onOpen }) => [
-  guest.vmid,
+// Uptime and counters change with every refresh, and most rows show neither.
+const whatShows = ({ guest, ...props }) => [
   guest.name,
   guest.type,
   guest.node,
   guest.status,
   guest.lock,
   guest.haState,
-  formatPercent(guest.cpu),
-  formatBytes(guest.mem),
-  showNode,
-  selected,
-  onOpen,
+  recentUptime(guest),
+  Object.values(rowFigures(guest, props.sort)).join(),
+  ...Object.values(props),
 ];
 
 export default memo(GuestRow, (before, after) => {
+  if (before.guest.vmid !== after.guest.vmid) return false;
   const shown = whatShows(before);
   return whatShows(after).every((value, index) => value === shown[index]);
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  selected: {
+  current: {
     marginHorizontal: -space.sm,
     paddingHorizontal: space.sm,
     borderRadius: radius.key,
     backgroundColor: colors.raised,
   },
+  box: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: colors.muted,
+  },
+  ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Meter, RowGroup, ValueRow } from '@/src/components/kit';
 import { formatBytes, formatBytesOf, formatDecimalBytes, NO_VALUE } from '@/src/domain/format';
+import { RATE_PARTS } from '@/src/domain/guestRates';
 import { fractionOf } from '@/src/domain/usage';
 import { space } from '@/src/theme';
+import GuestRateRow from './GuestRateRow';
 
 export default function GuestUsage({ guest }) {
   const { t } = useTranslation();
@@ -35,6 +37,10 @@ export default function GuestUsage({ guest }) {
           />
         );
       })}
+      {guest.uptime !== null &&
+        Object.keys(RATE_PARTS).map((kind) => (
+          <GuestRateRow key={`${kind}Rate`} guest={guest} kind={kind} />
+        ))}
       <ValueRow
         label={t('guests.usage.network')}
         value={netin === null && netout === null ? NO_VALUE : t('guests.usage.traffic', traffic)}

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, Pill, Text } from '@/src/components/kit';
+import { ButtonRow, Card, Pill, Text } from '@/src/components/kit';
 import ConsoleButton from '@/src/components/vnc/ConsoleButton';
 import { formatDuration } from '@/src/domain/format';
+import { enterCommand } from '@/src/domain/guestCommands';
 import { wordFor } from '@/src/strings';
 import { LARGE_TEXT, space } from '@/src/theme';
 import { describeStatus } from './guestWords';
+import NodeCommandButton from './NodeCommandButton';
 import PowerButton from './PowerButton';
 
 const haTones = new Map([
@@ -56,7 +58,12 @@ export default function PowerCard({ guest, power }) {
           {t('guests.detail.denied')}
         </Text>
       )}
-      <ConsoleButton guest={guest} />
+      <ButtonRow>
+        <ConsoleButton guest={guest} />
+        {guest.type === 'lxc' && guest.status === 'running' && (
+          <NodeCommandButton node={guest.node} command={enterCommand(guest)} />
+        )}
+      </ButtonRow>
     </Card>
   );
 }

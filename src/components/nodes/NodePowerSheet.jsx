@@ -32,7 +32,6 @@ export default function NodePowerSheet({
         label={t('nodeActions.name.label')}
         hint={t('nodeActions.name.hint', { name })}
         autoComplete="off"
-        maxLength={100}
         enterKeyHint="done"
         onChangeText={(typed) => setNamed(namesNode(typed, name))}
       />

@@ -6,10 +6,10 @@ const guests = [
   { vmid: 100, name: 'web-10', type: 'qemu', status: 'running', cpu: 0, mem: 9, tags: ['Prod'] },
   { vmid: 101, name: 'Web-2', type: 'lxc', status: 'stopped', cpu: null, mem: null, tags: [] },
   { vmid: 204, name: 'db (old)', type: 'qemu', status: 'paused', cpu: 0.5, mem: 1, tags: ['prod'] },
-];
+].map((guest) => ({ ...guest, node: 'pve1' }));
 
 const find = ({ sort = 'id', filter = 'all', search = '' }) =>
-  findGuests(indexGuests(guests, sort), { filter, search }).map(({ vmid }) => vmid);
+  findGuests(indexGuests(guests, sort, filter), search).map(({ vmid }) => vmid);
 
 test.each([
   [{ search: '  WEB ' }, [100, 101]],
@@ -26,7 +26,7 @@ test.each([
   [{ search: '.*' }, []],
   [{ filter: 'vms' }, [100, 204]],
   [{ filter: 'containers' }, [101]],
-  [{ filter: 'running' }, [100]],
+  [{ filter: 'running' }, [100, 204]],
   [{ filter: 'stopped' }, [101]],
   [{ sort: 'name' }, [204, 101, 100]],
   [{ sort: 'cpu' }, [204, 100, 101]],
