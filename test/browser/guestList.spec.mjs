@@ -7,6 +7,7 @@ import {
   openGuest,
   openGuestList,
 } from '../support/guests.mjs';
+import { terminalOf } from '../support/terminal.mjs';
 
 /** Recycled rows stand in the page in any order, so they are read by position. */
 const namesOnScreen = (page) =>
@@ -130,4 +131,54 @@ test('the detail follows a migration, and says when a guest is gone', async ({
   await tap(page, 'Refresh');
   await expectText(page, 'This guest is gone');
   await expect(button(page, 'Stop')).toHaveCount(0);
+});
+
+test('eight containers found by tag restart in four taps', async ({
+  page,
+  startCluster,
+  enter,
+}) => {
+  const cluster = await startCluster();
+  const shop = cluster.world.guests.filter(({ type }) => type === 'lxc').slice(0, 8);
+  for (const guest of shop) guest.tags = 'shop';
+  await enter(cluster);
+  await tap(page, 'Search guests');
+  await page.getByRole('searchbox').fill('shop');
+  await tap(page, 'Select all');
+  await tap(page, 'Reboot');
+  const question = page.getByRole('dialog', { name: 'Reboot 8 guests?' });
+  for (const { name } of shop) await expect(question).toContainText(name);
+  await tap(question, 'Reboot');
+  await expect(page.getByRole('dialog')).toContainText('8 done');
+  expect(cluster.sent(/POST .*\/status\/reboot/)).toHaveLength(8);
+});
+
+test('a long press selects a guest and does not open it', async ({ page, startCluster, enter }) => {
+  await enter(await startCluster());
+  await openGuestList(page);
+  await guestRow(page, 'pihole').tap({ trial: true });
+  const { x, y } = await guestRow(page, 'pihole').boundingBox();
+  const touch = await page.context().newCDPSession(page);
+  await touch.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 90, y: y + 20 }],
+  });
+  await expectText(page, '1 selected');
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await page.getByRole('checkbox', { name: /^jellyfin/ }).tap();
+  await expectText(page, '2 selected');
+});
+
+test("pct enter is inserted in the node's terminal, and the node is a link", async ({
+  page,
+  startCluster,
+  enter,
+}) => {
+  await enter(await startCluster());
+  await openGuest(page, 'pihole');
+  await tap(page, 'pct enter 101');
+  await (await terminalOf(page)).shows(/[#$] pct enter 101\s*$/);
+  await tap(page, 'Back');
+  await tap(page, 'Node atlas');
+  await expect(button(page, 'Node actions')).toBeVisible();
 });

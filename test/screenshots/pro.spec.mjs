@@ -1,3 +1,5 @@
+import { stageProblem } from '../../dev/cluster/problems.mjs';
+import { openTask } from '../../dev/cluster/tasks.mjs';
 import { fill } from '../support/connections.mjs';
 import {
   chooseNodeAction,
@@ -68,6 +70,28 @@ test('a node action that is refused or unanswered', async ({
   await powerNode(page, 'Shut down', 'atlas');
   await expect(text(page, 'atlas may be')).toBeInViewport();
   await shoot('node-action-unanswered');
+});
+
+test('what a node action interrupts, and what it left unchanged', async ({
+  page,
+  startCluster,
+  enter,
+  shoot,
+}) => {
+  const cluster = await startCluster();
+  stageProblem(cluster.world, 'ceph');
+  openTask(cluster.world, { node: 'borealis', type: 'vzdump', id: 111 });
+  await ownPro(page);
+  await enter(cluster);
+  await goToNode(page, 'borealis');
+  await chooseNodeAction(page, 'Reboot');
+  await text(page, 'Ceph is already unhealthy').waitFor();
+  await shoot('node-reboot-warnings');
+  await tap(page, 'Cancel');
+  await chooseNodeAction(page, 'Start all');
+  await tap(question(page), 'Start all');
+  await text(page, 'gpu-render').waitFor();
+  await shoot('node-start-all-failed');
 });
 
 test('Settings', async ({ page, startCluster, enter, shoot }) => {

@@ -4,14 +4,14 @@ import { ConfirmSheet, Notice, Skeleton } from '@/src/components/kit';
 import QueryFallback from '@/src/components/server/QueryFallback';
 import { managedByHa } from '@/src/domain/guestPower';
 import { useSelectionPlan } from '@/src/hooks/guests/useSelectionPlan';
-import { useOnline } from '@/src/hooks/server/useOnline';
+import { useActionBlock } from '@/src/hooks/server/useActionBlock';
 import { actionLooks } from './guestLooks';
 import PowerPlan from './PowerPlan';
 
 /** `request` is what useSelectionPlan takes. */
 export default function BatchConfirmation({ request, onRun, ...sheet }) {
   const { t } = useTranslation();
-  const online = useOnline();
+  const reachable = !useActionBlock();
   const query = useSelectionPlan(request);
   const { action } = request;
   const { touched = [] } = query.data ?? {};
@@ -33,7 +33,7 @@ export default function BatchConfirmation({ request, onRun, ...sheet }) {
         (touched.length > 0 ? effect.filter(Boolean).join(' ') : t('guests.batch.nothing'))
       }
       confirmLabel={t(`guests.actions.${action}.label`)}
-      confirmDisabled={!online || touched.length === 0}
+      confirmDisabled={!reachable || touched.length === 0}
       onConfirm={() => onRun(action, touched)}
     >
       {query.data ? (

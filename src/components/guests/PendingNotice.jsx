@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Notice } from '@/src/components/kit';
 import { describeError } from '@/src/components/server/describeError';
 import { needsCooperation } from '@/src/domain/guestPower';
-import { useOnline } from '@/src/hooks/server/useOnline';
+import { useActionBlock } from '@/src/hooks/server/useActionBlock';
 
 // These can last minutes, and no task can be cancelled to end them.
 const LONG_PHASES = ['searching', 'awaitingHa', 'restarting'];
 
 export default function PendingNotice({ power }) {
   const { t } = useTranslation();
-  const online = useOnline();
+  const reachable = !useActionBlock();
   const { action, phase, trouble, cancelled } = power.progress;
   const waitsForGuest = phase === 'running' && needsCooperation(action);
   const stage = waitsForGuest ? 'awaitingGuest' : phase;
@@ -43,7 +43,7 @@ export default function PendingNotice({ power }) {
             label={t('common.cancel')}
             variant="secondary"
             busy={cancelled}
-            disabled={!online}
+            disabled={!reachable}
             onPress={power.cancel}
           />
           <Button

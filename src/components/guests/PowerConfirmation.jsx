@@ -1,12 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Notice } from '@/src/components/kit';
 import { managedByHa } from '@/src/domain/guestPower';
-import { useOnline } from '@/src/hooks/server/useOnline';
+import { useActionBlock } from '@/src/hooks/server/useActionBlock';
 import { actionLooks } from './guestLooks';
+
+const REASON_BY_BLOCK = {
+  offline: 'common.offline.banner',
+  unreachable: 'errors.unreachable.title',
+};
 
 export default function PowerConfirmation({ guest, power }) {
   const { t } = useTranslation();
-  const online = useOnline();
+  const block = useActionBlock();
   const { subject: action, props } = power.confirmation;
   if (!action) return null;
 
@@ -27,10 +32,7 @@ export default function PowerConfirmation({ guest, power }) {
         <Notice tone="warning" message={t('guests.haShutdown', { context: type })} />
       )}
       {blocked && (
-        <Notice
-          tone="warning"
-          message={t(online ? 'guests.detail.overtaken' : 'common.offline.banner')}
-        />
+        <Notice tone="warning" message={t(REASON_BY_BLOCK[block] ?? 'guests.detail.overtaken')} />
       )}
     </ConfirmSheet>
   );

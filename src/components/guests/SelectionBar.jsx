@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FloatingBar, Text } from '@/src/components/kit';
 import { useConnection } from '@/src/hooks/connections/useConnection';
+import { useActionBlock } from '@/src/hooks/server/useActionBlock';
 import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
-import { useOnline } from '@/src/hooks/server/useOnline';
 import { canRebootGuests } from '@/src/proxmox/guestPower';
 import { space } from '@/src/theme';
 import PowerButton from './PowerButton';
@@ -14,7 +14,7 @@ import PowerButton from './PowerButton';
 /** The power buttons for the selected guests. */
 export default function SelectionBar({ onAsk }) {
   const { t } = useTranslation();
-  const online = useOnline();
+  const reachable = !useActionBlock();
   const denied = useLacksPrivilege()('VM.PowerMgmt');
   const actions = ['start', 'shutdown', canRebootGuests(useConnection()) && 'reboot', 'stop'];
   const { bottom } = useSafeAreaInsets();
@@ -36,7 +36,7 @@ export default function SelectionBar({ onAsk }) {
             <PowerButton
               key={action}
               action={action}
-              disabled={!online}
+              disabled={!reachable}
               onPress={() => onAsk(action)}
             />
           ))

@@ -11,8 +11,8 @@ import {
 } from '@/src/domain/guestPower';
 import { useConnection } from '@/src/hooks/connections/useConnection';
 import { useGuestProgress } from '@/src/hooks/guests/useGuestProgress';
+import { useActionBlock } from '@/src/hooks/server/useActionBlock';
 import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
-import { useOnline } from '@/src/hooks/server/useOnline';
 import { canRebootGuests } from '@/src/proxmox/guestPower';
 import { fullKey, queryClient } from '@/src/proxmox/queryClient';
 import { guestKey } from '@/src/proxmox/queryKeys';
@@ -46,7 +46,7 @@ const sayNotCancelled = (error) =>
 export function useGuestPower(guest, blocker) {
   const connection = useConnection();
   const progress = useGuestProgress(guest);
-  const online = useOnline();
+  const reachable = !useActionBlock();
   const denied = useLacksPrivilege()('VM.PowerMgmt');
   const confirmation = useSheet();
   const { id } = connection;
@@ -74,7 +74,7 @@ export function useGuestPower(guest, blocker) {
     run,
     actions: offeredActions(guest, { canReboot: canRebootGuests(connection) }),
     allows: (action) =>
-      online &&
+      reachable &&
       !denied &&
       suitsStatus(action, guest.status) &&
       (action === 'forceStop' || !progress?.phase),

@@ -5,7 +5,7 @@ import { showToast } from '@/src/components/kit';
 import { describeError } from '@/src/components/server/describeError';
 import { joinFacts } from '@/src/domain/format';
 import { useConnectionId } from '@/src/hooks/connections/useConnection';
-import { useOnline } from '@/src/hooks/server/useOnline';
+import { useActionBlock } from '@/src/hooks/server/useActionBlock';
 import { t } from '@/src/strings';
 import { describeOutcome } from './describeOutcome';
 
@@ -13,7 +13,7 @@ import { describeOutcome } from './describeOutcome';
 export function useNodeActions({ name, status }) {
   const connectionId = useConnectionId();
   const navigation = useNavigation();
-  const online = useOnline();
+  const reachable = !useActionBlock();
   const mutationKey = [connectionId, 'nodeAction', name];
   const busy = useIsMutating({ mutationKey }) > 0;
 
@@ -41,7 +41,7 @@ export function useNodeActions({ name, status }) {
   return {
     run: mutate,
     busy,
-    possible: online && status !== 'offline',
+    possible: reachable && status !== 'offline',
     failure: error && { error, order: variables, onDismiss: reset },
   };
 }
