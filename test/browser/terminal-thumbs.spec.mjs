@@ -102,6 +102,10 @@ test('the keyboard returns after a question, whatever the answer', async ({ page
 
 test('a wrapped line is selected and shared, and the last output is copied', async ({ page }) => {
   const line = Array.from({ length: 30 }, (_, index) => 101 + index).join(' ');
+  await tap(page, 'More');
+  await tap(page, 'Copy last output');
+  await expect(text(page, 'No command found')).toBeVisible();
+  await terminal.focused();
   await terminal.run("seq -s' ' 101 130; printf end");
   await terminal.shows(/endroot@atlas:~#$/);
   await tap(page, 'More');

@@ -173,7 +173,7 @@ test.describe('in a node shell', () => {
       await page.getByRole('textbox', { name: 'Name' }).fill(name);
       await page.getByRole('textbox', { name: 'Command' }).fill('uptime\nreboot');
       await tap(page, 'Save');
-      await expect(text(page, 'Keep it to one line')).toBeVisible();
+      await expect(text(page, 'Use one line')).toBeVisible();
       await page.getByRole('textbox', { name: 'Command' }).fill('uptime\n');
       await tap(page, 'Save');
     }
