@@ -50,8 +50,8 @@ function printLogins({ port, proxyPort, fingerprint, world, logins }) {
     return `  ${id.padEnd(16)}${password ?? secret}  (${notes[name]})`;
   });
   console.log(`
-Demo cluster  Proxmox VE ${world.release.version} at https://localhost:${port}
-By proxy      https://localhost:${proxyPort}${PROXY_PREFIX}
+Demo cluster  Proxmox VE ${world.release.version} at https://127.0.0.1:${port}
+By proxy      https://127.0.0.1:${proxyPort}${PROXY_PREFIX}
 Certificate   ${fingerprint}
 
 Logins, new for this run

@@ -15,7 +15,7 @@ export function demoConnection(cluster, login, overrides) {
   return {
     id: `demo-${login}`,
     name: NAMES[login],
-    host: 'localhost',
+    host: '127.0.0.1',
     port: secret ? cluster.proxyPort : cluster.port,
     pathPrefix: secret ? PROXY_PREFIX : '',
     https: true,

@@ -14,3 +14,10 @@ export async function enterCluster(page, connectionName) {
     .tap();
   await button(page, 'Search guests').waitFor();
 }
+
+/** Waits until the app knows where the cluster's second node is, and its certificate. */
+export const untilAddressesSaved = (page, { world }) =>
+  page.waitForFunction(
+    (facts) => facts.every((fact) => Object.values(localStorage).join().includes(fact)),
+    ['127.0.0.2', world.nodes[1].fingerprint],
+  );

@@ -7,6 +7,9 @@ export function watchOnline(listener) {
   return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
 }
 
+/** iOS reports no change that happens in the background. The answer reaches watchOnline. */
+export const recheckOnline = () => NetInfo.refresh();
+
 export function watchForeground(listener) {
   const subscription = AppState.addEventListener('change', (state) =>
     listener(state !== 'background'),

@@ -1,9 +1,10 @@
 /**
  * The network contract, met by modules/pinned-network on phones and by dev/ in the preview.
  *
- * request({ url, method, headers, body, pin, maxBytes, signal })
+ * request({ url, method, headers, body, pin, maxBytes, signal, onProgress })
  *   → { status, reason, headers, body }
  *   Bodies are text and reply header names are lower case. Any HTTP status resolves.
+ *   `onProgress` is called within a second of each part of a reply that is slow to arrive.
  *
  * openSocket({ url, headers, protocol, pin, signal }) → { send, read, close }
  *   `url` is http(s), and `signal` covers only the opening.

@@ -5,10 +5,12 @@ import { ProxmoxError } from './errors';
 import { asFlag, asText, expectRecord, expectRows } from './fields';
 
 const CHALLENGE_MARK = 'PVE:!tfa!';
+// Unlike a code or a recovery key, a password may be offered again to another node.
+const SPENDS_NOTHING = { repeatable: true };
 
-/** The API of a connection that has no session yet. */
+/** The API of a connection that has no session yet. With a `route`, it can reach other nodes. */
 export const clientWith = (connection, credentials) =>
-  createClient({ address: connection, getCredentials: () => credentials });
+  createClient({ address: connection, route: connection.route, getCredentials: () => credentials });
 
 export const tokenCredentials = ({ tokenId }, secret) => ({ token: `${tokenId}=${secret}` });
 
@@ -35,12 +37,16 @@ export async function fetchRealms(connection) {
     .sort((a, b) => a.name.localeCompare(b.name));
 }
 
-const requestTicket = async (connection, params) =>
+const requestTicket = async (connection, params, options) =>
   expectRecord(
-    await clientWith(connection).post('/access/ticket', {
-      username: userIdOf(connection),
-      ...params,
-    }),
+    await clientWith(connection).post(
+      '/access/ticket',
+      {
+        username: userIdOf(connection),
+        ...params,
+      },
+      options,
+    ),
   );
 
 function credentialsOf(reply) {
@@ -89,7 +95,7 @@ async function afterRefusal(connection, password, { oldServer }) {
 export async function offerPassword(connection, password, { oldServer = false } = {}) {
   try {
     const format = oldServer ? {} : { 'new-format': true };
-    return outcomeOf(await requestTicket(connection, { password, ...format }));
+    return outcomeOf(await requestTicket(connection, { password, ...format }, SPENDS_NOTHING));
   } catch (error) {
     if (error.kind === 'unauthorized') return afterRefusal(connection, password, { oldServer });
     // Before 7.1 the parameter is refused without a look at the password.
@@ -125,4 +131,4 @@ export const answerChallenge = (connection, challenge, answer) =>
   flows[challenge.flow](connection, challenge, answer).then(credentialsOf, blame(answer.factor));
 
 export const renewTicket = async (connection, ticket) =>
-  credentialsOf(await requestTicket(connection, { password: ticket }));
+  credentialsOf(await requestTicket(connection, { password: ticket }, SPENDS_NOTHING));

@@ -15,6 +15,8 @@ const TRAITS_BY_KIND = {
   redirected: ['connectionLost', 'temporary'],
   notProxmox: ['connectionLost', 'temporary', 'mayHaveRun'],
   nodeUnreachable: ['temporary'],
+  nodeRefused: ['temporary'],
+  tooSlow: ['temporary', 'mayHaveRun'],
   consoleRefused: ['temporary'],
   // Temporary, because an upgrade restarts the services that answer.
   server: ['fromNode', 'hasReason', 'temporary'],
@@ -49,7 +51,7 @@ export const endsSession = hasTrait('endsSession');
  * The message is only the kind, so that no host name or server text can reach a log.
  *
  * Where known: `status`, `detail` (the server's words), `parameters` (names refused with 400),
- * `missing` (`{ privilege, path }` on 403) and `fingerprint`.
+ * `missing` (`{ privilege, path }` on 403), `node` and `fingerprint`.
  */
 export class ProxmoxError extends Error {
   constructor(kind, facts = {}) {

@@ -2,7 +2,10 @@
 // those that are built on it.
 
 export const resourcesKey = () => ['resources'];
+export const resourcesPartKey = (part) => [...resourcesKey(), part];
 export const clusterStatusKey = () => ['clusterStatus'];
+export const nodeFingerprintsKey = () => ['nodeFingerprints'];
+export const addressCheckKey = (address) => ['addressCheck', address];
 export const privilegesKey = () => ['privileges'];
 export const historyKey = ({ node, vmid }, timeframe) => ['history', node, vmid, timeframe];
 

@@ -1,17 +1,17 @@
 import pLimit from 'p-limit';
-import { createClient } from './client';
 import { isSilence } from './errors';
+import { identifyNode } from './serverAnswers';
 
 const LIMIT_MS = 6000;
 
 // A phone may hold hundreds of connections.
 const inLane = pLimit(8);
 
-async function knock(address, cancelled) {
+async function knock(address, cancelled, nodes) {
   const signal = AbortSignal.any([cancelled, AbortSignal.timeout(LIMIT_MS)]);
   try {
     // A gateway's extra headers are credentials too.
-    await createClient({ address: { ...address, headerNames: [] }, signal }).get('/access/domains');
+    await identifyNode({ ...address, headerNames: [] }, nodes, signal);
     return 'reachable';
   } catch (error) {
     if (error.kind === 'certificateChanged') return 'certificate';
@@ -25,10 +25,10 @@ async function knock(address, cancelled) {
  * Whether a connection answers, asked without credentials: "reachable", "unreachable", or
  * "certificate" when that of its own address, the first, has changed.
  */
-export const checkReachability = ([own, ...others], signal) =>
+export const checkReachability = ([own, ...others], signal, nodes) =>
   inLane(async () => {
     const found = await knock(own, signal);
     if (found !== 'unreachable') return found;
-    const answers = await Promise.all(others.map((address) => knock(address, signal)));
+    const answers = await Promise.all(others.map((address) => knock(address, signal, nodes)));
     return answers.includes('reachable') ? 'reachable' : found;
   });

@@ -28,6 +28,7 @@ function readGuest(row, nodeOnline) {
     node: asText(row.node),
     type: row.type,
     name: asText(row.name) ?? `${row.type === 'qemu' ? 'VM' : 'CT'} ${vmid}`,
+    ...(!asText(row.name) && { unnamed: true }),
     status,
     ...readUsage(row, live),
     netin: live ? asNumber(row.netin) : null,
@@ -78,6 +79,6 @@ export async function fetchResources(client) {
       resources[asFlag(row.template) ? 'templates' : 'guests'].push(readGuest(row, nodeOnline));
     }
   }
-  resources.guests.sort((a, b) => a.vmid - b.vmid);
+  for (const list of [resources.guests, resources.templates]) list.sort((a, b) => a.vmid - b.vmid);
   return resources;
 }

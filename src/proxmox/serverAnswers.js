@@ -3,13 +3,28 @@ import { isSilence } from './errors';
 
 const LIMIT_MS = 6000;
 
-/** Whether a server can be reached right now. Needs no sign-in, so it outlives a session. */
-export function serverAnswers(address) {
-  const signal = AbortSignal.timeout(LIMIT_MS);
-  return createClient({ address, signal })
-    .get('/access/domains')
-    .then(
-      () => true,
-      (error) => !signal.aborted && !isSilence(error),
-    );
+/** The smallest request that needs no sign-in. It takes what createClient takes. */
+export const ping = (target) => createClient(target).get('/access/domains');
+
+/** Whether an `address` or a `route` leads to a server right now. It outlives a session. */
+export const serverAnswers = ({ signal = AbortSignal.timeout(LIMIT_MS), ...target }) =>
+  ping({ ...target, signal }).then(
+    () => true,
+    (error) => !signal.aborted && !isSilence(error),
+  );
+
+/**
+ * The address with the `node` that answers there. One that the user added may lead to any of the
+ * cluster's `nodes`: the first handshake shows which, and sends nothing unless it was the right one.
+ */
+export async function identifyNode(address, nodes, signal) {
+  try {
+    await ping({ address, signal });
+    return address;
+  } catch (error) {
+    const seen = address.added && error.fingerprintSeen;
+    const node = seen && nodes.find(({ fingerprint }) => fingerprint === seen);
+    if (!node) throw error;
+    return { ...address, node: node.name, certFingerprint: node.fingerprint };
+  }
 }

@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { useFailoverToast } from '@/src/components/failover/useFailoverToast';
 import { ConnectionScope } from '@/src/hooks/connections/useConnection';
 import BackUpNowScreen from '@/src/screens/BackUpNowScreen';
 import ConsoleScreen from '@/src/screens/ConsoleScreen';
@@ -22,6 +23,7 @@ export default function ClusterNavigator({ route }) {
   const exists = useConnections((state) => Boolean(selectConnection(connectionId)(state)));
   const signedIn = useSessions(({ sessions }) => Boolean(sessions[connectionId]));
   const stackProps = useStackProps();
+  useFailoverToast(connectionId);
   if (!exists) return null;
 
   return (

@@ -7,6 +7,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import TerminalLayer from '@/src/components/terminal/TerminalLayer';
+import AddressesScreen from '@/src/screens/AddressesScreen';
 import ConnectionFormScreen from '@/src/screens/ConnectionFormScreen';
 import ConnectionsScreen from '@/src/screens/ConnectionsScreen';
 import KeyBarScreen from '@/src/screens/KeyBarScreen';
@@ -45,6 +46,7 @@ export default function RootNavigator() {
         <Stack.Navigator {...useStackProps()}>
           <Stack.Screen name="Connections" component={ConnectionsScreen} />
           <Stack.Screen name="ConnectionForm" component={ConnectionFormScreen} />
+          <Stack.Screen name="Addresses" component={AddressesScreen} />
           <Stack.Screen
             name="Cluster"
             component={ClusterNavigator}

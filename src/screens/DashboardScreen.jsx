@@ -8,7 +8,7 @@ import { IconButton, ScrollBody, Skeleton } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
 import { showsNothing } from '@/src/domain/clusterTotals';
-import { useClusterStatus } from '@/src/hooks/cluster/useClusterStatus';
+import { useClusterStatus, useLearnFingerprints } from '@/src/hooks/cluster/useClusterStatus';
 import { useResources } from '@/src/hooks/cluster/useResources';
 import { useConnection } from '@/src/hooks/connections/useConnection';
 import { useRefreshWithTemperatures } from '@/src/hooks/nodes/useCpuTemperature';
@@ -26,6 +26,7 @@ export default function DashboardScreen({ navigation }) {
   const connection = useConnection();
   const resources = useResources();
   const status = useClusterStatus();
+  useLearnFingerprints();
   const refresh = useRefreshWithTemperatures(resources.data?.nodes);
   const unprivileged = resources.data && showsNothing(resources.data);
 

@@ -15,7 +15,7 @@ import { useOnline } from '@/src/hooks/server/useOnline';
 
 const STEPS = { saved: SavedSecretStep, password: PasswordStep, secondFactor: SecondFactorStep };
 // These are shown beside the field that was mistyped.
-const MISTAKES = ['password', 'code', 'passwordOrCode', 'recoveryKey'];
+const MISTAKES = ['password', 'code', 'codeAgain', 'passwordOrCode', 'recoveryKey'];
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { create } from 'zustand';
 /**
  * By connection id, in memory only.
  *
- * A session is one sign-in: its credentials, the `address` in use, `serverVersion`, `issuedAt`, and
- * a `serial` that outlives renewals.
+ * A session is one sign-in: its credentials, the connection's own `address`, `serverVersion`,
+ * `issuedAt`, and a `serial` that outlives renewals.
  * `endings` says how the last one ended: a `reason` (signedOut, edited, expired or refused),
  * and for the last the `error`.
  */

@@ -8,6 +8,7 @@ import connections from './en/connections.json';
 import console from './en/console.json';
 import crash from './en/crash.json';
 import errors from './en/errors.json';
+import failover from './en/failover.json';
 import gateway from './en/gateway.json';
 import guests from './en/guests.json';
 import health from './en/health.json';
@@ -31,6 +32,7 @@ const translation = {
   console,
   crash,
   errors,
+  failover,
   gateway,
   guests,
   health,

@@ -1,8 +1,9 @@
+import { NetworkError } from '@/src/device/network';
 import { createAccounts } from '../../dev/cluster/accounts.mjs';
 import { answerRequest } from '../../dev/cluster/api.mjs';
 import { ApiFailure } from '../../dev/cluster/ApiFailure.mjs';
+import { ipOf } from '../../dev/cluster/nodeAddresses.mjs';
 import { createWorld } from '../../dev/cluster/world.mjs';
-import { NetworkError } from '@/src/device/network';
 
 // The consoles need real sockets and processes.
 jest.mock('../../dev/cluster/routes/consoles.mjs', () => ({ consoleRoutes: [] }));
@@ -22,7 +23,7 @@ export const editing = (edit) => (answer, line) => {
 
 /**
  * The demo cluster as a network service, without sockets. Every caller is root.
- * Each request goes through `fault(answer, line)`, where `answer()` gives the true reply.
+ * Each request goes through `fault(answer, line, { host, pin, headers, onProgress })`, where `answer()` gives the true reply.
  */
 export function createDemoServer(options) {
   const world = createWorld({ guests: 8, ...options });
@@ -41,16 +42,17 @@ export function createDemoServer(options) {
   const server = {
     world,
     fault: null,
-    request: ({ method, url, body, signal }) =>
+    request: ({ method, url, body, signal, ...call }) =>
       new Promise((resolve, reject) => {
         const [path, query] = url.split('/api2/json')[1].split('?');
         const params = Object.fromEntries(new URLSearchParams(body || query));
-        const truth = () => answer({ method, path, params });
+        const [, host] = /\/\/([^:/]+)/.exec(url) ?? [];
+        const localNode = world.nodes.find((node) => ipOf(world, node) === host);
+        const truth = () => answer({ method, path, params, localNode });
         signal.addEventListener('abort', reject);
-        Promise.resolve(server.fault?.(truth, `${method} ${path}`) ?? truth()).then(
-          resolve,
-          reject,
-        );
+        Promise.resolve(
+          server.fault?.(truth, `${method} ${path}`, { ...call, host }) ?? truth(),
+        ).then(resolve, reject);
       }),
   };
   return server;

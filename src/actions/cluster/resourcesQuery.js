@@ -1,19 +1,24 @@
+import { namesToRemember } from '@/src/domain/guestNames';
 import { isConnectionLost, isSilence } from '@/src/proxmox/errors';
 import { fullKey, invalidate, queryClient } from '@/src/proxmox/queryClient';
-import { clusterStatusKey, resourcesKey } from '@/src/proxmox/queryKeys';
+import { resourcesKey } from '@/src/proxmox/queryKeys';
 import { fetchResources } from '@/src/proxmox/resources';
 import { setConnectionStatus } from '@/src/stores/connectionStatuses';
 import { dropOldGuestStates } from '@/src/stores/freshGuestStates';
 import { noteGuestCounters } from '@/src/stores/guestRates';
+import { useRememberedNames } from '@/src/stores/guestNames';
 import { advanceOutages, noteClusterSilent } from '@/src/stores/nodeOutages';
+import { rereadMembers } from './clusterQueries';
 
-const offlineNodes = ({ nodes }) =>
-  nodes
-    .filter(({ status }) => status === 'offline')
-    .map(({ name }) => name)
-    .join();
+const membersOf = ({ nodes }) => nodes.map(({ name, status }) => `${name} ${status}`).join();
 
-const retryFailedQueries = (connectionId) =>
+// If the phone cannot save them now, the next reply tries again.
+const rememberNames = (connectionId, resources) =>
+  useRememberedNames
+    .change(connectionId, ({ entries }) => ({ entries: namesToRemember(resources, entries) }))
+    .catch(() => {});
+
+export const retryFailedQueries = (connectionId) =>
   queryClient.invalidateQueries(
     { queryKey: fullKey(connectionId), predicate: ({ state }) => state.error !== null },
     { cancelRefetch: false },
@@ -27,11 +32,12 @@ export const resourcesQuery = {
   onData(connectionId, resources, before) {
     dropOldGuestStates(connectionId);
     noteGuestCounters(connectionId, resources.guests);
+    rememberNames(connectionId, resources);
     advanceOutages(connectionId, resources.nodes);
     // Slower polls must not go on saying what this reply has outdated.
     if (before?.error) retryFailedQueries(connectionId);
-    if (before?.data && offlineNodes(before.data) !== offlineNodes(resources))
-      invalidate(connectionId, clusterStatusKey());
+    if (before?.data && membersOf(before.data) !== membersOf(resources))
+      rereadMembers(connectionId);
   },
 
   onError(connectionId, error) {

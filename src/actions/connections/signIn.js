@@ -1,13 +1,25 @@
+import { openSpareConnections, startFirstReads } from '@/src/actions/cluster/firstReads';
+import { guessQuorum } from '@/src/actions/failover/quorumGuess';
+import { routeOf } from '@/src/actions/failover/route';
 import { untilUnlocked } from '@/src/actions/lock/appLock';
 import { deleteSecret, readSecret, saveSecret } from '@/src/device/secrets';
 import { addressOf } from '@/src/domain/address';
 import { certificateFacts, sameAccess, secretKindOf, usesToken } from '@/src/domain/connection';
-import { offerPassword, signInFailure, tokenCredentials } from '@/src/proxmox/access';
+import {
+  answerChallenge,
+  offerPassword,
+  signInFailure,
+  tokenCredentials,
+} from '@/src/proxmox/access';
 import { ProxmoxError } from '@/src/proxmox/errors';
 import { checkCredentials } from '@/src/proxmox/probe';
+import { versionAtLeast } from '@/src/proxmox/version';
 import { getConnection, patchConnection } from '@/src/stores/connections';
+import { getFallback, returnToOwnAddress } from '@/src/stores/fallbacks';
 import { startSession } from '@/src/stores/sessions';
 import { noteSeen } from './lastSeen';
+
+const refusedBefore = new WeakSet();
 
 export async function readSavedSecret(connection) {
   await untilUnlocked();
@@ -38,12 +50,47 @@ function dropIfEdited(connection) {
   if (!sameAccess(connection, getConnection(connection.id))) throw new ProxmoxError('cancelled');
 }
 
+const routed = (connection) => ({ ...connection, route: routeOf(connection) });
+
+/** Gives what offerPassword gives, from the connection's own address if that answers. */
+export async function offerToCluster(connection, password) {
+  returnToOwnAddress(connection.id);
+  try {
+    const offer = offerPassword(routed(connection), password);
+    openSpareConnections(connection);
+    return await offer;
+  } catch (error) {
+    // Each node has its own Linux passwords.
+    const mayBeRight = getFallback(connection.id) && connection.realm === 'pam';
+    throw mayBeRight && error.signInCause === 'password' ? signInFailure('otherNode') : error;
+  }
+}
+
+/** answerChallenge, which also tells a wrong answer from one that is refused for lack of quorum. */
+export async function offerSecondFactor(connection, challenge, answer) {
+  try {
+    return await answerChallenge(routed(connection), challenge, answer);
+  } catch (error) {
+    const needsQuorum =
+      error.signInCause === 'recoveryKey' ||
+      (error.signInCause === 'code' && versionAtLeast(connection.serverVersion, '8'));
+    if (!needsQuorum) throw error;
+    const again = refusedBefore.has(challenge);
+    refusedBefore.add(challenge);
+    const quorate = await guessQuorum(connection);
+    if (quorate === false) throw signInFailure('noQuorum');
+    throw quorate === null && again && answer.factor === 'code'
+      ? signInFailure('codeAgain')
+      : error;
+  }
+}
+
 /** Gives what offerPassword gives. A refused password is forgotten, lest it lock the account. */
 export async function offerSavedSecret(connection) {
   const secret = await readSavedSecret(connection);
   if (usesToken(connection)) return { credentials: tokenCredentials(connection, secret) };
   try {
-    return await offerPassword(connection, secret);
+    return await offerToCluster(connection, secret);
   } catch (error) {
     if (error.signInCause !== 'password') throw error;
     dropIfEdited(connection);
@@ -57,8 +104,17 @@ export async function offerSavedSecret(connection) {
 }
 
 export async function openSession(connection, credentials) {
-  const serverVersion = await checkCredentials(connection, credentials);
+  const { id } = connection;
+  const checked = checkCredentials(routed(connection), credentials);
+  const adoptFirstReads = startFirstReads(routed(connection), credentials);
+  const serverVersion = await checked;
   dropIfEdited(connection);
-  noteSeen(connection.id, { serverVersion, ...certificateFacts(connection) });
-  startSession(connection.id, { ...credentials, serverVersion, address: addressOf(connection) });
+  const facts = getFallback(id) ? {} : certificateFacts(connection);
+  noteSeen(id, { serverVersion, ...facts });
+  startSession(id, {
+    ...credentials,
+    serverVersion,
+    address: addressOf({ ...connection, ...facts }),
+  });
+  adoptFirstReads();
 }

@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { routeOf } from '@/src/actions/failover/route';
 import { renewTicket } from '@/src/proxmox/access';
 import { endsSession } from '@/src/proxmox/errors';
 import { getConnection } from '@/src/stores/connections';
@@ -29,7 +30,7 @@ async function renew(connectionId, session) {
   try {
     const issuedAt = Date.now();
     const target = { ...getConnection(connectionId), ...session.address };
-    const credentials = await renewTicket(target, session.ticket);
+    const credentials = await renewTicket({ ...target, route: routeOf(target) }, session.ticket);
     if (isCurrentSession(connectionId, session))
       patchSession(connectionId, { ...credentials, issuedAt });
   } catch (error) {

@@ -1,5 +1,7 @@
 import { deleteAllSecrets, purgeSecretsOfEarlierInstall } from '@/src/device/secrets';
+import { useAddresses } from '@/src/stores/addresses';
 import { useConnections } from '@/src/stores/connections';
+import { useRememberedNames } from '@/src/stores/guestNames';
 import { useHealthRecords } from '@/src/stores/healthRecords';
 import { useCachedEntitlement } from '@/src/stores/pro';
 import { useResumableShells } from '@/src/stores/resumableShells';
@@ -9,9 +11,11 @@ import { useSnippets } from '@/src/stores/snippets';
 import { useTerminalOptions } from '@/src/stores/terminalOptions';
 
 const savedStores = [
+  useAddresses,
   useCachedEntitlement,
   useConnections,
   useHealthRecords,
+  useRememberedNames,
   useResumableShells,
   useSettings,
   useSnippets,

@@ -1,8 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { locateGuest, openConsoleLink } from '@/src/actions/console/consoleLink';
-import { addressInUse } from '@/src/actions/server/clientFor';
-import { serverAnswers } from '@/src/proxmox/serverAnswers';
+import { clusterAnswers } from '@/src/actions/failover/route';
 import { openTermproxy } from '@/src/proxmox/termproxy';
 import {
   forgetResumable,
@@ -26,7 +25,7 @@ export function shellServices(connectionId, target) {
         openTermproxy(client, place, getSize),
       );
     },
-    probe: async () => onlineManager.isOnline() && serverAnswers(addressInUse(connectionId)),
+    probe: async () => onlineManager.isOnline() && clusterAnswers(connectionId),
     randomToken: () => randomUUID().replaceAll('-', '').slice(-16),
     wantsResumable: () => !vmid && selectResumable(connectionId)(useResumableShells.getState()),
     readLogin: () => (vmid ? undefined : readLinuxLogin(connectionId, node)),

@@ -7,7 +7,7 @@ import { describeError } from '@/src/components/server/describeError';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
 import { backupInterrupts } from '@/src/domain/backups';
 import { useStartBackup } from '@/src/hooks/backups/useStartBackup';
-import { useOnline } from '@/src/hooks/server/useOnline';
+import { useActionBlock } from '@/src/hooks/server/useActionBlock';
 import { wordFor } from '@/src/strings';
 import BackUpNowButton from './BackUpNowButton';
 
@@ -15,7 +15,7 @@ import BackUpNowButton from './BackUpNowButton';
 export default function StartBackup({ plan }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const online = useOnline();
+  const canSend = !useActionBlock();
   const confirmation = useSheet();
   const { guest, mode } = plan;
   const { name, type } = guest;
@@ -54,7 +54,7 @@ export default function StartBackup({ plan }) {
           title={words(`mode.${confirmation.subject}.question`)}
           message={words(`mode.${confirmation.subject}.meaning`)}
           confirmLabel={words(`mode.${confirmation.subject}.confirm`)}
-          confirmDisabled={!online}
+          confirmDisabled={!canSend}
           onConfirm={() => start(plan)}
         />
       )}

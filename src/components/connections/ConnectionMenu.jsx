@@ -2,6 +2,7 @@ import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import Edit02Icon from '@hugeicons/core-free-icons/Edit02Icon';
 import Key01Icon from '@hugeicons/core-free-icons/Key01Icon';
 import Logout01Icon from '@hugeicons/core-free-icons/Logout01Icon';
+import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { deleteConnection } from '@/src/actions/connections/editConnections';
@@ -28,6 +29,11 @@ export default function ConnectionMenu({ connection, ...sheet }) {
       icon: Edit02Icon,
       label: t('connections.edit'),
       onPress: () => navigation.navigate('ConnectionForm', { connectionId: id }),
+    },
+    {
+      icon: ServerStack01Icon,
+      label: t('failover.addresses.title'),
+      onPress: () => navigation.navigate('Addresses', { connectionId: id }),
     },
     (signedIn || hasLiveShell) && {
       icon: Logout01Icon,

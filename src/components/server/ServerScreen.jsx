@@ -1,21 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
+import UpdatedAge from '@/src/components/cluster/UpdatedAge';
 import { Greyed, Screen } from '@/src/components/kit';
+import { useIsOutdated } from '@/src/hooks/server/useIsOutdated';
 import { useOnline } from '@/src/hooks/server/useOnline';
 import OfflineBanner from './OfflineBanner';
 import RefreshButton from './RefreshButton';
 
-/** A Screen of server data: it has a back button, and offline it greys out and gives the data's age. */
+/** A Screen of server data: it has a back button. Old data is greyed out, and its age is given. */
 export default function ServerScreen({
   updatedAt,
   onRefresh,
   actions,
   pinned,
+  subtitle,
   children,
   ...header
 }) {
   const navigation = useNavigation();
   const online = useOnline();
+  const outdated = useIsOutdated(updatedAt);
   // Kept steady, so that typing in a search field does not redraw the header.
   const goBack = useCallback(() => navigation.goBack(), [navigation]);
   const allActions = useMemo(
@@ -31,6 +35,7 @@ export default function ServerScreen({
   return (
     <Screen
       onBack={goBack}
+      subtitle={outdated ? <UpdatedAge key="outdated" at={updatedAt} /> : subtitle}
       actions={allActions}
       pinned={
         <>
@@ -40,7 +45,7 @@ export default function ServerScreen({
       }
       {...header}
     >
-      <Greyed when={!online}>{children}</Greyed>
+      <Greyed when={!online || outdated}>{children}</Greyed>
     </Screen>
   );
 }

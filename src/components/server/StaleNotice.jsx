@@ -1,6 +1,7 @@
 import { Button, Notice } from '@/src/components/kit';
 import { formatAge } from '@/src/domain/format';
 import { useEntryNodeOutage } from '@/src/hooks/nodes/useNodeOutage';
+import { useActionBlock } from '@/src/hooks/server/useActionBlock';
 import { useNow } from '@/src/hooks/server/useNow';
 import { isSilence } from '@/src/proxmox/errors';
 import { t } from '@/src/strings';
@@ -21,8 +22,10 @@ function describeLoss(error, outage) {
 export default function StaleNotice({ query }) {
   const age = formatAge(query.dataUpdatedAt, useNow());
   const { title, message } = describeLoss(query.error, useEntryNodeOutage());
+  const actionsOff = useActionBlock() === 'unreachable' && t('failover.actionsOff');
+  const effects = [t('common.stale', { age }), actionsOff].filter(Boolean).join(' ');
   return (
-    <Notice tone="warning" title={title} message={`${message}\n${t('common.stale', { age })}`}>
+    <Notice tone="warning" title={title} message={`${message}\n${effects}`}>
       <Button
         label={t('common.retry')}
         variant="secondary"

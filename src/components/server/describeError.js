@@ -7,7 +7,7 @@ import { t } from '@/src/strings';
  */
 export function describeError(error, needs) {
   const kind = error instanceof ProxmoxError ? error.kind : 'unexpected';
-  const title = t(`errors.${kind}.title`);
+  const title = t(`errors.${kind}.title`, { node: error?.node });
   if (error?.missing) return { title, message: t('errors.forbidden.privilege', error.missing) };
   if (hasServerReason(error) && error.detail) return { title, message: error.detail };
   if (kind === 'forbidden' && needs)

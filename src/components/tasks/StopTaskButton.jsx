@@ -1,11 +1,11 @@
 import StopIcon from '@hugeicons/core-free-icons/StopIcon';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, showToast, useSheet } from '@/src/components/kit';
-import { useOnline } from '@/src/hooks/server/useOnline';
+import { useActionBlock } from '@/src/hooks/server/useActionBlock';
 
 export default function StopTaskButton({ title, stopping }) {
   const { t } = useTranslation();
-  const online = useOnline();
+  const canSend = !useActionBlock();
   const confirmation = useSheet();
   return (
     <>
@@ -13,7 +13,7 @@ export default function StopTaskButton({ title, stopping }) {
         label={t('tasks.stop.label')}
         variant="danger"
         busy={stopping.isPending}
-        disabled={!online}
+        disabled={!canSend}
         onPress={() => confirmation.show()}
       />
       <ConfirmSheet
@@ -23,7 +23,7 @@ export default function StopTaskButton({ title, stopping }) {
         message={t('tasks.stop.effect', { title })}
         confirmLabel={t('tasks.stop.label')}
         cancelLabel={t('tasks.stop.keep')}
-        confirmDisabled={!online}
+        confirmDisabled={!canSend}
         onConfirm={() =>
           stopping.mutate(null, { onSuccess: () => showToast(t('tasks.stop.asked')) })
         }

@@ -1,8 +1,18 @@
-import { SLOW_POLL } from '@/src/hooks/server/pollRates';
+import { clusterStatusQuery, nodeFingerprintsQuery } from '@/src/actions/cluster/clusterQueries';
+import { SLOW_POLL, untilAnswered } from '@/src/hooks/server/pollRates';
 import { useServerQuery } from '@/src/hooks/server/useServerQuery';
-import { fetchClusterStatus } from '@/src/proxmox/clusterStatus';
-import { clusterStatusKey } from '@/src/proxmox/queryKeys';
 
-/** The query for `{ name, standalone, quorate, localNode }`. It needs Sys.Audit on `/`. */
-export const useClusterStatus = () =>
-  useServerQuery({ key: clusterStatusKey(), read: fetchClusterStatus, ...SLOW_POLL });
+const HOUR_MS = 60 * 60_000;
+
+/** The query for `{ name, standalone, quorate, localNode, nodes }`. It needs Sys.Audit on `/`. */
+export const useClusterStatus = () => useServerQuery({ ...clusterStatusQuery, ...SLOW_POLL });
+
+/** Keeps the saved fingerprints in step with the nodes' certificates, which get renewed. */
+export function useLearnFingerprints() {
+  useServerQuery({
+    ...nodeFingerprintsQuery,
+    staleTime: HOUR_MS,
+    refetchInterval: (query) => untilAnswered(query) || HOUR_MS,
+    notifyOnChangeProps: [],
+  });
+}

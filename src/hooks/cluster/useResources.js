@@ -2,10 +2,12 @@ import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { resourcesQuery } from '@/src/actions/cluster/resourcesQuery';
 import { withFreshGuestStates } from '@/src/domain/freshGuestStates';
+import { withRememberedNames } from '@/src/domain/guestNames';
 import { withNodeOffline } from '@/src/domain/nodeOutage';
 import { useConnectionId } from '@/src/hooks/connections/useConnection';
 import { useServerQuery } from '@/src/hooks/server/useServerQuery';
 import { useFreshGuestStates } from '@/src/stores/freshGuestStates';
+import { useRememberedNames } from '@/src/stores/guestNames';
 import { selectSilentNodes, useNodeOutages } from '@/src/stores/nodeOutages';
 
 const whole = (resources) => resources;
@@ -23,8 +25,16 @@ export function useResources(select = whole) {
     poll: true,
     select: useCallback(
       (listed) =>
-        select(silentNodes.reduce(withNodeOffline, withFreshGuestStates(listed, readings))),
-      [select, readings, silentNodes],
+        select(
+          silentNodes.reduce(
+            withNodeOffline,
+            withFreshGuestStates(
+              withRememberedNames(listed, useRememberedNames.get(connectionId).entries),
+              readings,
+            ),
+          ),
+        ),
+      [select, connectionId, readings, silentNodes],
     ),
   });
 }

@@ -1,10 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useReducer, useRef } from 'react';
-import { offerSavedSecret, openSession, settlePassword } from '@/src/actions/connections/signIn';
+import {
+  offerSavedSecret,
+  offerSecondFactor,
+  offerToCluster,
+  openSession,
+  settlePassword,
+} from '@/src/actions/connections/signIn';
 import { hasExpired } from '@/src/actions/connections/tickets';
 import { usesToken } from '@/src/domain/connection';
 import { useOnline } from '@/src/hooks/server/useOnline';
-import { answerChallenge, offerPassword, signInFailure } from '@/src/proxmox/access';
+import { signInFailure } from '@/src/proxmox/access';
 import { getConnection, patchConnection } from '@/src/stores/connections';
 import { forgetConnectionStatus, setConnectionStatus } from '@/src/stores/connectionStatuses';
 import { forgetSession, useSessions } from '@/src/stores/sessions';
@@ -89,7 +95,7 @@ export function useSignIn(connection, reportSave) {
     submitPassword: (password, remember) =>
       attempt((target) => {
         typed.current = { password, remember };
-        return offerPassword(target, password);
+        return offerToCluster(target, password);
       }),
 
     submitFactor: (answer) =>
@@ -99,7 +105,7 @@ export function useSignIn(connection, reportSave) {
           update({ challenge: null });
           throw signInFailure('expired');
         }
-        const credentials = await answerChallenge(target, state.challenge, answer);
+        const credentials = await offerSecondFactor(target, state.challenge, answer);
         update({ earned: credentials });
         return { credentials };
       }),

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { clusterAnswers } from '@/src/actions/failover/route';
 import { useConnectionId } from '@/src/hooks/connections/useConnection';
 import { fullKey, queryClient } from '@/src/proxmox/queryClient';
 
@@ -7,7 +8,11 @@ import { fullKey, queryClient } from '@/src/proxmox/queryClient';
 export function useRefresh() {
   const connectionId = useConnectionId();
   return useCallback(async () => {
-    if (!onlineManager.isOnline()) return;
+    // The phone's own word on being offline can be out of date.
+    if (!onlineManager.isOnline()) {
+      if (!(await clusterAnswers(connectionId))) return;
+      onlineManager.setOnline(true);
+    }
     await queryClient.refetchQueries(
       { queryKey: fullKey(connectionId), type: 'active' },
       { cancelRefetch: false },

@@ -1,9 +1,9 @@
-import { useOnline } from '@/src/hooks/server/useOnline';
+import { useActionBlock } from '@/src/hooks/server/useActionBlock';
 import { useOpenShell } from './useOpenShell';
 
 /** The props of a button that opens a node's terminal. */
 export function useNodeShell({ name, status }) {
-  const online = useOnline();
+  const canSend = !useActionBlock();
   const openShell = useOpenShell();
-  return { disabled: !online || status === 'offline', onPress: () => openShell({ node: name }) };
+  return { disabled: !canSend || status === 'offline', onPress: () => openShell({ node: name }) };
 }

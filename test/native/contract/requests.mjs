@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
+import { PassThrough } from 'node:stream';
 import { test } from 'node:test';
-import { gzipSync } from 'node:zlib';
+import { constants, createGzip, gzipSync } from 'node:zlib';
 
 const WRITES = [{ method: 'POST', body: 'a=1' }, { method: 'POST' }, { method: 'DELETE' }];
 const hasIpv6 = Object.values(networkInterfaces())
@@ -127,6 +128,52 @@ export function requestTests(serve) {
       await assert.rejects(server.request(write), { kind: 'unreachable' });
     }
     assert.equal(server.seen.length, 2 * WRITES.length);
+  });
+
+  test('a write passes over pooled connections that the server has closed', async (t) => {
+    const held = [];
+    const server = await serve(t, {
+      // Three at once, so that three connections are pooled.
+      onRequest: (_request, reply) => held.push(reply) >= 3 && held.forEach((each) => each.end()),
+    });
+    await Promise.all(WRITES.map(() => server.request()));
+    const closing = server.seen.splice(0).map(({ socket }) => once(socket.end(), 'finish'));
+    await Promise.all(closing);
+    // A whole request elsewhere, by when the client's system has seen the three ends.
+    await (await serve(t)).request();
+    for (const write of WRITES) assert.equal((await server.request(write)).status, 200);
+    assert.equal(server.seen.length, WRITES.length);
+  });
+
+  test('a write uses a pooled connection that is still open', async (t) => {
+    const server = await serve(t);
+    for (const call of [{}, ...WRITES]) await server.request(call);
+    assert.equal(new Set(server.seen.map(({ socket }) => socket)).size, 1);
+  });
+
+  for (const encoding of ['identity', 'gzip']) {
+    test(`each part of a slow ${encoding} reply is reported as progress`, async (t) => {
+      const parts = ['one', 'two', 'three'];
+      const body =
+        encoding === 'gzip' ? createGzip({ flush: constants.Z_SYNC_FLUSH }) : new PassThrough();
+      // The server goes on only when the client has reported the last part.
+      const sendNext = () => (parts.length > 0 ? body.write(parts.shift()) : body.end());
+      const server = await serve(t, {
+        onRequest(_request, reply) {
+          body.pipe(reply.setHeader('Content-Encoding', encoding));
+          sendNext();
+        },
+      });
+      assert.equal((await server.request({ onProgress: sendNext })).body, 'onetwothree');
+    });
+  }
+
+  test('a reply that has stalled reports no more progress', async (t) => {
+    const server = await serve(t, { onRequest: (_request, reply) => reply.write('half') });
+    const onProgress = t.mock.fn();
+    const signal = AbortSignal.timeout(2200);
+    await assert.rejects(server.request({ signal, onProgress }), { kind: 'cancelled' });
+    assert.ok(onProgress.mock.callCount() <= 1);
   });
 
   test('no status makes a request go again', async (t) => {

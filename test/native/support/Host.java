@@ -39,6 +39,9 @@ public final class Host {
         int limit = Integer.parseInt(call.get("maxBytes"));
         network.request(id, url, call.get("method"), headers, call.get("body"), pin, limit, answer);
         break;
+      case "received":
+        answer.accept(network.received(id));
+        break;
       case "open":
         network.open(id, url, headers, pin, answer);
         break;

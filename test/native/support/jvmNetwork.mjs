@@ -57,6 +57,7 @@ function nativeFunctions(jvm) {
 
   return {
     request: (id, options) => call('request', id, options),
+    received: (id) => call('received', id),
     open: (id, options) => call('open', id, options),
     send: (id, base64) => call('send', id, { base64 }),
     read: (id) => call('read', id),
