@@ -5,8 +5,8 @@ import { resourcesKey } from '@/src/proxmox/queryKeys';
 import { fetchResources } from '@/src/proxmox/resources';
 import { setConnectionStatus } from '@/src/stores/connectionStatuses';
 import { dropOldGuestStates } from '@/src/stores/freshGuestStates';
-import { noteGuestCounters } from '@/src/stores/guestRates';
 import { useRememberedNames } from '@/src/stores/guestNames';
+import { noteGuestCounters } from '@/src/stores/guestRates';
 import { advanceOutages, noteClusterSilent } from '@/src/stores/nodeOutages';
 import { rereadMembers } from './clusterQueries';
 

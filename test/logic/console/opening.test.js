@@ -80,6 +80,7 @@ test('a server that never greets is a timeout', async () => {
 
 test('signing in again resumes a resumable shell, and starts no plain one', async () => {
   replies['POST /nodes/pve1/termproxy'] = refuse(401);
+  replies['GET /version'] = refuse(401);
   openShell('lab', NODE);
   resumeShell({ id: '0a1b2c3d', connectionId: 'lab', ...NODE });
   await pass();

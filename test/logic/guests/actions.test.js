@@ -89,6 +89,7 @@ test.each([
 
 test('a write that meets an expired ticket is not sent again after sign-in', async () => {
   standIn.replies[`POST ${STATUS}/reset`] = refuse(401);
+  standIn.replies['GET /version'] = refuse(401);
   await run('reset');
   signIn();
   await pass(60);
@@ -233,7 +234,9 @@ describe('in the middle of an action', () => {
     ['an expired ticket', async () => ({ status: 401, headers: {}, body: '' })],
     ['a changed certificate', () => Promise.reject(new NetworkError('certificateChanged'))],
   ])('%s ends the session, and following resumes after sign-in', async (_, request) => {
-    jest.spyOn(standIn.network, 'request').mockImplementationOnce(request);
+    const refusing = jest.spyOn(standIn.network, 'request').mockImplementation(request);
+    await pass(3);
+    refusing.mockRestore();
     await expectSilence();
     expect(useSessions.getState().sessions.lab).toBeUndefined();
     signIn();
