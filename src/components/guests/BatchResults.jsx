@@ -46,6 +46,14 @@ export default function BatchResults({ batch, onOpenGuest, ...sheet }) {
       <Text role="status" variant="label" tone={tone}>
         {summary}
       </Text>
+      {waiting && (
+        <Button
+          label={t('guests.batch.cancel')}
+          variant="secondary"
+          busy={cancelled}
+          onPress={() => cancelGuestBatch(id)}
+        />
+      )}
       <View>
         {ordered.slice(0, shown).map((guest) => (
           <ResultRow
@@ -65,14 +73,6 @@ export default function BatchResults({ batch, onOpenGuest, ...sheet }) {
           label={t('nodeActions.more', { count: Math.min(guests.length - shown, ROWS_PER_TAP) })}
           variant="plain"
           onPress={() => setShown(shown + ROWS_PER_TAP)}
-        />
-      )}
-      {waiting && (
-        <Button
-          label={t('guests.batch.cancel')}
-          variant="secondary"
-          busy={cancelled}
-          onPress={() => cancelGuestBatch(id)}
         />
       )}
       <Button

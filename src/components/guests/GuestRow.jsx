@@ -5,7 +5,7 @@ import { Icon, Row, Text } from '@/src/components/kit';
 import { useGuestProgress } from '@/src/hooks/guests/useGuestProgress';
 import { t } from '@/src/strings';
 import { radius, space, themedStyles } from '@/src/theme';
-import { describeRow, recentUptime, rowFigures } from './describeRow';
+import { describeRow, recentStart, rowFigures } from './describeRow';
 import { typeLooks } from './guestLooks';
 import { guestLabel } from './guestWords';
 
@@ -77,7 +77,7 @@ const whatShows = ({ guest, ...props }) => [
   guest.status,
   guest.lock,
   guest.haState,
-  recentUptime(guest),
+  recentStart(guest),
   Object.values(rowFigures(guest, props.sort)).join(),
   ...Object.values(props),
 ];

@@ -13,8 +13,12 @@ import { describeStatus, isLocked } from './guestWords';
 
 const RECENT_START_SECONDS = 15 * 60;
 
-export const recentUptime = ({ uptime }) =>
-  uptime !== null && uptime < RECENT_START_SECONDS && formatDuration(uptime, 1);
+export function recentStart({ uptime }) {
+  if (uptime === null || uptime >= RECENT_START_SECONDS) return null;
+  return uptime < 60
+    ? t('guests.list.justStarted')
+    : t('guests.detail.uptime', { duration: formatDuration(uptime, 1) });
+}
 
 /** The guest's status, and the one other thing that a row has room for. */
 export function describeRow(guest, progress, showNode) {
@@ -31,8 +35,8 @@ export function describeRow(guest, progress, showNode) {
     if (activity) return { status: { label: activity, tone: 'accent' } };
     return withRemark(t('guests.list.locked'), 'warning');
   }
-  const duration = recentUptime(guest);
-  if (duration) return withRemark(t('guests.detail.uptime', { duration }), 'accent');
+  const started = recentStart(guest);
+  if (started) return withRemark(started, 'accent');
   return { status, place: showNode && guest.node };
 }
 
