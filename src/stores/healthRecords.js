@@ -10,6 +10,7 @@ const disk = z.object({
   devpath: z.string(),
   serial: z.string().nullable(),
   type: z.string().nullable(),
+  hasSmart: z.boolean(),
   concerns: z.array(z.looseObject({ kind: z.string(), tone: z.enum(['danger', 'warning']) })),
   readAt: z.number().nullable(),
 });

@@ -13,7 +13,7 @@ import { endTask, openTask } from '../../dev/cluster/tasks.mjs';
 import { GiB } from '../../dev/cluster/units.mjs';
 import { signIn } from '../support/device';
 import { connectAs } from './demoLogin';
-import { dropLink, replyOf } from './demoServer';
+import { dropLink, editing, replyOf } from './demoServer';
 import { launch, openScreen, press, readAgain, settle, shown } from './screens';
 
 const HOUR_MS = 3_600_000;
@@ -76,6 +76,15 @@ test('SSDs are read once a day, spinning disks only on the Storage tab, and verd
   await relaunch(1);
   expect(sent(/atlas\/disks\/(smart|list)/)).toEqual(['GET /nodes/atlas/disks/list']);
   expect(shown()).toContain('All is well');
+});
+
+test('an SSD that stops answering is a problem at its next daily reading', async () => {
+  await openScreen('Dashboard', server);
+  server.fault = editing((data, line) =>
+    /atlas.*smart/.test(line) ? { health: 'UNKNOWN' } : data,
+  );
+  await relaunch(25);
+  expect(shown()).toContain('/dev/nvme0n1 on atlas may be failing');
 });
 
 test('version 4, whose list of disks wakes them all, is not asked for it', async () => {

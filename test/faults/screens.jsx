@@ -43,7 +43,7 @@ export async function connectToDemo(options) {
 /** Lets time pass, and then lets each reply lead to the requests that follow from it. */
 export async function settle(ms = 0) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
-  for (let round = 0; round < 8; round += 1) await act(() => jest.advanceTimersByTimeAsync(1));
+  for (let round = 0; round < 8; round += 1) await act(() => jest.advanceTimersByTimeAsync(4));
 }
 
 export async function launch() {

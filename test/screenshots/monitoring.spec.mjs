@@ -99,6 +99,8 @@ test('five healthy nodes, and what was checked', async ({ page, startCluster, en
   await enter(cluster);
   await expect(text(page, 'All is well')).toBeVisible();
   await shoot('dashboard-healthy');
+  await nodeCard(page, 'atlas').scrollIntoViewIfNeeded();
+  await shoot('dashboard-nodes');
   await text(page, 'All is well').tap();
   await shoot('dashboard-checks');
 });
@@ -109,7 +111,7 @@ test('every kind of problem', async ({ page, startCluster, enter, shoot }) => {
   for (const name of Object.keys(PROBLEMS)) if (name !== 'no-quorum') stageProblem(world, name);
   openTask(world, { node: 'atlas', type: 'vzdump', id: 104, starttime: nowSeconds() - 250 });
   await enter(cluster);
-  await expect(text(page, 'opnsense is not running')).toBeVisible();
+  await expect(text(page, 'Ceph reports')).toBeVisible();
   await expect(text(page, 'Still checking')).toHaveCount(0);
   await shoot('dashboard-node-down');
   await text(page, /^Show \d+ more$/).tap();

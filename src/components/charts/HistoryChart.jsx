@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { nearestPoint, peakOf, TIMEFRAME_SECONDS, timeLabels } from '@/src/domain/history';
-import { useNow } from '@/src/hooks/server/useNow';
+import { useServerNow } from '@/src/hooks/server/useServerNow';
 import { space } from '@/src/theme';
 import AxisLabels from './AxisLabels';
 import ChartPlaceholder from './ChartPlaceholder';
@@ -15,7 +15,7 @@ import { useTouchedX } from './useTouchedX';
 
 export default function HistoryChart({ points, metric, timeframe }) {
   const { t } = useTranslation();
-  const now = useNow(60_000);
+  const now = useServerNow(60_000);
   const [width, setWidth] = useState(0);
   const { gesture, x } = useTouchedX();
   const { fields, format, ceiling: ceilingFor } = metrics[metric];

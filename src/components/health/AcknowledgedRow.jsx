@@ -2,13 +2,13 @@ import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
 import ArrowUp01Icon from '@hugeicons/core-free-icons/ArrowUp01Icon';
 import NotificationOff01Icon from '@hugeicons/core-free-icons/NotificationOff01Icon';
 import { useTranslation } from 'react-i18next';
-import { Icon, Row } from '@/src/components/kit';
+import { Icon, Row, useShouldStack } from '@/src/components/kit';
 
 export default function AcknowledgedRow({ count, unfolded, onPress }) {
   const { t } = useTranslation();
   return (
     <Row
-      icon={NotificationOff01Icon}
+      icon={!useShouldStack() && NotificationOff01Icon}
       tone="muted"
       title={t('health.acknowledge.count', { count })}
       aria-expanded={unfolded}

@@ -2,7 +2,7 @@ import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Row, Text } from '@/src/components/kit';
+import { IconButton, Row, Text, useShouldStack } from '@/src/components/kit';
 import { space } from '@/src/theme';
 import { describeProblem } from './describeProblem';
 
@@ -19,13 +19,22 @@ export default function ProblemRow({ problem, view, onOptions }) {
   const navigation = useNavigation();
   const { icon, title, reason, route, hasNoScreen } = describeProblem(problem, view);
   const severity = problem.acknowledged ? 'info' : problem.severity;
+  // Large text needs the tile's room, and the title takes over its colour.
+  const stacked = useShouldStack();
   const showOptions = () => onOptions(problem);
   return (
     <View style={styles.line}>
       <Row
-        icon={icon}
+        icon={!stacked && icon}
         tone={severityTones[severity]}
-        title={severity === 'critical' ? <Text variant="heading">{title}</Text> : title}
+        title={
+          <Text
+            variant={severity === 'critical' && !stacked ? 'heading' : 'label'}
+            tone={stacked ? severityTones[severity] : 'text'}
+          >
+            {title}
+          </Text>
+        }
         subtitle={reason}
         lines={3}
         trailing={false}

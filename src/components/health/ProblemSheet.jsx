@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { acknowledge, unacknowledge } from '@/src/actions/health/records';
-import { Button, reportSave, Sheet, Text } from '@/src/components/kit';
+import { Button, reportSave, Sheet, Text, useShouldStack } from '@/src/components/kit';
 import { useConnectionId } from '@/src/hooks/connections/useConnection';
 import { describeProblem } from './describeProblem';
 import { severityTones } from './ProblemRow';
@@ -22,7 +22,12 @@ export default function ProblemSheet({ problem, view, ...sheet }) {
   };
 
   return (
-    <Sheet icon={icon} tone={severityTones[problem.severity]} title={title} {...sheet}>
+    <Sheet
+      icon={!useShouldStack() && icon}
+      tone={severityTones[problem.severity]}
+      title={title}
+      {...sheet}
+    >
       <Text selectable>{reason}</Text>
       {advice && <Text tone="muted">{advice}</Text>}
       {route && (

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { watchFacts } from '@/src/actions/health/watchFacts';
 import { useConnectionId } from '@/src/hooks/connections/useConnection';
 
@@ -9,11 +9,18 @@ import { useConnectionId } from '@/src/hooks/connections/useConnection';
  */
 export function useFacts(sources, given) {
   const connectionId = useConnectionId();
-  const hasPainted = useDeferredValue(true, false);
-  const active = useIsFocused() && hasPainted;
+  const focused = useIsFocused();
   const [gathered, setGathered] = useState(null);
   const [watcher] = useState(() => watchFacts(connectionId, sources, setGathered));
   useEffect(() => watcher.update(given), [watcher, given]);
-  useEffect(() => (active ? watcher.start() : undefined), [watcher, active]);
+  useEffect(() => {
+    if (!focused) return undefined;
+    let stop;
+    const frame = requestAnimationFrame(() => (stop = watcher.start()));
+    return () => {
+      cancelAnimationFrame(frame);
+      stop?.();
+    };
+  }, [watcher, focused]);
   return gathered;
 }
