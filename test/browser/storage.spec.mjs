@@ -21,29 +21,33 @@ test('acceptance 9: an SSD shows its attributes, temperature and PASSED', async 
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(serial);
 });
 
-test('disks are read on opening and on Refresh, and never by the clock', async ({
+test('hard disks are read on opening and on Refresh, and never by the clock', async ({
   page,
   context,
   startCluster,
   enter,
 }) => {
   const cluster = await startCluster();
+  const hardDiskReads = () =>
+    cluster.sent(/disks\/smart/).filter(({ params }) => params.disk === '/dev/sda').length;
   await page.clock.install();
   await enter(cluster);
   await openStorage(page, 'atlas');
   await expect(text(page, 'PASSED')).toHaveCount(4);
   await expect(text(page, /Scrubbed 9 days ago/)).toBeVisible();
 
+  const volumeReads = () => cluster.sent(/atlas.*lvmthin/).length;
+  const before = volumeReads();
   await page.clock.fastForward('10:00');
   await context.setOffline(true);
   await expect(text(page, 'You are offline').last()).toBeVisible();
   await context.setOffline(false);
   await expect(text(page, 'You are offline')).toHaveCount(0);
-  await expect.poll(() => cluster.sent(/lvmthin/).length).toBeGreaterThan(1);
-  expect(cluster.sent(/disks\/(smart|list)/)).toHaveLength(5);
+  await expect.poll(volumeReads).toBeGreaterThan(before);
+  expect(hardDiskReads()).toBe(1);
 
   await tap(page, 'Refresh');
-  await expect.poll(() => cluster.sent(/disks\/(smart|list)/).length).toBe(10);
+  await expect.poll(hardDiskReads).toBe(2);
 });
 
 test('a full storage on the Dashboard is the first thing on the tab', async ({
@@ -64,7 +68,10 @@ for (const pve of [4, 5, 6, 7, 8, 9]) {
   }) => {
     await enter(await startCluster({ pve }), 'auditor');
     await openStorage(page, 'borealis');
-    const trouble = rowNamed(page, /^\/dev\/sdb may be failing 8 pending sectors 152 reallocated/);
+    const trouble = rowNamed(
+      page,
+      /^\/dev\/sdb may be failing 8 pending sectors · 152 reallocated/,
+    );
     await expect(trouble).toBeInViewport();
     await expect(rowNamed(page, /^\/dev\/sdc needs watching 87%/)).toBeVisible();
     await expect(rowNamed(page, /^\/dev\/nvme0n1 PASSED .* NVMe · 1 TB 48 °C/)).toBeVisible();
@@ -111,7 +118,7 @@ test('a section or a disk fails alone, and Retry mends it', async ({
   await expect(text(page, 'ZFS is not installed on this node.')).toBeVisible();
   await expect(rowNamed(page, /^\/dev\/sda OK .* 34 °C$/)).toBeVisible();
   await expect(rowNamed(page, /^\/dev\/sdb PASSED .* —$/)).toBeVisible();
-  await expect(rowNamed(page, /^\/dev\/sdc Not read .* —$/)).toBeVisible();
+  await expect(rowNamed(page, /^\/dev\/sdc Unknown .* —$/)).toBeVisible();
   mend();
   await tap(page, 'Retry');
   await expect(text(page, 'pve/data')).toBeVisible();

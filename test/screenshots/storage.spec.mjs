@@ -73,7 +73,7 @@ test('loading, refused and empty', async ({ page, startCluster, enter, shoot }) 
     status: 403,
     reason: 'Permission check failed (/, Sys.Audit)',
   });
-  cluster.faults.add({ on: /disks\/list/, until, status: 595, times: 1 });
+  const mend = cluster.faults.add({ on: /disks\/list/, until, status: 595 });
   cluster.faults.add({ on: /zfs|cygnus\/storage/, until });
   await enter(cluster);
   await openStorage(page, 'cygnus');
@@ -81,6 +81,7 @@ test('loading, refused and empty', async ({ page, startCluster, enter, shoot }) 
   answer();
   await expect(text(page, 'Permission denied for this user')).toBeVisible();
   await shoot('storage-refused');
+  mend();
   await tap(page, 'Retry');
   await rowNamed(page, /^\/dev\/sdc Unknown/).tap();
   await shoot('storage-disk-empty');
