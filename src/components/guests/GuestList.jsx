@@ -1,5 +1,5 @@
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Greyed, IconButton, ListBody, SearchField } from '@/src/components/kit';
@@ -22,9 +22,20 @@ const DRAW_AHEAD = 250;
 // Room for a whole alert.
 const LONGEST_SEARCH = 1000;
 
-const keyOf = ({ vmid }) => String(vmid);
-// A row that is reused for the same type of guest keeps its icon.
-const typeOf = ({ type }) => type;
+const ROWS_ABOVE_KEYBOARD = 4;
+
+// Keyed by position, rows keep their place and size through a search, and only their text changes.
+const keyOf = (_, index) => String(index);
+
+/** A row that is `deferred` is redrawn after the keystroke, or not at all if another follows. */
+function ListRow({ guest, deferred, stale, ...row }) {
+  const earlier = useDeferredValue(guest);
+  return (
+    <Greyed when={stale}>
+      <GuestRow guest={deferred ? earlier : guest} {...row} />
+    </Greyed>
+  );
+}
 
 /** The guests of `node`, or of the whole cluster without one. Keep `onOpen(vmid)` stable. */
 export default function GuestList({ node, focusSearch = false, openVmid, onOpen }) {
@@ -47,20 +58,20 @@ export default function GuestList({ node, focusSearch = false, openVmid, onOpen 
     [sort, changeView],
   );
   const renderRow = useCallback(
-    (guest) => (
-      <Greyed when={isError}>
-        <GuestRow
-          guest={guest}
-          sort={sort}
-          showNode={!node}
-          current={guest.vmid === openVmid}
-          checked={selecting ? vmids.has(guest.vmid) : undefined}
-          onOpen={onOpen}
-          onSelect={toggle}
-        />
-      </Greyed>
+    (guest, index) => (
+      <ListRow
+        guest={guest}
+        deferred={typing && !selecting && index >= ROWS_ABOVE_KEYBOARD}
+        stale={isError}
+        sort={sort}
+        showNode={!node}
+        current={guest.vmid === openVmid}
+        checked={selecting ? vmids.has(guest.vmid) : undefined}
+        onOpen={onOpen}
+        onSelect={toggle}
+      />
     ),
-    [isError, sort, node, openVmid, selecting, vmids, onOpen, toggle],
+    [typing, isError, sort, node, openVmid, selecting, vmids, onOpen, toggle],
   );
   const narrowed = search !== '' || filter !== 'all';
 
@@ -99,7 +110,6 @@ export default function GuestList({ node, focusSearch = false, openVmid, onOpen 
           ref={list}
           data={rows}
           keyExtractor={keyOf}
-          getItemType={typeOf}
           // A keystroke replaces every drawn row, so none is drawn ahead until a drag ends the typing.
           drawDistance={typing ? 0 : DRAW_AHEAD}
           renderRow={renderRow}

@@ -9,7 +9,7 @@ import { useBodyProps } from './useBodyProps';
 const STAY_PUT = { disabled: true };
 
 /**
- * A screen's list of any length, drawn as one card. Keep `renderRow(item)` stable between renders,
+ * A screen's list of any length, drawn as one card. Keep `renderRow(item, index)` stable between renders,
  * and a refresh redraws only the rows whose item changed. Other props go to FlashList.
  */
 export default function ListBody({
@@ -28,7 +28,7 @@ export default function ListBody({
   const renderItem = useCallback(
     ({ item, index }) => (
       <View style={[styles.slice, index === 0 && styles.first, index === lastIndex && styles.last]}>
-        {renderRow(item)}
+        {renderRow(item, index)}
         {index < lastIndex && <Divider />}
       </View>
     ),
