@@ -9,7 +9,6 @@ import { adoptCachedEntitlement, recheckPro } from '@/src/actions/pro/purchases'
 import { followPhoneClock, notePhoneClock } from '@/src/actions/server/clockJumps';
 import { eraseSavedData, loadSavedData } from '@/src/actions/settings/savedData';
 import { forgetTasks } from '@/src/actions/tasks/followTask';
-import { forgetLinuxLoginsOf } from '@/src/actions/terminal/linuxLogins';
 import {
   checkShells,
   closeShellsOf,
@@ -87,14 +86,13 @@ const STEPS = {
   signOut: FORGET_LOGIN,
   // Saving the form begins. One of the next two follows if the save succeeds and needs it.
   edit: [dropServerData, forgetConnectionStatus, ...FORGET_ROUTE],
-  loginChange: [forgetSession, ...FORGET_LOGIN, ...FORGET_RECORDS, forgetLinuxLoginsOf],
+  loginChange: [forgetSession, ...FORGET_LOGIN, ...FORGET_RECORDS],
   // The new address may lead to the same cluster, so its resumable shells are remembered.
   serverChange: [
     forgetSession,
     ...FORGET_LOGIN,
     ...FORGET_RECORDS,
     useAddresses.forget,
-    forgetLinuxLoginsOf,
     forgetOutages,
   ],
   removal: [

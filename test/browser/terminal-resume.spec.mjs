@@ -165,6 +165,29 @@ test('more output than is kept gives a marked gap, the last screen and the modes
     expect(mode & 0o077).toBe(0);
 });
 
+test('on a slow link, Ctrl+C does not wait for the backlog of a flood', async ({ nodes }) => {
+  const tab = await nodes.atPrompt();
+  const { link } = tab;
+  link.bytesPerMs = 250;
+  tab.run('yes');
+  await eventually(() => readdirSync(ramOf(tab)).some((name) => Number(name) > 100_000_008)).toBe(
+    true,
+  );
+  const before = link.bytesRead;
+  tab.type('\x03');
+  await tab.shows(PROMPT);
+  expect(link.bytesRead - before).toBeLessThan(1024 * 1024);
+  expect(tab.notes).toContain('Some output was skipped here');
+});
+
+test('a long listing fills the scrollback with its last lines', async ({ nodes }) => {
+  const tab = await nodes.atPrompt();
+  tab.run('seq -f %049.0f 200000');
+  await tab.shows(/200000\nroot@atlas:~#$/);
+  const numbers = tab.text().split('\n').slice(-10_001, -1).map(Number);
+  expect(numbers.findIndex((number, index) => number !== 190_001 + index)).toBe(-1);
+});
+
 test('keys are not recorded, and the entering line stays out of the history', async ({ nodes }) => {
   nodes.write('.bashrc', `${readFileSync(nodes.file('.bashrc'))}\nHISTFILE=~/history`);
   const tab = await nodes.atPrompt();
@@ -204,6 +227,14 @@ test('on another node, non-ASCII keys work and exit is known to be exit', async 
     await tab.is({ status: 'ended', ending: 'exited' });
     expect(tab.links).toBe(1);
   }
+});
+
+test('a plain shell on another node takes non-ASCII keys too', async ({ nodes }) => {
+  const tab = nodes.open('borealis', { resumable: false });
+  await tab.is({ status: 'connected' });
+  tab.run('echo São Paulo');
+  await tab.shows(/^root@borealis:~# echo São Paulo\nSão Paulo\nroot@borealis:~#$/);
+  expect(tab.view).toMatchObject({ resumeId: null, notice: null });
 });
 
 test('a failure of SSH is shown, and not retried', async ({ nodes }) => {

@@ -1,5 +1,5 @@
 import { expect, tap, test, text } from '../support/screenshots.mjs';
-import { terminalOf } from '../support/terminal.mjs';
+import { closeTab, terminalOf } from '../support/terminal.mjs';
 
 test('the terminal at work', async ({ page, startCluster, enter, shoot }) => {
   const cluster = await startCluster();
@@ -9,6 +9,7 @@ test('the terminal at work', async ({ page, startCluster, enter, shoot }) => {
   await terminal.atPrompt();
   await expect(text(page, 'Connected · resumable')).toBeVisible();
 
+  await shoot('terminal-first');
   await tap(page, 'New shell');
   await shoot('terminal-new-shell');
   await tap(page, 'borealis');
@@ -57,7 +58,21 @@ test('the terminal at work', async ({ page, startCluster, enter, shoot }) => {
   restore();
   await expect(text(page, 'Connected · resumable')).toBeVisible();
   await shoot('terminal-resumed');
+  await terminal.focus();
+  await terminal.run('htop');
+  await terminal.shows('Help');
+  await closeTab(page);
+  await expect(text(page, 'htop is running')).toBeVisible();
+  await shoot('terminal-close-busy');
+  await tap(page, 'Leave running');
+
+  cluster.world.node('borealis').sshError =
+    'ssh: connect to host borealis port 22: No route to host';
+  cluster.cutLinks();
+  await expect(text(page, 'SSH to borealis failed')).toBeVisible();
+  await shoot('terminal-ssh-failed');
   await tap(page, 'Back');
+  await page.getByRole('button', { name: /^Resume htop/ }).scrollIntoViewIfNeeded();
   await shoot('dashboard-shells');
 });
 
@@ -66,6 +81,12 @@ test('snippets', async ({ page, startCluster, enter, shoot }) => {
   await tap(page, 'Terminal on atlas');
   await expect(text(page, 'Log in with a Linux account')).toBeVisible();
   await shoot('terminal-login');
+  await tap(page, 'Save a login…');
+  await page.getByRole('textbox', { name: 'Username' }).fill('oncall');
+  await tap(page, 'Save and log in');
+  await expect(text(page, 'Enter the password')).toBeVisible();
+  await shoot('terminal-save-login');
+  await tap(page, 'Cancel');
   await tap(page, 'Snippets');
   await shoot('terminal-snippets');
   await tap(page, 'Edit snippets');

@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import xterm from '@xterm/headless';
 import { buildSync } from 'esbuild';
 import { nodeShellStarter } from '../../dev/cluster/consoles/access.mjs';
@@ -32,7 +33,14 @@ function linkTo(terminal) {
     user: 'root@pam',
     bytesIn: Infinity,
     bytesOut: Infinity,
-    read: async () => (await chunks.next()).value?.toString('base64') ?? null,
+    bytesRead: 0,
+    async read() {
+      const { value } = await chunks.next();
+      if (!value) return null;
+      if (link.bytesPerMs) await sleep(value.length / link.bytesPerMs);
+      link.bytesRead += value.length;
+      return value.toString('base64');
+    },
     write: whileOpen((bytes) => {
       terminal.write(Buffer.from(bytes.slice(0, Math.max(0, link.bytesOut)), 'latin1'));
       // What did leave is given time to arrive.
@@ -54,7 +62,7 @@ function linkTo(terminal) {
   return link;
 }
 
-function openTab(world, node, start) {
+function openTab(world, node, { resumable = true, ...start }) {
   const size = { cols: 60, rows: 20 };
   const terminal = new xterm.Terminal({ ...size, scrollback: 10_000, allowProposedApi: true });
   const nothing = () => {};
@@ -77,7 +85,8 @@ function openTab(world, node, start) {
       openLink,
       probe: async () => tab.online,
       randomToken: () => crypto.randomUUID().slice(-12),
-      wantsResumable: () => true,
+      wantsResumable: () => resumable,
+      isOtherNode: () => node !== 'atlas',
       closeTab: () => (tab.closed = true),
       readLogin: nothing,
       rememberShell: nothing,

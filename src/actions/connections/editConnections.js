@@ -1,7 +1,7 @@
 import { forgetHeaders, headersSecret } from '@/src/device/extraHeaders';
 import { deleteSecret, deleteSecretsOf, readSecret, saveSecret } from '@/src/device/secrets';
 import { apiBaseUrl } from '@/src/domain/address';
-import { sameAccess, secretKindOf } from '@/src/domain/connection';
+import { changeOf, sameAccess, secretKindOf } from '@/src/domain/connection';
 import { getConnection, patchConnection, useConnections } from '@/src/stores/connections';
 import { endSession } from '@/src/stores/sessions';
 
@@ -28,6 +28,7 @@ function outdatedKinds(before, after, { tokenSecret }) {
   return [
     before.hasSecret && (tokenSecret ? !samePlace : !after.hasSecret) && secretKindOf(before),
     before.headerNames.length > 0 && after.headerNames.length === 0 && 'headers',
+    changeOf(before, after) && 'linuxLogins',
   ].filter(Boolean);
 }
 

@@ -29,7 +29,3 @@ export const saveLinuxLogin = (connectionId, node, login) =>
 
 export const forgetLinuxLogin = (connectionId, node) =>
   change(connectionId, (logins) => logins.delete(node));
-
-/** They must not reach another server, or serve another Proxmox user. */
-export const forgetLinuxLoginsOf = (connectionId) =>
-  inTurn(() => deleteSecret(connectionId, KIND)).catch(() => {});

@@ -1,3 +1,5 @@
+import { cachedData } from '@/src/proxmox/queryClient';
+import { clusterStatusKey } from '@/src/proxmox/queryKeys';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { locateGuest, openConsoleLink } from '@/src/actions/console/consoleLink';
@@ -28,6 +30,7 @@ export function shellServices(connectionId, target) {
     probe: async () => onlineManager.isOnline() && clusterAnswers(connectionId),
     randomToken: () => randomUUID().replaceAll('-', '').slice(-16),
     wantsResumable: () => !vmid && selectResumable(connectionId)(useResumableShells.getState()),
+    isOtherNode: () => (cachedData(connectionId, clusterStatusKey())?.localNode || node) !== node,
     readLogin: () => (vmid ? undefined : readLinuxLogin(connectionId, node)),
     forgetLogin: () => forgetLinuxLogin(connectionId, node).catch(() => {}),
     rememberShell: (id) => rememberResumable({ id, connectionId, node }),

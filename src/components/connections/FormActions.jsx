@@ -5,6 +5,7 @@ import { realmProblem } from '@/src/domain/realms';
 import CertificatePrompt from './CertificatePrompt';
 import ConnectFailure from './ConnectFailure';
 import { describeFailure } from './describeFailure';
+import { useShellGuard } from './useShellGuard';
 
 const TONES = {
   reachable: 'good',
@@ -17,6 +18,8 @@ const TONES = {
 /** Test and Save, under whatever they last found. */
 export default function FormActions({ form }) {
   const { t } = useTranslation();
+  const guard = useShellGuard(form.id);
+  const save = () => form.save((proceed) => guard.askFirst(t('connections.save'), proceed));
   const { busy, result, error } = form.test;
   // The form has already split a username at its realm, unless the user spelt out both.
   const finding =
@@ -64,9 +67,10 @@ export default function FormActions({ form }) {
             busy={busy}
             onPress={form.runTest}
           />
-          <Button label={t('connections.save')} busy={form.saving} onPress={form.save} />
+          <Button label={t('connections.save')} busy={form.saving} onPress={save} />
         </ButtonRow>
       </Card>
+      {guard.sheet}
       <CertificatePrompt error={error} connection={form.values} onAccept={form.trustCertificate} />
     </>
   );

@@ -9,7 +9,7 @@ import { useFragileShellCount } from '@/src/hooks/terminal/useShellsOf';
  */
 export function useShellGuard(connectionId) {
   const { t } = useTranslation();
-  const count = useFragileShellCount(connectionId ?? null);
+  const count = useFragileShellCount(connectionId);
   const question = useSheet();
   return {
     askFirst: (label, action) => (count > 0 ? question.show({ label, action, count }) : action()),

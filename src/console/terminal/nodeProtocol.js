@@ -13,8 +13,9 @@ const escapeBytes = (bytes) =>
   );
 
 /**
- * What is typed at a prompt to `start` or `resume` a shell. The line means the same to bash, zsh,
- * fish and dash. The script follows as comments, so it is harmless if anything else reads it.
+ * What is typed at a prompt to `start` or `resume` a shell, or to get a `plain` one that takes UTF-8.
+ * The line means the same to bash, zsh, fish and dash. The script follows as comments, so it is
+ * harmless if anything else reads it.
  */
 export function attachCommand({ action, id, token, offset, size, greeting = '' }) {
   if (!RESUME_ID.test(id)) throw new Error('Not the id of a resumable shell');
@@ -54,7 +55,7 @@ const FROM_NODE = {
   unrecorded: () => ({}),
   exited: () => ({}),
   gone: () => ({}),
-  unable: () => ({}),
+  plain: () => ({}),
 };
 
 /**

@@ -7,7 +7,8 @@ socket=$HOME/.quorate/$id
 ram=/dev/shm/quorate-$id
 # Output is kept in 7 files of 1 MiB. Their numbers start high, so that they sort by name.
 SIZE=1048576 KEPT=7 FIRST=100000000
-WINDOW=131072
+# How much may be sent unasked, and how much fills the app's 10,000 lines of scrollback.
+WINDOW=131072 SCROLLBACK=$((cols * 20000))
 
 say() { printf '\377%s%s\377' "$token" "$*"; }
 alive() { [ -d "/proc/${1:-none}" ]; }
@@ -59,19 +60,21 @@ measure() {
 
 skip_to() {
   (($1 > at)) || return
-  at=$1 limit=$(($1 + WINDOW))
+  ((limit = $1 + (limit - at > WINDOW ? limit - at : WINDOW), at = $1))
   local file=$ram/$((FIRST + at / SIZE))
   say skipped "$({ cat "$file.modes"; head -c $((at % SIZE)) "$file"; } | modes | tr -d '\n')"
 }
 
 # Sends no further than the app's limit, so that a slow link never has much waiting in it.
 send_output() {
-  limit=$((at + WINDOW))
+  limit=$((at + WINDOW)) missed=$length
   while measure && { alive "$recorder" || { measure && ((at < length)); }; }; do
+    alive "$recorder" || limit=$((at + SIZE))
     while ((at >= limit)) || read -t 0; do
       read -r request offset || return
       if [ "$request" = skip ]; then skip_to "$offset"; else ((limit = offset > limit ? offset : limit)); fi
     done
+    ((at >= missed && length - at > 2 * SCROLLBACK)) && skip_to $((length - SCROLLBACK))
     file=$ram/$((FIRST + at / SIZE)) count=$((SIZE - at % SIZE))
     [ -e "$file" ] || { measure && skip_to "$oldest"; continue; }
     ((count > limit - at)) && count=$((limit - at))
@@ -123,7 +126,8 @@ end_shell() {
 
 # Proxmox sets this for a shell on another node, and bash then takes é for an editing command.
 [ "$LC_ALL" = C ] && unset LC_ALL
-[ "$action" = start ] && ! start && { say unable; exec "$SHELL"; }
+[ "$action" = start ] && ! start && action=plain
+[ "$action" = plain ] && { say plain; exec "$SHELL"; }
 
 exec 2>/dev/null
 LC_ALL=C dtach="^dtach -[cn] .*/\.quorate/$id "

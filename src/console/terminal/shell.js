@@ -60,7 +60,12 @@ export function createShell({ start, app, output, onChange }) {
     });
     const token = app.randomToken();
     const read = createLinkReader(token);
-    tell('opened', { token, wanted: app.wantsResumable(), login: loginFor(link, mine.savedLogin) });
+    tell('opened', {
+      token,
+      wanted: app.wantsResumable(),
+      asciiOnly: app.isOtherNode(),
+      login: loginFor(link, mine.savedLogin),
+    });
     for (let chunk; current === mine && (chunk = await link.read()) !== null;) {
       mine.watch.heard();
       read(chunk).forEach((event) => tell(event.type, event));

@@ -6,7 +6,7 @@ import { saveConnection } from '@/src/actions/connections/editConnections';
 import { noteSeen } from '@/src/actions/connections/lastSeen';
 import { testConnection, withHeaderValues } from '@/src/actions/connections/testConnection';
 import { apiBaseUrl, originOf } from '@/src/domain/address';
-import { certificateFacts, sameAccess, usesToken } from '@/src/domain/connection';
+import { certificateFacts, changeOf, sameAccess, usesToken } from '@/src/domain/connection';
 import {
   draftOf,
   formSchema,
@@ -146,10 +146,17 @@ export function useConnectionForm({ connectionId, twinOf }, onInvalid) {
     tidy,
     runTest,
 
-    save() {
+    /** `beforeClosingTabs(proceed)` is called where the change would close the connection's tabs. */
+    save(beforeClosingTabs) {
       tidy();
       setOutcome(null);
-      return form.handleSubmit(store, onInvalid)();
+      return form.handleSubmit(
+        (valid) =>
+          saved && changeOf(saved, draftOf(valid, subject).connection)
+            ? beforeClosingTabs(() => store(valid))
+            : store(valid),
+        onInvalid,
+      )();
     },
 
     trustCertificate(certFingerprint) {

@@ -36,6 +36,7 @@ async function open({ user = 'root@pam', wanted = true, login, ...start } = {}) 
     probe: async () => rig.reachable,
     randomToken: () => TOKEN,
     wantsResumable: () => wanted,
+    isOtherNode: () => false,
     readLogin: async () => login,
     forgetLogin: jest.fn(),
     rememberShell: jest.fn(),
@@ -145,7 +146,7 @@ describe('entering', () => {
   test('without dtach the shell goes on as a plain one', async () => {
     const rig = await open();
     await rig.link.emit(PROMPT);
-    await rig.link.emit(says('unable') + PROMPT);
+    await rig.link.emit(says('plain') + PROMPT);
     rig.link.written = '';
     rig.type('ls');
     expect(rig.link.written).toBe('ls');
@@ -295,6 +296,12 @@ describe('a resumable link', () => {
     await rig.link.emit(PROMPT);
     await rig.link.emit(says('ready 9000000'));
     expect(rig.link.written).toMatch(/^s\d+$/m);
+  });
+
+  test('lets the node go on at once from a place that it has skipped to', async () => {
+    const { link } = await openAttached();
+    await link.emit(says('skipped ', 'at 9000000'));
+    expect(Number(/^l(\d+)$/m.exec(link.written)[1])).toBeGreaterThan(9_100_000);
   });
 
   test.each([

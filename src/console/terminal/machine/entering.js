@@ -72,15 +72,21 @@ const leaveToUser = (state) =>
     ? releaseKeys({ ...reveal(state), phase: 'unsure' })
     : stayPlain(state);
 
+const newId = ({ token }) => token.slice(0, 8);
+
 function sendScript(state, action, greeting) {
-  const { resumeId: id, token, offset, size = SERVER_SIZE } = state;
+  const { token, offset, size = SERVER_SIZE } = state;
+  const id = state.resumeId ?? newId(state);
   // Ctrl+E and Ctrl+U clear whatever is half typed.
   const clearLine = state.touched ? '\x05\x15' : '';
   const sent = write(
     state,
     clearLine + attachCommand({ action, id, token, offset, size, greeting }),
   );
-  return after({ ...sent, phase: 'attaching', greeting: '' }, ATTACH_WITHIN_MS);
+  return after(
+    { ...sent, phase: 'attaching', greeting: '', scriptSentAt: state.now },
+    ATTACH_WITHIN_MS,
+  );
 }
 
 /** The recording begins with what the screen already has, so that a replay has it too. */
@@ -88,14 +94,15 @@ function start(state) {
   const lines = state.greeting.slice(0, state.greeting.lastIndexOf('\n') + 1);
   const excess = lines.length - RECORDED_GREETING_BYTES;
   const greeting = excess > 0 ? lines.slice(lines.indexOf('\n', excess) + 1) : lines;
-  const resumeId = state.token.slice(0, 8);
+  const resumeId = newId(state);
   const next = { ...state, resumeId, offset: greeting.length, beforeOutput: [ERASE_PROMPT] };
   return sendScript(run(next, 'rememberShell', resumeId), 'start', greeting);
 }
 
 function enter(state) {
   if (state.resumeId) return sendScript({ ...state, hidden: true, heldKeys: '' }, 'resume');
-  return state.wanted ? start(state) : stayPlain(state);
+  if (state.wanted) return start(state);
+  return state.asciiOnly ? sendScript(state, 'plain') : stayPlain(state);
 }
 
 const ANSWERS = {
@@ -144,17 +151,18 @@ function linkEnded(state) {
   return words && hasRetriedEnough(state.retries) ? fail(state, 'loginEnds', words) : retry(state);
 }
 
-export function onOpened(state, { token, wanted: chosen, login }) {
+export function onOpened(state, { token, wanted: chosen, login, asciiOnly }) {
   // Where starting has twice ended the link, a plain shell is better than none.
   const cannotStart = chosen && !state.resumeId && state.retries > 1;
   const wanted = chosen && !cannotStart;
   const notice = cannotStart ? 'unable' : state.notice;
-  const opened = { ...state, token, wanted, login, notice, error: null };
+  const opened = { ...state, token, wanted, login, asciiOnly, notice, error: null };
   const sized = state.size ? run(opened, 'resize', state.size) : opened;
   if (state.resumeId) return after({ ...sized, phase: 'greeting', hidden: true }, ATTACH_WITHIN_MS);
 
   const marked = show(sized, state.everConnected && { modes: 'reset', note: 'reconnected' });
-  const needsPrompt = !state.guest && (wanted || state.insert || login !== 'unneeded');
+  const needsPrompt =
+    !state.guest && (wanted || (asciiOnly && !chosen) || state.insert || login !== 'unneeded');
   const next = { ...marked, everConnected: true, phase: needsPrompt ? 'greeting' : 'plain' };
   return needsPrompt ? after(next, QUIET_MS.nothing) : next;
 }
@@ -228,9 +236,10 @@ export const enteringPhases = {
     }),
     keys: holdKeys,
     ready: onReady,
-    unable(state) {
-      const plain = { ...forget(state), wanted: false, notice: 'unable', greeting: '' };
-      return after(show({ ...plain, phase: 'greeting' }, ERASE_PROMPT), QUIET_MS.nothing);
+    plain(state) {
+      const told = state.resumeId ? { ...forget(state), notice: 'unable' } : state;
+      const plain = { ...told, phase: 'greeting', wanted: false, asciiOnly: false, greeting: '' };
+      return after(show(plain, ERASE_PROMPT), QUIET_MS.nothing);
     },
     gone(state) {
       if (!state.started && state.goal !== 'end') return connect(forget(state));

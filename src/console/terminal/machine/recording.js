@@ -6,13 +6,20 @@ import { show, write } from './state';
 const TAIL_BYTES = 1024;
 
 // The server stores whatever the phone has not read, and Ctrl+C would wait behind it. So the node
-// may send only as much ahead as the link carries in this time. The least is the script's WINDOW.
-const AHEAD_MS = 400;
+// may send only as much ahead as the link carries in this time, beyond its round trips.
+const AHEAD_MS = 300;
+const LONGEST_ROUND_TRIP_MS = 600;
+// The script's WINDOW.
 const LEAST_WINDOW = 128 * 1024;
 const LARGEST_WINDOW = 4 * 1024 * 1024;
 const FASTEST_GROWTH = 4;
 
-export const startFlow = ({ offset, now }) => ({ from: offset, since: now, window: LEAST_WINDOW });
+export const startFlow = ({ offset, now, scriptSentAt }) => ({
+  from: offset,
+  since: now,
+  window: LEAST_WINDOW,
+  aheadMs: AHEAD_MS + 2 * Math.min(now - scriptSentAt, LONGEST_ROUND_TRIP_MS),
+});
 
 export const sendLimit = (state) => write(state, toNode.limit(state.flow.from + state.flow.window));
 
@@ -21,10 +28,10 @@ export function allowMore(state) {
   const { offset, now, flow } = state;
   const arrived = offset - flow.from;
   if (arrived < flow.window / 2) return state;
-  const carried = Math.round((arrived * AHEAD_MS) / Math.max(1, now - flow.since));
+  const carried = Math.round((arrived * flow.aheadMs) / Math.max(1, now - flow.since));
   const most = Math.min(carried, flow.window * FASTEST_GROWTH, LARGEST_WINDOW);
   const window = Math.max(LEAST_WINDOW, most);
-  return sendLimit({ ...state, flow: { from: offset, since: now, window } });
+  return sendLimit({ ...state, flow: { ...flow, from: offset, since: now, window } });
 }
 
 /** Does nothing on the node unless the link is further behind than this. */
@@ -60,8 +67,8 @@ export function addRecorded(state, bytes) {
 }
 
 /** Skipped bytes never crossed the link, so they say nothing of its speed. */
-export const moveTo = (state, offset) => ({
-  ...state,
-  offset,
-  flow: { ...state.flow, from: state.flow.from + offset - state.offset },
-});
+export function moveTo(state, offset) {
+  if (offset === state.offset) return state;
+  const from = state.flow.from + offset - state.offset;
+  return sendLimit({ ...state, offset, flow: { ...state.flow, from } });
+}

@@ -6,6 +6,8 @@ const NO_LINK = {
   token: null,
   /** Whether a shell that is not resumable yet should become so. */
   wanted: false,
+  /** Whether the shell still has the LC_ALL=C that Proxmox gives one on another node. */
+  asciiOnly: false,
   /** The Linux login: unneeded, manual, saved, nameSent or passwordSent. */
   login: 'manual',
   /** What the link printed before the shell. It is `hidden` during a resume that needs no help. */
@@ -17,6 +19,7 @@ const NO_LINK = {
   heldKeys: '',
   /** ok, stalled (nothing answers) or silent (only the server answers). */
   health: 'ok',
+  scriptSentAt: 0,
   connectedAt: Infinity,
   /** The numbers of the last status request and answer, and whether anything came since asking. */
   asked: 0,
