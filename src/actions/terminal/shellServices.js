@@ -1,9 +1,9 @@
-import { cachedData } from '@/src/proxmox/queryClient';
-import { clusterStatusKey } from '@/src/proxmox/queryKeys';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { locateGuest, openConsoleLink } from '@/src/actions/console/consoleLink';
 import { clusterAnswers } from '@/src/actions/failover/route';
+import { cachedData } from '@/src/proxmox/queryClient';
+import { clusterStatusKey } from '@/src/proxmox/queryKeys';
 import { openTermproxy } from '@/src/proxmox/termproxy';
 import {
   forgetResumable,

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { closeShell, tellShell } from '@/src/actions/terminal/shells';
 import ConsoleNotice from '@/src/components/console/ConsoleNotice';
 import { shellAdvice } from '@/src/components/console/shellAdvice';
-import { showToast, useSheet } from '@/src/components/kit';
+import { useSheet } from '@/src/components/kit';
 import { usePasswordInstead } from '@/src/hooks/connections/usePasswordInstead';
 import { useOnline } from '@/src/hooks/server/useOnline';
-import { forgetResumable, markIntroduced, useResumableShells } from '@/src/stores/resumableShells';
+import { forgetResumable } from '@/src/stores/resumableShells';
 import { useSessions } from '@/src/stores/sessions';
 import LinuxLoginSheet from './LinuxLoginSheet';
 
@@ -19,14 +18,7 @@ export default function ShellNotice({ shell }) {
   const toPassword = usePasswordInstead(connectionId);
   const loginSheet = useSheet();
   const signedIn = useSessions(({ sessions }) => Boolean(sessions[connectionId]));
-  const introduce = useResumableShells(({ introduced }) => !introduced) && shell.attached;
   const advice = shellAdvice(shell, { online, signedIn });
-
-  useEffect(() => {
-    if (!introduce) return;
-    showToast(t('shells.resumable.introduction'));
-    markIntroduced();
-  }, [introduce, t]);
 
   const tell = (event) => () => tellShell(id, event);
   const toCluster = (inner) =>

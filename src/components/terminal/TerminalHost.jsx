@@ -15,11 +15,13 @@ import {
 } from '@/src/components/kit';
 import WebPage from '@/src/device/WebPage';
 import { useTerminalPage } from '@/src/hooks/terminal/useTerminalPage';
+import { useResumableShells } from '@/src/stores/resumableShells';
 import { useShells } from '@/src/stores/shells';
 import { useTerminalOptions } from '@/src/stores/terminalOptions';
 import { copyOutput, shareText } from './exportText';
 import FindBar from './FindBar';
 import SelectionMenu from './SelectionMenu';
+import ShellIntroduction from './ShellIntroduction';
 import ShellNotice from './ShellNotice';
 import TerminalHeader from './TerminalHeader';
 import TerminalKeys from './TerminalKeys';
@@ -35,6 +37,7 @@ export default function TerminalHost() {
   );
   const [search, setSearch] = useState({});
   const [selection, setSelection] = useState(null);
+  const introduced = useResumableShells((saved) => saved.introduced);
   const [atBottom, setAtBottom] = useState(true);
   const input = useTerminalInput(page, shell);
   const urlSheet = useSheet();
@@ -98,6 +101,7 @@ export default function TerminalHost() {
               hidden={!shell}
               onMessage={onMessage}
             />
+            {shell?.attached && !introduced && <ShellIntroduction />}
             {!atBottom && <JumpToBottom onPress={() => send('toBottom')} />}
             {selection && (
               <SelectionMenu area={selection} onPaste={input.pasteClipboard} send={send} />
