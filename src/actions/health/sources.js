@@ -135,6 +135,15 @@ function stoppedGuests(facts, ask) {
   });
 }
 
+const LISTS = {
+  nodes: ({ resources, onlyNode }) =>
+    resources.nodes.filter(({ name }) => !onlyNode || name === onlyNode),
+  // A request for a dead node would only wait for its timeout.
+  liveNodes: ({ nodes }) =>
+    nodes.filter(({ status }) => status !== 'offline').map(({ name }) => name),
+  storages,
+};
+
 /**
  * Where the checks' facts come from. A source gets the facts before it and `ask(description)`, which
  * returns at once with the `data` that has arrived so far. It runs again when more arrives.
@@ -145,10 +154,10 @@ function stoppedGuests(facts, ask) {
  *   requests  how many requests one read makes, if more than one
  */
 export const NODE_SOURCES = {
-  // A request for a dead node would only wait for its timeout.
-  liveNodes: ({ nodes }) =>
-    nodes.filter(({ status }) => status !== 'offline').map(({ name }) => name),
-  storages,
+  ...LISTS,
+  guests: ({ resources, onlyNode }) =>
+    resources.guests.filter(({ node }) => !onlyNode || node === onlyNode),
+  guestsById: ({ resources }) => new Map(resources.guests.map((guest) => [guest.vmid, guest])),
   newestTasks,
   failedTasks,
   haNodes,
@@ -166,4 +175,4 @@ export const NODE_SOURCES = {
 
 export const CLUSTER_SOURCES = { ...NODE_SOURCES, ceph, backupJobs };
 
-export const CEPH_SOURCES = { liveNodes: NODE_SOURCES.liveNodes, storages, ceph };
+export const CEPH_SOURCES = { ...LISTS, ceph };

@@ -23,9 +23,12 @@ import { fetchPools, fetchPoolStatus } from '@/src/proxmox/zfs';
 const DAY_MS = 24 * HOUR_MS;
 const MOST_NODES_ASKED_FOR_EXTERNAL_CEPH = 3;
 
-export function storages(facts, ask) {
+export function storages({ resources, onlyNode }, ask) {
   const { data } = ask({ key: storageConfigsKey(), read: fetchStorageConfigs, everyMs: HOUR_MS });
-  return configuredStorages(facts.storages, data);
+  return configuredStorages(
+    resources.storages.filter(({ node }) => !onlyNode || node === onlyNode),
+    data,
+  );
 }
 
 /** Ceph's health and the `node` that gave it, or null. Nodes are asked in turn until one has Ceph. */

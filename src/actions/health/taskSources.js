@@ -30,15 +30,17 @@ export const newestTasks = ({ onlyNode }, ask) =>
  * A success is in no list of failures, so each is checked against the later runs of its kind.
  */
 export function failedTasks(facts, ask) {
-  const { nodes, allNodes, guestsById, serverTime, onlyNode } = facts;
+  const { nodes, resources, guestsById, serverTime, onlyNode } = facts;
   const recent = (tasks = []) => tasks.filter((task) => hasRecentResult(task, serverTime));
+  // An offline node is not asked, but what it said before still stands.
+  const isLive = (node) =>
+    resources.nodes.some(({ name, status }) => name === node && status !== 'offline');
   const askNode = (node, type, more) =>
     ask({
       node,
       key: nodeTaskResultsKey(node, type),
       read: (client) => fetchNodeTaskResults(client, node, { type, failedOnly: !type }),
-      // An offline node is not asked, but what it said before still stands.
-      enabled: allNodes.some(({ name, status }) => name === node && status !== 'offline'),
+      enabled: isLive(node),
       staleTime: MINUTE_MS,
       ...(onlyNode && { everyMs: 2 * MINUTE_MS }),
       ...more,
@@ -66,7 +68,7 @@ export function failedTasks(facts, ask) {
       node,
       key: backupRequestKey(upid),
       read: (client) => fetchBackupRequest(client, upid),
-      enabled: allNodes.some(({ name, status }) => name === node && status !== 'offline'),
+      enabled: isLive(node),
       staleTime: Infinity,
     }),
   }));

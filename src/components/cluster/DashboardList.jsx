@@ -13,7 +13,7 @@ import ClusterOverview from './ClusterOverview';
 const DRAW_AHEAD = 120;
 
 // Until it has measured its header, FlashList would draw enough rows to fill the whole screen.
-const ROWS_IN_FIRST_FRAME = 6;
+const ROWS_IN_FIRST_FRAME = 3;
 
 const keyOf = ({ vmid, name }) => String(vmid ?? name);
 

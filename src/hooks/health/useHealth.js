@@ -19,22 +19,18 @@ function useGivenFacts({ data: resources, dataUpdatedAt: listedAt }, clusterStat
   const serverVersion = useConnection()?.serverVersion;
   const savedDisks = useRecords('nodeDisks');
   const shellTemperatures = useCpuTemperatures((all) => all[connectionId]);
-  return useMemo(() => {
-    const isWanted = (node) => !onlyNode || node === onlyNode;
-    return {
+  return useMemo(
+    () => ({
+      resources,
       onlyNode,
-      allNodes: resources.nodes,
-      nodes: resources.nodes.filter(({ name }) => isWanted(name)),
-      guests: resources.guests.filter(({ node }) => isWanted(node)),
-      guestsById: new Map(resources.guests.map((guest) => [guest.vmid, guest])),
-      storages: resources.storages.filter(({ node }) => isWanted(node)),
       listedAt,
       clusterStatus,
       serverVersion,
       savedDisks,
       shellTemperatures,
-    };
-  }, [resources, onlyNode, listedAt, clusterStatus, serverVersion, savedDisks, shellTemperatures]);
+    }),
+    [resources, onlyNode, listedAt, clusterStatus, serverVersion, savedDisks, shellTemperatures],
+  );
 }
 
 /**
