@@ -7,8 +7,12 @@ import { TIMEOUT_MS } from './transport';
 // A busy server can start the task some seconds after the answer was lost.
 const LOOK_AFTER_MS = [0, 2000, 4000];
 
-/** Statuses above 501 come from a proxy or a forwarding node. With 595, it could not even connect. */
-const answerWasLost = (error) => mayHaveRun(error) || (error.status > 501 && error.status !== 595);
+// 501: a proxy does not take this kind of request. 595: a forwarding node could not connect.
+const NEVER_DELIVERED = [501, 595];
+
+/** Statuses above 501 come from a proxy or a forwarding node. */
+const answerWasLost = (error) =>
+  !NEVER_DELIVERED.includes(error.status) && (mayHaveRun(error) || error.status > 501);
 
 /** A node that will not list its tasks may still act. To a silent one, nothing is sent. */
 function tolerateRefusal(error) {

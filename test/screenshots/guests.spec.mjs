@@ -185,6 +185,7 @@ test('acting on many guests', async ({ page, startCluster, enter, shoot }) => {
   await page.getByRole('searchbox').fill('production');
   await tap(page, 'Select all');
   await shoot('guests-selected');
+  if (await page.getByRole('button', { name: 'Actions' }).isVisible()) await tap(page, 'Actions');
   await tap(page, 'Reboot');
   await expectText(page, 'Will reboot 5 guests');
   await shoot('guests-batch-confirm');

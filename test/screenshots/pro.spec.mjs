@@ -90,7 +90,7 @@ test('what a node action interrupts, and what it left unchanged', async ({
   await tap(page, 'Cancel');
   await chooseNodeAction(page, 'Start all');
   await tap(question(page), 'Start all');
-  await text(page, 'gpu-render').waitFor();
+  await page.getByRole('button', { name: /^gpu-render/ }).waitFor();
   await shoot('node-start-all-failed');
 });
 

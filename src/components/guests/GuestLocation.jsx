@@ -4,17 +4,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, copyText, RowGroup, ValueRow } from '@/src/components/kit';
-import { describeError } from '@/src/components/server/describeError';
 import { joinFacts } from '@/src/domain/format';
 import { useGuestAddresses } from '@/src/hooks/guests/useGuestAddresses';
+import { isFromNode } from '@/src/proxmox/errors';
 
 // A Docker or Kubernetes host has dozens.
 const SHOWN_AT_FIRST = 3;
 
 function whyNoAddress({ data, error }, t) {
   if (error?.missing) return t('guests.location.needs', error.missing);
-  if (error)
-    return /agent/.test(error.detail) ? t('guests.location.noAgent') : describeError(error).title;
+  if (isFromNode(error))
+    return t(/agent/.test(error.detail) ? 'guests.location.noAgent' : 'guests.location.unknown');
   return data?.length === 0 && t('guests.location.none');
 }
 

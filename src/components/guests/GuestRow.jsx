@@ -1,7 +1,7 @@
 import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon, Row, Text } from '@/src/components/kit';
+import { Icon, Row, Text, useShouldStack } from '@/src/components/kit';
 import { useGuestProgress } from '@/src/hooks/guests/useGuestProgress';
 import { t } from '@/src/strings';
 import { radius, space, themedStyles } from '@/src/theme';
@@ -12,6 +12,7 @@ import { guestLabel } from './guestWords';
 /** While guests are being selected, `checked` is true or false and a tap selects. */
 function GuestRow({ guest, sort, showNode, current, checked, onOpen, onSelect }) {
   const styles = useStyles();
+  const stacked = useShouldStack();
   const progress = useGuestProgress(guest);
   const { status, remark, place } = describeRow(guest, progress, showNode);
   const { kind, main, minor } = rowFigures(guest, sort);
@@ -21,7 +22,7 @@ function GuestRow({ guest, sort, showNode, current, checked, onOpen, onSelect })
 
   return (
     <Row
-      {...typeLooks[guest.type]}
+      {...((checked === undefined || !stacked) && typeLooks[guest.type])}
       title={guest.name}
       subtitle={
         <>
