@@ -197,11 +197,11 @@ test('a running backup shows, opens its log, and goes when it ends', async () =>
   expect(shown()).not.toContain('Running tasks');
 });
 
-test("a node's Summary shows its own problems, its IO delay and its kernel", async () => {
+test("a node's Summary shows its own problems, IO delay, kernel and address", async () => {
   stageProblems(world, 'zfs-degraded,node-ram,ceph');
   await openScreen('Summary', server);
   expect(shown().match(/^Options: .*/gm)).toEqual(['Options: Pool tank is at risk']);
-  expect(shown()).toMatch(/IO delay\n\d\.\d%[^]*Kernel\n6\.14\.11-4-pve/);
+  expect(shown()).toMatch(/IO delay\n\d\.\d%[^]*Kernel\n6\.14\.11-4-pve\nAddress\n127\./);
 });
 
 test('the start screen tells a live server from a dead one, and keeps its last health', async () => {

@@ -1,24 +1,19 @@
+import {
+  disksQuery,
+  lvmQuery,
+  poolStatusQuery,
+  poolsQuery,
+  smartQuery,
+} from '@/src/actions/storage/storageQueries';
 import { diskConcerns } from '@/src/domain/diskHealth';
 import { isSolidState, withEarlierVerdicts } from '@/src/domain/health/diskVerdicts';
 import { ageOf, HOUR_MS, MINUTE_MS } from '@/src/domain/health/readSchedule';
 import { poolConcerns } from '@/src/domain/poolHealth';
 import { configuredStorages } from '@/src/domain/storageSpace';
 import { fetchCephHealth } from '@/src/proxmox/ceph';
-import { fetchDisks } from '@/src/proxmox/disks';
-import { fetchLvm } from '@/src/proxmox/lvm';
-import {
-  cephHealthKey,
-  disksKey,
-  lvmKey,
-  poolStatusKey,
-  poolsKey,
-  smartKey,
-  storageConfigsKey,
-} from '@/src/proxmox/queryKeys';
-import { fetchSmart } from '@/src/proxmox/smart';
+import { cephHealthKey, storageConfigsKey } from '@/src/proxmox/queryKeys';
 import { fetchStorageConfigs } from '@/src/proxmox/storageConfigs';
 import { versionAtLeast } from '@/src/proxmox/version';
-import { fetchPools, fetchPoolStatus } from '@/src/proxmox/zfs';
 
 const DAY_MS = 24 * HOUR_MS;
 const MOST_NODES_ASKED_FOR_EXTERNAL_CEPH = 3;
@@ -54,16 +49,14 @@ export const pools = ({ liveNodes }, ask) =>
   liveNodes.flatMap((node) => {
     const list = ask({
       node,
-      key: poolsKey(node),
-      read: (client) => fetchPools(client, node),
+      ...poolsQuery(node),
       everyMs: (data) => (data.pools.length > 0 ? 2 * MINUTE_MS : 6 * HOUR_MS),
     });
     return (list.data?.pools ?? []).map((pool) => {
       // A pool stays ONLINE despite errors, which only its status counts.
       const { data } = ask({
         node,
-        key: poolStatusKey(node, pool.name),
-        read: (client) => fetchPoolStatus(client, node, pool.name),
+        ...poolStatusQuery(node, pool.name),
         everyMs: ({ state }) => (state === pool.health ? 30 * MINUTE_MS : MINUTE_MS),
       });
       const status = data?.state === pool.health && data;
@@ -77,8 +70,7 @@ export const thinPools = (facts, ask) =>
     .flatMap((node) => {
       const { data } = ask({
         node,
-        key: lvmKey(node),
-        read: (client) => fetchLvm(client, node),
+        ...lvmQuery(node),
         everyMs: HOUR_MS,
         requests: 2,
       });
@@ -105,7 +97,7 @@ export const nodeDisks = (facts, ask) =>
       const saved = facts.savedDisks.find((record) => record.node === node);
       let { listedAt, disks: known } = saved ?? {};
       if (isListDue(owner, saved, facts)) {
-        const list = ask({ node, key: disksKey(node), read: (client) => fetchDisks(client, node) });
+        const list = ask({ node, ...disksQuery(node) });
         if (!list.data || list.readAt === listedAt) return saved ?? [];
         [listedAt, known] = [list.readAt, withEarlierVerdicts(list.data, known)];
       }
@@ -114,8 +106,7 @@ export const nodeDisks = (facts, ask) =>
         if (!isSolidState(disk) || ageOf(disk.readAt, facts.now) < DAY_MS) return disk;
         const { data, readAt } = ask({
           node,
-          key: smartKey(node, disk.devpath),
-          read: (client) => fetchSmart(client, node, disk.devpath),
+          ...smartQuery(node, disk.devpath),
         });
         return data ? { ...disk, concerns: diskConcerns(data, disk), readAt } : disk;
       }

@@ -5,13 +5,10 @@ import { Row, useSheet } from '@/src/components/kit';
 import { ErrorShownAbove } from '@/src/components/server/QueryView';
 import { joinFacts } from '@/src/domain/format';
 import { summaryOf } from '@/src/domain/health/report';
-import { useNow } from '@/src/hooks/server/useNow';
+import { useIsOutdated } from '@/src/hooks/server/useIsOutdated';
 import { useOnline } from '@/src/hooks/server/useOnline';
 import ChecksSheet from './ChecksSheet';
 import { listChecks } from './listNames';
-
-// The longest refresh interval plus a timeout.
-const CURRENT_FOR_MS = 75_000;
 
 /** Says that no check found a problem: in the present tense only while the data is current. */
 export default function CalmRow({ report }) {
@@ -20,7 +17,7 @@ export default function CalmRow({ report }) {
   const online = useOnline();
   const failing = useContext(ErrorShownAbove);
   const { results, facts, outdated } = report;
-  const isRecent = Math.abs(useNow() - facts.listedAt) < CURRENT_FOR_MS;
+  const isRecent = !useIsOutdated(facts.listedAt);
   const current = online && !failing && !outdated && isRecent;
   const titles = summaryOf(report).acknowledged
     ? {

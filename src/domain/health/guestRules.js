@@ -26,7 +26,7 @@ const STATUS_LAG_SECONDS = 30;
 
 const LEAVES_RUNNING = /^(qm|vz)(start|reboot|reset|resume)$/;
 // A shutdown counts even when it timed out, since a slow guest still goes down afterwards.
-const LEAVES_STOPPED = /^(qm|vz|ha)(stop|shutdown|suspend|create|restore|rollback)$/;
+const LEAVES_STOPPED = /^(qm|vz|ha)(stop|shutdown|suspend|create|restore|rollback)$|migrate$/;
 
 /** Start-at-boot guests that are off although their last power task, if any, left them running. */
 export const guestsThatDied = ({ stoppedGuests, failedTasks, serverTime }) =>

@@ -1,9 +1,7 @@
+import { disksQuery, smartQuery } from '@/src/actions/storage/storageQueries';
 import { diskConcerns } from '@/src/domain/diskHealth';
 import { useBackgroundReads } from '@/src/hooks/server/useBackgroundReads';
 import { useServerQuery } from '@/src/hooks/server/useServerQuery';
-import { fetchDisks } from '@/src/proxmox/disks';
-import { disksKey, smartKey } from '@/src/proxmox/queryKeys';
-import { fetchSmart } from '@/src/proxmox/smart';
 
 // Each reading wakes a disk, so only opening a screen or pulling it down asks for one.
 const ON_REQUEST = {
@@ -13,15 +11,13 @@ const ON_REQUEST = {
 };
 
 const smartOf = (node, devpath) => ({
-  key: smartKey(node, devpath),
-  read: (client) => fetchSmart(client, node, devpath),
+  ...smartQuery(node, devpath),
   ...ON_REQUEST,
 });
 
 export const useDisks = (node) =>
   useServerQuery({
-    key: disksKey(node),
-    read: (client) => fetchDisks(client, node),
+    ...disksQuery(node),
     ...ON_REQUEST,
   });
 

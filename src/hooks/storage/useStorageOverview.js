@@ -1,8 +1,7 @@
+import { lvmQuery } from '@/src/actions/storage/storageQueries';
 import { useStorageHealth } from '@/src/hooks/health/useStorageHealth';
 import { SLOW_POLL } from '@/src/hooks/server/pollRates';
 import { useServerQuery } from '@/src/hooks/server/useServerQuery';
-import { fetchLvm } from '@/src/proxmox/lvm';
-import { lvmKey } from '@/src/proxmox/queryKeys';
 import { useDiskReports, useDisks } from './useDisks';
 import { useNodeStorages } from './useNodeStorages';
 import { usePoolReports, usePools } from './usePools';
@@ -14,8 +13,7 @@ export function useStorageOverview(node) {
     disks: useDisks(node),
     zfs: usePools(node),
     lvm: useServerQuery({
-      key: lvmKey(node),
-      read: (client) => fetchLvm(client, node),
+      ...lvmQuery(node),
       ...SLOW_POLL,
     }),
   };
