@@ -6,9 +6,13 @@ import { ErrorShownAbove } from '@/src/components/server/QueryView';
 import { joinFacts } from '@/src/domain/format';
 import { summaryOf } from '@/src/domain/health/report';
 import { useIsOutdated } from '@/src/hooks/server/useIsOutdated';
+import { useNow } from '@/src/hooks/server/useNow';
 import { useOnline } from '@/src/hooks/server/useOnline';
 import ChecksSheet from './ChecksSheet';
 import { listChecks } from './listNames';
+
+// The longest refresh interval plus a timeout.
+const CURRENT_FOR_MS = 75_000;
 
 /** Says that no check found a problem: in the present tense only while the data is current. */
 export default function CalmRow({ report }) {
@@ -17,7 +21,8 @@ export default function CalmRow({ report }) {
   const online = useOnline();
   const failing = useContext(ErrorShownAbove);
   const { results, facts, outdated } = report;
-  const isRecent = !useIsOutdated(facts.listedAt);
+  const isGreyed = useIsOutdated(facts.listedAt);
+  const isRecent = Math.abs(useNow() - facts.listedAt) < CURRENT_FOR_MS && !isGreyed;
   const current = online && !failing && !outdated && isRecent;
   const titles = summaryOf(report).acknowledged
     ? {
