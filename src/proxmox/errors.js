@@ -1,6 +1,7 @@
 // What each kind of failure means to the code that meets it:
 //   silent          no node answered at all
 //   connectionLost  the request did not reach Proxmox, or something else answered for it
+//   wholeNode       every request to that node fails in the same way
 //   temporary       trying again later may work
 //   permanent       trying again would only be refused again
 //   mayHaveRun      a write may have been carried out all the same
@@ -14,8 +15,8 @@ const TRAITS_BY_KIND = {
   blocked: ['connectionLost', 'temporary'],
   redirected: ['connectionLost', 'temporary'],
   notProxmox: ['connectionLost', 'temporary', 'mayHaveRun'],
-  nodeUnreachable: ['temporary'],
-  nodeRefused: ['temporary'],
+  nodeUnreachable: ['wholeNode', 'temporary'],
+  nodeRefused: ['wholeNode', 'temporary'],
   tooSlow: ['temporary', 'mayHaveRun'],
   consoleRefused: ['temporary'],
   // Temporary, because an upgrade restarts the services that answer.
@@ -39,6 +40,7 @@ const hasTrait = (trait) => (error) => TRAITS_BY_KIND[error?.kind]?.includes(tra
 
 export const isSilence = hasTrait('silent');
 export const isConnectionLost = hasTrait('connectionLost');
+export const failsWholeNode = hasTrait('wholeNode');
 export const isTemporary = hasTrait('temporary');
 export const isPermanent = hasTrait('permanent');
 export const mayHaveRun = hasTrait('mayHaveRun');

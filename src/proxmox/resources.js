@@ -19,7 +19,13 @@ function readNode(row) {
   return { name: asText(row.node), status, ...readUsage(row, status === 'online') };
 }
 
-function readGuest(row, nodeOnline) {
+export const readNodes = (rows) =>
+  rows
+    .filter((row) => row.type === 'node' && asText(row.node))
+    .map(readNode)
+    .sort((a, b) => (naturalKey(a.name) < naturalKey(b.name) ? -1 : 1));
+
+export function readGuest(row, nodeOnline) {
   const vmid = asNumber(row.vmid);
   const status = (nodeOnline && asText(row.status)) || 'unknown';
   const live = status !== 'unknown' && status !== 'stopped';
@@ -66,8 +72,7 @@ function readStorage(row, nodeOnline) {
 export async function fetchResources(client) {
   const rows = expectRows(await client.get('/cluster/resources')).filter((row) => asText(row.node));
 
-  const nodes = rows.filter((row) => row.type === 'node').map(readNode);
-  nodes.sort((a, b) => (naturalKey(a.name) < naturalKey(b.name) ? -1 : 1));
+  const nodes = readNodes(rows);
   const silent = new Set(nodes.filter(({ status }) => status !== 'online').map(({ name }) => name));
 
   const resources = { nodes, guests: [], templates: [], storages: [] };

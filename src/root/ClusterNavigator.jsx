@@ -1,5 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import ResourcesFocus from '@/src/components/cluster/ResourcesFocus';
 import { useFailoverToast } from '@/src/components/failover/useFailoverToast';
+import { SheetHost } from '@/src/components/kit';
 import { ConnectionScope } from '@/src/hooks/connections/useConnection';
 import BackUpNowScreen from '@/src/screens/BackUpNowScreen';
 import ConsoleScreen from '@/src/screens/ConsoleScreen';
@@ -16,6 +18,12 @@ import NodeTabs from './NodeTabs';
 import { useStackProps } from './useStackProps';
 
 const Stack = createStackNavigator();
+
+const focused = ({ route, children }) => (
+  <ResourcesFocus vmid={route.params.vmid}>
+    <SheetHost>{children}</SheetHost>
+  </ResourcesFocus>
+);
 
 /** The screens of one connection. Without a session there is only Sign-in. */
 export default function ClusterNavigator({ route }) {
@@ -34,13 +42,14 @@ export default function ClusterNavigator({ route }) {
             <Stack.Screen name="Dashboard" component={DashboardScreen} />
             <Stack.Screen name="Node" component={NodeTabs} />
             <Stack.Screen name="Guests" component={GuestsSplitView} />
-            <Stack.Screen name="Guest" component={GuestScreen} />
+            <Stack.Screen name="Guest" component={GuestScreen} layout={focused} />
             <Stack.Screen
               name="Console"
               component={ConsoleScreen}
+              layout={focused}
               options={{ gestureEnabled: false }}
             />
-            <Stack.Screen name="Task" component={TaskScreen} />
+            <Stack.Screen name="Task" component={TaskScreen} layout={focused} />
             <Stack.Screen name="Disk" component={DiskScreen} />
             <Stack.Screen name="Pool" component={PoolScreen} />
             <Stack.Screen name="BackUpNow" component={BackUpNowScreen} />

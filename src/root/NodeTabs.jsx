@@ -5,6 +5,7 @@ import HardDriveIcon from '@hugeicons/core-free-icons/HardDriveIcon';
 import Task01Icon from '@hugeicons/core-free-icons/Task01Icon';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import ResourcesFocus from '@/src/components/cluster/ResourcesFocus';
 import { TabBar } from '@/src/components/kit';
 import WhileNodeAnswers from '@/src/components/nodes/WhileNodeAnswers';
 import NodeBackupsScreen from '@/src/screens/NodeBackupsScreen';
@@ -14,11 +15,17 @@ import NodeSummaryScreen from '@/src/screens/NodeSummaryScreen';
 import NodeTasksScreen from '@/src/screens/NodeTasksScreen';
 import TabScene from './TabScene';
 
-const inTabScene = ({ children }) => <TabScene>{children}</TabScene>;
+const withGuests = ({ route, children }) => (
+  <TabScene>
+    <ResourcesFocus guestsOn={route.params.node}>{children}</ResourcesFocus>
+  </TabScene>
+);
 
 const whileNodeAnswers = ({ route, children }) => (
   <TabScene>
-    <WhileNodeAnswers name={route.params.node}>{children}</WhileNodeAnswers>
+    <ResourcesFocus>
+      <WhileNodeAnswers name={route.params.node}>{children}</WhileNodeAnswers>
+    </ResourcesFocus>
   </TabScene>
 );
 
@@ -62,7 +69,7 @@ export default function NodeTabs({ route }) {
     <Tabs.Navigator
       key={node}
       backBehavior="none"
-      screenLayout={inTabScene}
+      screenLayout={withGuests}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

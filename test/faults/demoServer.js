@@ -41,6 +41,7 @@ export function createDemoServer(options) {
 
   const server = {
     world,
+    logins: accounts.logins,
     fault: null,
     request: ({ method, url, body, signal, ...call }) =>
       new Promise((resolve, reject) => {

@@ -1,8 +1,9 @@
 import { namesToRemember } from '@/src/domain/guestNames';
 import { isConnectionLost, isSilence } from '@/src/proxmox/errors';
-import { fullKey, invalidate, queryClient } from '@/src/proxmox/queryClient';
-import { resourcesKey } from '@/src/proxmox/queryKeys';
+import { cachedData, fullKey, invalidate, queryClient } from '@/src/proxmox/queryClient';
+import { resourcesKey, resourcesPartKey } from '@/src/proxmox/queryKeys';
 import { fetchResources } from '@/src/proxmox/resources';
+import { fetchResourcesPart } from '@/src/proxmox/resourcesPart';
 import { setConnectionStatus } from '@/src/stores/connectionStatuses';
 import { dropOldGuestStates } from '@/src/stores/freshGuestStates';
 import { useRememberedNames } from '@/src/stores/guestNames';
@@ -24,27 +25,53 @@ export const retryFailedQueries = (connectionId) =>
     { cancelRefetch: false },
   );
 
+function onReading(connectionId, { nodes, guests }, before) {
+  dropOldGuestStates(connectionId);
+  noteGuestCounters(connectionId, guests);
+  advanceOutages(connectionId, nodes);
+  // Slower polls must not go on saying what this reply has outdated.
+  if (before?.error) retryFailedQueries(connectionId);
+}
+
+function onError(connectionId, error) {
+  if (isConnectionLost(error)) setConnectionStatus(connectionId, error.kind);
+  if (isSilence(error)) noteClusterSilent(connectionId);
+}
+
 /** The cluster's list, and all that follows from a reply to it. */
 export const resourcesQuery = {
   key: resourcesKey(),
   read: (client) => fetchResources(client),
-
+  onError,
   onData(connectionId, resources, before) {
-    dropOldGuestStates(connectionId);
-    noteGuestCounters(connectionId, resources.guests);
+    onReading(connectionId, resources, before);
     rememberNames(connectionId, resources);
-    advanceOutages(connectionId, resources.nodes);
-    // Slower polls must not go on saying what this reply has outdated.
-    if (before?.error) retryFailedQueries(connectionId);
     if (before?.data && membersOf(before.data) !== membersOf(resources))
       rereadMembers(connectionId);
   },
-
-  onError(connectionId, error) {
-    if (isConnectionLost(error)) setConnectionStatus(connectionId, error.kind);
-    if (isSilence(error)) noteClusterSilent(connectionId);
-  },
 };
+
+const outlineOf = (part) => `${membersOf(part)} ${part.guests.map(({ vmid }) => vmid)}`;
+
+/** A part of that list. The whole is read again when a node or a guest has come or gone. */
+export const resourcesPartQuery = (part) => ({
+  key: resourcesPartKey(part),
+  read: (client) => fetchResourcesPart(client, part),
+  onError,
+  onData(connectionId, reply, before) {
+    onReading(connectionId, reply, before);
+    const listed = cachedData(connectionId, resourcesKey());
+    const changed = before?.data
+      ? outlineOf(before.data) !== outlineOf(reply)
+      : part.vmid && reply.guests.length === 0;
+    if (changed || (listed && membersOf(listed) !== membersOf(reply))) {
+      queryClient.invalidateQueries(
+        { queryKey: fullKey(connectionId, resourcesKey()), exact: true },
+        { cancelRefetch: false },
+      );
+    }
+  },
+});
 
 /** A request for a guest that has moved or gone fails in this way, and the list says which. */
 export function rereadIfGuestMissing(connectionId, error) {

@@ -55,10 +55,9 @@ const routed = (connection) => ({ ...connection, route: routeOf(connection) });
 /** Gives what offerPassword gives, from the connection's own address if that answers. */
 export async function offerToCluster(connection, password) {
   returnToOwnAddress(connection.id);
+  openSpareConnections(connection);
   try {
-    const offer = offerPassword(routed(connection), password);
-    openSpareConnections(connection);
-    return await offer;
+    return await offerPassword(routed(connection), password);
   } catch (error) {
     // Each node has its own Linux passwords.
     const mayBeRight = getFallback(connection.id) && connection.realm === 'pam';

@@ -3,6 +3,7 @@ import { noteAnswer } from '@/src/actions/connections/lastSeen';
 import { ProxmoxError } from '@/src/proxmox/errors';
 import { fullKey, queryClient } from '@/src/proxmox/queryClient';
 import { clientFor } from './clientFor';
+import { timeoutOf } from './patience';
 
 /**
  * TanStack options from a `key` of queryKeys.js and `read(client, context)`, which only fetches.
@@ -10,7 +11,8 @@ import { clientFor } from './clientFor';
  */
 export const serverQuery = (connectionId, { key, read, onData, onError, ...more }) => ({
   queryKey: fullKey(connectionId, key),
-  queryFn: (context) => read(clientFor(connectionId), context),
+  queryFn: (context) =>
+    read(clientFor(connectionId, undefined, timeoutOf(context.queryKey)), context),
   meta: {
     onError,
     onData(...reply) {
@@ -28,8 +30,9 @@ export const serverQuery = (connectionId, { key, read, onData, onError, ...more 
  */
 export function pollUntil(connectionId, description, { isDone = () => true, signal, onTrouble }) {
   const observer = new QueryObserver(queryClient, serverQuery(connectionId, description));
+  let cancel;
   return new Promise((resolve, reject) => {
-    const cancel = () => reject(new ProxmoxError('cancelled'));
+    cancel = () => reject(new ProxmoxError('cancelled'));
     if (signal.aborted) return cancel();
     signal.addEventListener('abort', cancel);
     return observer.subscribe(({ data, error, fetchStatus, isFetchedAfterMount }) => {
@@ -37,5 +40,8 @@ export function pollUntil(connectionId, description, { isDone = () => true, sign
       onTrouble?.(error);
       if (!error && isDone(data)) resolve(data);
     });
-  }).finally(() => observer.destroy());
+  }).finally(() => {
+    signal.removeEventListener('abort', cancel);
+    observer.destroy();
+  });
 }

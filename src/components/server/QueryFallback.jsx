@@ -1,16 +1,13 @@
 import WifiDisconnected01Icon from '@hugeicons/core-free-icons/WifiDisconnected01Icon';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Skeleton } from '@/src/components/kit';
+import { useLastingError } from '@/src/hooks/server/useLastingError';
 import ErrorNotice from './ErrorNotice';
 
 /** Why a query has no data yet: it failed, it waits for a network, or it is loading. */
 export default function QueryFallback({ query, needs, skeleton = <Skeleton /> }) {
   const { t } = useTranslation();
-  // TanStack forgets the error during each new try, and the notice would blink with every poll.
-  const [lastError, setLastError] = useState(null);
-  const error = query.error ?? (query.errorUpdateCount > 0 ? lastError : null);
-  if (error !== lastError) setLastError(error);
+  const error = useLastingError(query);
 
   if (query.isPaused) {
     return (

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import UpdatedAge from '@/src/components/cluster/UpdatedAge';
 import { Greyed, Screen } from '@/src/components/kit';
 import { useIsOutdated } from '@/src/hooks/server/useIsOutdated';
 import { useOnline } from '@/src/hooks/server/useOnline';
 import OfflineBanner from './OfflineBanner';
 import RefreshButton from './RefreshButton';
+import { createScreenFailures, ScreenFailures } from './useIsToldAbove';
 
 /** A Screen of server data: it has a back button. Old data is greyed out, and its age is given. */
 export default function ServerScreen({
@@ -18,6 +19,7 @@ export default function ServerScreen({
   ...header
 }) {
   const navigation = useNavigation();
+  const [failures] = useState(createScreenFailures);
   const online = useOnline();
   const outdated = useIsOutdated(updatedAt);
   // Kept steady, so that typing in a search field does not redraw the header.
@@ -35,7 +37,7 @@ export default function ServerScreen({
   return (
     <Screen
       onBack={goBack}
-      subtitle={outdated ? <UpdatedAge key="outdated" at={updatedAt} /> : subtitle}
+      subtitle={outdated ? <UpdatedAge at={updatedAt} /> : subtitle}
       actions={allActions}
       pinned={
         <>
@@ -45,7 +47,9 @@ export default function ServerScreen({
       }
       {...header}
     >
-      <Greyed when={!online || outdated}>{children}</Greyed>
+      <ScreenFailures value={failures}>
+        <Greyed when={!online || outdated}>{children}</Greyed>
+      </ScreenFailures>
     </Screen>
   );
 }

@@ -8,7 +8,8 @@ export function useGuest(vmid) {
       const hasId = (each) => each.vmid === vmid;
       const guest = guests.find(hasId);
       const node = nodes.find(({ name }) => name === guest?.node);
-      const nodeOnline = !node || node.status === 'online';
+      // An "unknown" node only fails to report its figures. Its API still works.
+      const nodeOnline = node?.status !== 'offline';
       return { guest, template: templates.find(hasId), nodeOnline };
     },
     [vmid],
