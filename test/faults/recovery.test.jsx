@@ -63,7 +63,7 @@ test.each([
   server.world.guest(name).status = 'stopped';
   await openScreen('Guests', server);
   await press(new RegExp(`^${name}`));
-  expect(shown().includes('journalctl')).toBe(hinted);
+  expect(shown().includes('Read the journal')).toBe(hinted);
   expect(shown()).not.toContain('Failed');
 });
 

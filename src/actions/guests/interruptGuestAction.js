@@ -22,11 +22,12 @@ export async function cancelGuestAction(connectionId, vmid) {
   }
 }
 
-/** Ends the task that holds the guest's lock, which is ours or `blocker`, then stops the guest. */
+/** Ends our own task and the `blocker` that holds the guest's lock, then stops the guest. */
 export async function forceStopGuest(connectionId, guest, blocker) {
   const { action, phase, upid, cancelled } = getGuestAction(connectionId, guest.vmid) ?? {};
   if (phase && action === 'stop') return undefined;
   forgetGuestAction(connectionId, guest.vmid);
-  const supersedes = blocker?.upid ?? (phase === 'running' && !cancelled ? upid : undefined);
+  const ours = phase === 'running' && !cancelled && upid;
+  const supersedes = [...new Set([ours, blocker?.upid])].filter(Boolean);
   return runGuestAction(connectionId, guest, 'stop', { supersedes });
 }

@@ -86,12 +86,12 @@ async function resultOfTask({ connectionId, guest, action, progress }, task) {
   return { ending: metHeldLock(task) ? 'lockHeld' : 'failed', words: task.status };
 }
 
-async function carryOut(run, supersedes) {
+async function carryOut(run, supersedes = []) {
   const { connectionId, guest, action, signal } = run;
   const client = clientFor(connectionId, signal);
   const askedAt = Date.now();
-  // If that task keeps running, this action fails and says why.
-  if (supersedes) await stopTask(client, supersedes).catch(() => {});
+  // If one keeps running, this action fails and says why.
+  for (const upid of supersedes) await stopTask(client, upid).catch(() => {});
   const search = (findTask) => searchForTask(run, findTask);
   const task = await sendGuestAction(client, guest, action, { askedAt, search });
   if (!task) return { ending: 'unknown' };
@@ -120,7 +120,7 @@ function watchAfterBoot(connectionId, guest) {
 /**
  * Sends a power action and follows it to its end, whichever screen is open.
  * Resolves with the ending, or with nothing if another action was pending or this one was forgotten.
- * `supersedes` names a task to stop first.
+ * `supersedes` lists the tasks to stop first.
  */
 export async function runGuestAction(connectionId, guest, action, options) {
   const last = getGuestAction(connectionId, guest.vmid);

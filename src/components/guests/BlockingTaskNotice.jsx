@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Notice } from '@/src/components/kit';
 import { formatTime } from '@/src/domain/format';
 import { actionOfTask, canForceStop } from '@/src/domain/guestPower';
+import ForceStopButton from './ForceStopButton';
 
 /** A shutdown or reboot that holds the guest's lock, whoever began it. */
 export default function BlockingTaskNotice({ guest, task, power }) {
@@ -25,14 +26,7 @@ export default function BlockingTaskNotice({ guest, task, power }) {
           variant="secondary"
           onPress={() => navigation.navigate('Task', { upid: task.upid })}
         />
-        {forcible && (
-          <Button
-            label={t('guests.actions.forceStop.label')}
-            variant="danger"
-            disabled={!power.allows('forceStop')}
-            onPress={() => power.request('forceStop')}
-          />
-        )}
+        {forcible && <ForceStopButton power={power} />}
       </ButtonRow>
     </Notice>
   );

@@ -3,6 +3,7 @@ import { Button, ButtonRow, Notice } from '@/src/components/kit';
 import { describeError } from '@/src/components/server/describeError';
 import { needsCooperation } from '@/src/domain/guestPower';
 import { useActionBlock } from '@/src/hooks/server/useActionBlock';
+import ForceStopButton from './ForceStopButton';
 
 // These can last minutes, and no task can be cancelled to end them.
 const LONG_PHASES = ['searching', 'awaitingHa', 'restarting'];
@@ -46,12 +47,7 @@ export default function PendingNotice({ power }) {
             disabled={!reachable}
             onPress={power.cancel}
           />
-          <Button
-            label={t('guests.actions.forceStop.label')}
-            variant="danger"
-            disabled={!power.allows('forceStop')}
-            onPress={() => power.request('forceStop')}
-          />
+          <ForceStopButton power={power} />
         </ButtonRow>
       )}
     </Notice>
