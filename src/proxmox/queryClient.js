@@ -38,3 +38,8 @@ export const invalidate = (connectionId, key, options) =>
 
 export const dropServerData = (connectionId) =>
   queryClient.removeQueries({ queryKey: fullKey(connectionId) });
+
+/** Whether a visible screen is reading this key, or one built on it. */
+export const isShown = (connectionId, key) =>
+  queryClient.getQueryCache().findAll({ queryKey: fullKey(connectionId, key), type: 'active' })
+    .length > 0;

@@ -14,23 +14,20 @@ import { useGuestProgress } from '@/src/hooks/guests/useGuestProgress';
 import { useActionBlock } from '@/src/hooks/server/useActionBlock';
 import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
 import { canRebootGuests } from '@/src/proxmox/guestPower';
-import { fullKey, queryClient } from '@/src/proxmox/queryClient';
-import { guestKey } from '@/src/proxmox/queryKeys';
+import { isShown } from '@/src/proxmox/queryClient';
+import { guestConfigKey } from '@/src/proxmox/queryKeys';
 import { forgetGuestAction } from '@/src/stores/guestActions';
 import { t } from '@/src/strings';
 import { describeEnding } from './describeEnding';
 
-const isOnShow = (connectionId, key) =>
-  queryClient.getQueryCache().findAll({ queryKey: fullKey(connectionId, key), type: 'active' })
-    .length > 0;
-
 /** Tells of the end on any screen of the same cluster. The guest's own has a notice for trouble. */
-function announce(connectionId, { vmid, name }, action, ending) {
+function announce(connectionId, guest, action, ending) {
+  const { name } = guest;
   // A refusal can end the session, and take the cluster's screens with it.
-  if (!ending || (ending !== 'refused' && !isOnShow(connectionId))) return;
+  if (!ending || (ending !== 'refused' && !isShown(connectionId))) return;
   if (ending === 'ok') {
     showToast(t(`guests.actions.${action}.done`, { name }), 'good');
-  } else if (!isOnShow(connectionId, guestKey(vmid))) {
+  } else if (!isShown(connectionId, guestConfigKey(guest))) {
     const { title, tone } = describeEnding({ action, ending });
     showToast(joinFacts(name, title), tone);
   }

@@ -6,6 +6,8 @@ import { describeError } from '@/src/components/server/describeError';
 import { joinFacts } from '@/src/domain/format';
 import { useConnectionId } from '@/src/hooks/connections/useConnection';
 import { useActionBlock } from '@/src/hooks/server/useActionBlock';
+import { isShown } from '@/src/proxmox/queryClient';
+import { taskDetailKey } from '@/src/proxmox/queryKeys';
 import { t } from '@/src/strings';
 import { describeOutcome } from './describeOutcome';
 
@@ -23,7 +25,7 @@ export function useNodeActions({ name, status }) {
     onSuccess({ locked, task, checked }, { action }) {
       checked?.then((unchanged) => {
         const count = unchanged?.length;
-        if (count > 0)
+        if (count > 0 && !isShown(connectionId, taskDetailKey(task.upid)))
           showToast(joinFacts(name, t(`nodeActions.${action}.unchanged`, { count })), 'danger');
       });
       if (!navigation.isFocused()) {
