@@ -104,6 +104,14 @@ test('after a restart, vim takes a paste of 400 KB unchanged', async ({ nodes })
   expect(readFileSync(nodes.file('note'), 'utf8') === `${pasted}\n`).toBe(true);
 });
 
+test('a long paste reaches a program that prints more than it reads', async ({ nodes }) => {
+  const tab = await nodes.atPrompt();
+  tab.run('stty -icanon -echo; echo a$?; head -c 200000 | od -vc; echo b$?');
+  await tab.shows('a0');
+  tab.paste('x'.repeat(200_000));
+  await tab.shows('b0');
+});
+
 test('less keeps its modes through a restart, and loses them if it ends in a gap', async ({
   nodes,
 }) => {

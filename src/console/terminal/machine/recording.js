@@ -24,7 +24,7 @@ export const startFlow = ({ offset, now, scriptSentAt }) => ({
 export const sendLimit = (state) => write(state, toNode.limit(state.flow.from + state.flow.window));
 
 /** Lets the node send more, once half of what it may send has arrived. */
-export function allowMore(state) {
+function allowMore(state) {
   const { offset, now, flow } = state;
   const arrived = offset - flow.from;
   if (arrived < flow.window / 2) return state;
