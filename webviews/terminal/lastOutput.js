@@ -1,5 +1,6 @@
 const USER_AT_HOST = String.raw`[\w.-]{1,32}@[\w.-]{1,64}`;
-const FOLDER = '[~/][^#$%]{0,200}';
+// It stops at a column of figures, such as the "97%" after a remote folder in df.
+const FOLDER = String.raw`[~/](?:(?! \d+%)[^#$%]){0,200}`;
 // Debian's "root@pve:~# " and zsh's "jo@pve ~ % ", Red Hat's "[root@ct etc]# ", Alpine's "ct:~# ".
 // A prompt stands in mid-line after output that did not end in a line break.
 const PROMPT = new RegExp(

@@ -122,6 +122,7 @@ test.each([
     '# one\nroot@pam: cost 5 $ a day\nroot@pam # two',
   ],
   ['an NFS mount', `${P}df\nnas:/backup 1T 97% /mnt\n${P}`, 'df', 'nas:/backup 1T 97% /mnt'],
+  ['an SSHFS mount', `${P}df\njo@nas:/iso 1T 97% /mnt\n${P}`, 'df', 'jo@nas:/iso 1T 97% /mnt'],
   ['a virtual environment', `(venv) ${P}a\none\n(venv) ${P}`, 'a', 'one'],
   ['Rocky Linux', '[jo@ct etc]$ a\none\n[jo@ct etc]$ ', 'a', 'one'],
   ['Alpine', 'ct:~# a\none\nct:~# ', 'a', 'one'],
