@@ -110,6 +110,13 @@ describe('at a shell prompt', () => {
   });
 });
 
+test.each(['-- VISUAL --', '-- TERMINAL --'])('nothing is guessed under "%s"', (lastRow) => {
+  const screen = atKnownPrompt();
+  screen.exchange('vi\r', `vi${ACCEPTED}\x1b[?1049h${READING}\x1b[6H${lastRow}\x1b[H`);
+  screen.type('a');
+  expect(screen.row()).not.toContain('a');
+});
+
 describe.each(['-- INSERT --', '^X Exit'])('in the editor that shows "%s"', (lastRow) => {
   test('the first key is guessed', () => {
     const screen = atKnownPrompt();

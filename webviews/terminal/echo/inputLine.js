@@ -10,8 +10,9 @@ const BRACKETED_PASTE = 2004;
 // "root@pve:~# ", "[root@pve ~]$ ", "bash-5.2# ", "~ # " and "pve% ".
 const SHELL_PROMPT = /^(.{0,80}?\w@\w.{0,200}?[#$%>]|\S{0,80} ?[#$❯]|[a-z]\S{0,80}%) /;
 const ASKS_FOR_SECRET = /(password|passphrase|\bpin\b).{0,200}:/i;
-// The last row of vim in insert mode, in any language, and of nano.
-const EDITOR_FOOTER = /^(-- (?!VISU)\p{Lu}.* --|\^X )/u;
+// The last row of nano, and of vim in insert mode in any language. In Neovim's terminal mode, a
+// program may be reading a password.
+const EDITOR_FOOTER = /^(-- (?!VISU|TERM)\p{Lu}.* --|\^X )/u;
 const PANE_BORDER = /[│─]/;
 
 /** A prompt without its directory, so that it is still recognised after `cd`. */
