@@ -4,6 +4,7 @@ import { post } from '../shared/bridge';
 import { createInstantEcho } from './echo/instantEcho';
 import { createFind } from './find/createFind';
 import { limitOutput } from './limits';
+import { watchLayout } from './modes';
 import { createOutput } from './output';
 
 const SCROLLBACK_LINES = 10_000;
@@ -48,11 +49,15 @@ export function createTab(stage, look, onReplayEnd) {
     onReplayEnd,
   });
 
+  const isLaidOut = watchLayout(terminal);
+  let live = true;
   let typing = false;
   terminal.onData(
     (text) => (typing || !output.isReplay()) && post('input', { id: tab.id, text, typed: typing }),
   );
   terminal.onBinary((bytes) => post('input', { id: tab.id, bytes }));
+
+  const echo = createInstantEcho(terminal, () => typing);
 
   function asUser(send) {
     typing = true;
@@ -64,9 +69,17 @@ export function createTab(stage, look, onReplayEnd) {
     terminal,
     write: output.write,
     restore: output.restore,
-    isReplay: output.isReplay,
     find: createFind(terminal),
-    echo: createInstantEcho(terminal, () => typing),
+
+    /** Whether keys and sizes are reaching the server. */
+    setLive(value) {
+      live = value;
+      echo.setLive(value);
+    },
+
+    // Old output is drawn at its own size. And a program that never hears of a smaller size
+    // would not redraw the rows that it cut off.
+    keepsSize: () => output.isReplay() || (!live && isLaidOut()),
 
     type(text) {
       asUser(() => terminal.input(text));

@@ -105,7 +105,10 @@ listen({
   },
   type: ({ text }) => tabs.active?.type(text),
   find: (message) => tabs.active?.find(message),
-  live: ({ id, live }) => tabs.get(id).echo.setLive(live),
+  live({ id, live }) {
+    tabs.get(id).setLive(live);
+    tabs.refit();
+  },
   toBottom() {
     scrolling.stop();
     activeTerminal().scrollToBottom();

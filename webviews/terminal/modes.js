@@ -25,6 +25,17 @@ export function watchModes(terminal, onChange) {
   terminal.parser.registerEscHandler({ final: 'c' }, () => turnOff(TRACKED));
 }
 
+/** Gives a function that tells whether a program has laid out the screen, as nano and apt do. */
+export function watchLayout(terminal) {
+  let hasMargins = false;
+  terminal.parser.registerCsiHandler({ final: 'r' }, ([top, bottom]) => {
+    hasMargins = top > 1 || (bottom > 0 && bottom < terminal.rows);
+    return false;
+  });
+  terminal.onResize(() => (hasMargins = false));
+  return () => hasMargins || terminal.buffer.active.type === 'alternate';
+}
+
 export const restoreModes = (modes) => modes.map((mode) => `\x1b[?${mode}h`).join('');
 
 /** Undoes whatever a program that was cut off had set, and keeps the scrollback. */

@@ -63,10 +63,11 @@ export function createTabs(stage, onViewChange) {
     },
 
     refit() {
-      // Old output is drawn at its own size.
-      if (!tabs.active || tabs.active.isReplay()) return;
+      if (!tabs.active) return;
+      const { id, terminal, element, keepsSize } = tabs.active;
+      element.classList.toggle('unfitted', keepsSize());
+      if (keepsSize()) return;
       fit(tabs.active);
-      const { id, terminal } = tabs.active;
       post('size', { id, cols: terminal.cols, rows: terminal.rows });
     },
   };

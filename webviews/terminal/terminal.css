@@ -33,6 +33,16 @@ body {
   transform: none;
 }
 
+/* A screen that is taller than its room shows its last rows. */
+.tab.unfitted {
+  display: flex;
+  flex-direction: column-reverse;
+}
+
+.tab.unfitted .xterm {
+  margin-bottom: auto;
+}
+
 .xterm .xterm-viewport {
   background: none;
 }
