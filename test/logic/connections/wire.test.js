@@ -1,8 +1,10 @@
+import { MutationObserver, onlineManager } from '@tanstack/react-query';
 import { clientFor } from '@/src/actions/server/clientFor';
 import { describeError } from '@/src/components/server/describeError';
 import { offerPassword } from '@/src/proxmox/access';
 import { apiPath } from '@/src/proxmox/apiPath';
 import { ERROR_KINDS, ProxmoxError } from '@/src/proxmox/errors';
+import { queryClient } from '@/src/proxmox/queryClient';
 import { connection, setUpDevice } from '../../support/device';
 
 const pinned = { ...connection, certFingerprint: 'AB:CD' };
@@ -41,6 +43,18 @@ test('a password travels in the body, and the CSRF token only with writes', asyn
   expect(request.mock.lastCall[0].headers.CSRFPreventionToken).toBeUndefined();
   await clientFor('lab').post('/write');
   expect(request.mock.lastCall[0].headers.CSRFPreventionToken).toBe('csrf');
+});
+
+test('a write made while offline fails at once, and is not held back for later', async () => {
+  const write = jest.fn(() => Promise.reject(new ProxmoxError('unreachable')));
+  const mutation = new MutationObserver(queryClient, { mutationFn: write, gcTime: Infinity });
+  onlineManager.setOnline(false);
+  mutation.mutate().catch(() => {});
+  await new Promise(setImmediate);
+  const { status } = mutation.getCurrentResult();
+  onlineManager.setOnline(true);
+  await new Promise(setImmediate);
+  expect([status, write.mock.calls.length]).toEqual(['error', 1]);
 });
 
 test("a server's name stays one part of a path", () => {
