@@ -6,6 +6,16 @@ import { closeTab, openPlainShell, openShell, status, terminalOf } from '../supp
 
 const TERMPROXY = /POST .*termproxy/;
 
+const replaceWebView = (page) =>
+  page
+    .locator('iframe')
+    .evaluate(
+      (frame) =>
+        new Promise((loaded) =>
+          Object.assign(frame, { onload: loaded, srcdoc: `${frame.srcdoc} ` }),
+        ),
+    );
+
 test('shells on several nodes live on behind other screens', async ({
   page,
   startCluster,
@@ -186,18 +196,24 @@ test('a shell outlives its session and its web view', async ({ page, startCluste
   await expect(button(page, 'Sign in')).toBeVisible();
   await page.getByRole('tab', { name: 'atlas' }).tap();
 
-  await page
-    .locator('iframe')
-    .evaluate(
-      (frame) =>
-        new Promise((loaded) =>
-          Object.assign(frame, { onload: loaded, srcdoc: `${frame.srcdoc} ` }),
-        ),
-    );
+  await replaceWebView(page);
   await terminal.shows('early:yes');
   await terminal.focus();
   await terminal.run('echo late:$kept');
   await terminal.shows('late:yes');
+});
+
+test('a new web view gets the whole scrollback from the node', async ({
+  page,
+  startCluster,
+  enter,
+}) => {
+  await enter(await startCluster());
+  const terminal = await openShell(page);
+  await terminal.run(String.raw`echo first$?; printf '%040d\r' {1..20000}; echo`);
+  await terminal.shows(/first0\n0+20000\n/);
+  await replaceWebView(page);
+  await terminal.shows(/first0\n0+20000\nroot@atlas:~#$/);
 });
 
 test('unanswered keys lead to a check of the link, and the shell is kept', async ({
@@ -269,7 +285,7 @@ test('a refused token leads to a shell by password, and is kept', async ({
   await tap(page, 'Back');
   await button(page, 'Search guests').waitFor();
   await tap(page, 'Back');
-  await enterCluster(page, 'Lab localhost');
+  await enterCluster(page, 'Lab (?!\\(password)');
   await tap(page, 'Terminal on atlas');
   await tap(page, 'Use a password');
   await expect(page.getByRole('heading', { name: 'Lab (password)' })).toBeVisible();

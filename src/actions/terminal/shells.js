@@ -13,7 +13,7 @@ let lastId = 0;
 const tabsOf = (wanted) =>
   useShells.getState().shells.filter(({ connectionId }) => connectionId === wanted);
 
-/** Sends a tab's shell one of the events that console/terminal/shell.js lists. */
+/** Sends a tab's shell one of its state machine's events. */
 export const tellShell = (id, type, facts) => registry.get(id)?.send(type, facts);
 
 /** As the Dashboard last saw them. Tabs keep a copy, since the cache drops what no screen shows. */

@@ -76,6 +76,8 @@ export function createOutputQueue() {
       ...history.items,
     ],
 
+    isHistoryCut: () => historyCut,
+
     deliverTo(page) {
       deliver = page;
       unacknowledged = 0;

@@ -26,7 +26,7 @@ export function createPageBridge() {
   };
 
   return {
-    /** `onEvent(type, facts)` is told of keys, a resize, and a new page that needs a redraw. */
+    /** `onEvent(type, facts)` is told of keys, a resize, and what a new page lacks. */
     add(id, onEvent) {
       tabs.set(id, { queue: createOutputQueue(), onEvent, modes: [], live: false });
       if (send) openOnPage(id);
@@ -51,7 +51,9 @@ export function createPageBridge() {
       send = sendToPage;
       tabs.forEach(({ queue, onEvent }, id) => {
         if (!send) return queue.deliverTo(undefined);
+        const lost = queue.isHistoryCut();
         openOnPage(id);
+        if (lost) onEvent('scrollbackLost');
         return onEvent('redraw');
       });
     },

@@ -121,7 +121,7 @@ export function createShell({ start, app, output, onChange }) {
   }
 
   return {
-    /** connect, close, end, attach, skip, dismiss, check, moved, signedIn, keys, resize or redraw. */
+    /** Takes an event from the user, the app or the page. The machine's tables list them. */
     send: (type, facts) => dispatch({ type, ...facts }),
 
     /** Whether it is certain that nothing runs in the shell. */

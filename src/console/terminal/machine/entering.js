@@ -19,6 +19,7 @@ import {
   letGo,
   releaseKeys,
   retry,
+  rewind,
   run,
   show,
   sizeEvents,
@@ -49,7 +50,7 @@ function addOutput(state, bytes) {
 /** A login is no part of the shell's screen, so after it that screen is drawn again from the start. */
 function reveal(state) {
   if (!state.hidden) return state;
-  const next = { ...state, hidden: false, offset: 0, beforeOutput: [{ modes: 'reset' }, '\x1bc'] };
+  const next = { ...rewind(state), hidden: false };
   return show(next, { modes: 'setAside', note: 'notResumed' }, state.greeting);
 }
 

@@ -2,7 +2,7 @@ import { saysNothing } from '@/src/console/terminal/prompts';
 import { isTemporary } from '@/src/proxmox/errors';
 import { attachedPhases } from './attached';
 import { canAttach, enteringPhases, onOpened } from './entering';
-import { connect, leaveLink, retry, run } from './state';
+import { connect, leaveLink, logsInAlone, retry, rewind, run } from './state';
 
 export { initialState } from './state';
 
@@ -44,6 +44,12 @@ const IN_ANY_PHASE = {
   inspect: (state) =>
     run(state, 'reportIdle', !state.resumeId && !state.guest && !isFragile(state)),
   resize: (state, { size }) => ({ ...state, size }),
+  /** The page died with more scrollback than the app had kept. The node still has it. */
+  scrollbackLost(state) {
+    const costsNoLogin =
+      state.phase === 'attached' ? logsInAlone(state) : statusOf(state) === 'resuming';
+    return costsNoLogin ? connect(rewind(state)) : state;
+  },
   dismiss: (state) => ({ ...state, notice: null }),
 };
 

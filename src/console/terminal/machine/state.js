@@ -109,6 +109,13 @@ export function retry(state, error = null) {
   return retryDelay(retries) > 0 ? after(waiting, retryDelay(retries)) : connect(waiting);
 }
 
+/** The next link clears the screen and draws all the output that the node has. */
+export const rewind = (state) => ({
+  ...state,
+  offset: 0,
+  beforeOutput: [{ modes: 'reset' }, '\x1bc'],
+});
+
 export const letGo = (state) => ({
   ...state,
   resumeId: null,
