@@ -37,7 +37,10 @@ function pastBackups(world) {
   const weekly = [...new Set(nightly.map(([guest]) => guest))]
     .filter(({ tags }) => hasOffsite && tags?.includes('production'))
     .flatMap((guest) =>
-      OFFSITE_WEEKS.map((week) => [guest, { storage: 'offsite', ctime: daysAgo(week * 7) }]),
+      OFFSITE_WEEKS.map((week) => [
+        guest,
+        { storage: 'offsite', ctime: daysAgo(week * 7), verification: { state: 'ok' } },
+      ]),
     );
   const [first] = world.guests;
   const removedGuest = { ...first, vmid: 90_001, type: 'lxc' };

@@ -4,6 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { addressedToLoopback } from '../loopback.mjs';
 import { answerRequest } from './api.mjs';
 import { ApiFailure } from './ApiFailure.mjs';
+import { encodedTwice } from './encodedTwice.mjs';
 import { acceptWebSocket } from './webSocket.mjs';
 
 const REFUSAL_DELAY_MS = 3000;
@@ -15,7 +16,7 @@ function failureReply(pve, { status, message, errors }) {
   const body = JSON.stringify({
     data: null,
     errors,
-    message: pve >= 8 ? `${message}\n` : undefined,
+    message: pve >= 8 ? `${encodedTwice(message)}\n` : undefined,
   });
   const reason = message.replace(/[^ -~]/g, '?');
   return { status, reason, headers: JSON_TYPE, body: status === 401 || status >= 595 ? '' : body };

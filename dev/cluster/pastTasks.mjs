@@ -1,3 +1,4 @@
+import { tarFailure } from './backupEndings.mjs';
 import { endTask, openTask } from './tasks.mjs';
 import { DAY, HOUR, nowSeconds } from './units.mjs';
 
@@ -18,8 +19,7 @@ function backupLog({ vmid, type, name }, failed) {
     ? [
         ...opening,
         'INFO: zstd: error 70 : Write error : cannot write block : No space left on device',
-        `ERROR: Backup of VM ${vmid} failed - command 'tar cpf - ./ | zstd' failed: exit code 70`,
-        'INFO: Backup job finished with errors',
+        ...tarFailure(vmid, 'exit code 70'),
       ]
     : [...opening, `INFO: Finished Backup of VM ${vmid}`, 'INFO: Backup job finished successfully'];
 }

@@ -1,6 +1,6 @@
 import { hex8, nowSeconds } from './units.mjs';
 
-/** Adds a running task. `onStop` is called if a user cancels it. */
+/** Adds a running task. `onStop` is called once a user has stopped it. */
 export function openTask(
   world,
   { node, type, id = '', user = 'root@pam', starttime = nowSeconds(), log = [], onStop },
@@ -15,8 +15,19 @@ export function openTask(
 
 export function endTask(task, status = 'OK', endtime = nowSeconds()) {
   if (task.endtime) return;
-  task.log.push(/^(OK|WARNINGS)/.test(status) ? `TASK ${status}` : `TASK ERROR: ${status}`);
+  // A task that is killed writes no last line.
+  if (status !== 'unexpected status')
+    task.log.push(/^(OK|WARNINGS)/.test(status) ? `TASK ${status}` : `TASK ERROR: ${status}`);
   Object.assign(task, { status, endtime });
+}
+
+/** Ends a task as a user's Stop does. Its `whenStopped` may give other last `lines` and `status`. */
+export function interruptTask(task) {
+  if (task.endtime) return;
+  const { lines = [], status = 'received interrupt' } = task.whenStopped ?? {};
+  task.log.push(...lines);
+  endTask(task, status);
+  task.onStop?.();
 }
 
 /** Runs a task that prints `lines` over `ms` and then ends with the status that `finish` returns. */

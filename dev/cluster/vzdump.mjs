@@ -1,4 +1,5 @@
 import { can } from './accounts.mjs';
+import { stoppedBackup } from './backupEndings.mjs';
 import { backupFilesIn, backupFilesOf, makeBackupFile } from './backupFiles.mjs';
 import { endTask, openTask } from './tasks.mjs';
 import { GiB, nowSeconds } from './units.mjs';
@@ -16,7 +17,7 @@ function obstacleTo({ user, guest, prunes }, { kept, retention }) {
   if (!can(user, 'VM.Backup')) return `Permission check failed (/vms/${guest.vmid}, VM.Backup)`;
   if (guest.lock) return `${guest.type === 'qemu' ? 'VM' : 'CT'} is locked (${guest.lock})`;
   if (!prunes && kept.length >= retention)
-    return `There is a max backup limit of ${retention} enforced by the target storage or the vzdump parameters.`;
+    return `There is a max backup limit of ${retention} enforced by the target storage or the vzdump parameters. Either increase the limit or delete old backups.`;
   return undefined;
 }
 
@@ -71,6 +72,7 @@ function backUp(world, task, job) {
     compress,
   });
   guest.lock = 'backup';
+  task.whenStopped = stoppedBackup(guest);
   task.onStop = () => delete guest.lock;
   print(world, task, workLog(job, file), () => {
     const pruned = kept.slice(retention - 1);

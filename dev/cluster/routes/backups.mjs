@@ -15,7 +15,12 @@ const contentRow = (pve, file) => ({
   content: 'backup',
   format: file.format,
   size: file.size,
-  ...(pve >= 6 && { ctime: file.ctime, vmid: file.vmid, notes: file.notes }),
+  ...(pve >= 6 && {
+    ctime: file.ctime,
+    vmid: file.vmid,
+    notes: file.notes,
+    verification: file.verification,
+  }),
   ...(pve >= 7 && { subtype: file.subtype, protected: file.protected }),
 });
 

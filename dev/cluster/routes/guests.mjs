@@ -103,6 +103,7 @@ function config({ world, params }) {
     scsi0: disk,
     ide2: 'none,media=cdrom',
     net0: `virtio=${mac},bridge=vmbr0,firewall=1`,
+    ...(guest.createdAt && { meta: `creation-qemu=9.0.2,ctime=${guest.createdAt}` }),
     ...(guest.startError && { hostpci0: '0000:01:00.0,pcie=1' }),
     ...(guest.serialDisplay && { vga: 'serial0', serial0: 'socket' }),
   };

@@ -1,11 +1,15 @@
 import { can } from '../accounts.mjs';
 import { ApiFailure, refusedParameters } from '../ApiFailure.mjs';
-import { endTask } from '../tasks.mjs';
+import { encodedTwice } from '../encodedTwice.mjs';
+import { interruptTask } from '../tasks.mjs';
 
 const PAGE = 50;
 const RECENT_PER_NODE = 2;
 
-const summary = ({ log, onStop, ...fields }) => fields;
+const summary = ({ log, onStop, whenStopped, status, ...fields }) => ({
+  ...fields,
+  ...(status && { status: encodedTwice(status) }),
+});
 
 const visibleTasks = ({ world, user }) =>
   world.tasks
@@ -71,15 +75,12 @@ function taskLog(call) {
   const limit = everything ? Infinity : Number(call.params.limit) || PAGE;
   call.beside.total = Math.max(1, log.length);
   if (log.length === 0) return [{ n: 1, t: 'no content' }];
-  return log.slice(start, start + limit).map((t, index) => ({ n: start + index + 1, t }));
+  return log
+    .slice(start, start + limit)
+    .map((t, index) => ({ n: start + index + 1, t: encodedTwice(t) }));
 }
 
-function stopTask(call) {
-  const task = namedTask(call, 'Sys.Modify');
-  if (task.endtime) return;
-  endTask(task, 'received interrupt');
-  task.onStop?.();
-}
+const stopTask = (call) => interruptTask(namedTask(call, 'Sys.Modify'));
 
 export const taskRoutes = [
   { on: 'GET /cluster/tasks', answer: clusterTasks },
