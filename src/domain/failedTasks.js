@@ -1,4 +1,5 @@
 import { selectionOf } from './backupSelection';
+import { isInterruption } from './taskFailure';
 
 const DAY = 24 * 3600;
 
@@ -7,7 +8,8 @@ const CONSOLES = ['vncproxy', 'vncshell', 'termproxy', 'spiceproxy', 'spiceshell
 
 export const isConsole = ({ type }) => CONSOLES.includes(type);
 
-export const wasCancelled = ({ status }) => /received interrupt|interrupted by signal/.test(status);
+/** `interrupted` is there once the task's log has been read. */
+export const wasCancelled = ({ status, interrupted }) => interrupted || isInterruption(status);
 
 const failed = ({ outcome }) => outcome === 'failed';
 

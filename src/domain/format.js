@@ -70,12 +70,12 @@ export const formatAge = whenKnown((atMs, nowMs = Date.now()) => {
     : t('common.ago', { duration: formatDuration(seconds, 1) });
 });
 
-/** A server's time in seconds since 1970, on the phone's clock: "Today 02:00", "3 Jan 14:20". */
-export const formatTime = whenKnown((unixSeconds) => {
+/** A server's time in seconds since 1970, in the phone's time zone: "Today 02:00", "3 Jan 14:20". */
+export const formatTime = whenKnown((unixSeconds, nowMs = Date.now()) => {
   const time = moment.unix(unixSeconds);
   if (!time.isValid()) return NO_VALUE;
-  const date = time.isSame(moment(), 'year') ? 'D MMM HH:mm' : 'D MMM YYYY HH:mm';
-  return time.calendar({
+  const date = time.isSame(nowMs, 'year') ? 'D MMM HH:mm' : 'D MMM YYYY HH:mm';
+  return time.calendar(nowMs, {
     sameDay: `[${t('common.today')}] HH:mm`,
     lastDay: `[${t('common.yesterday')}] HH:mm`,
     nextDay: date,

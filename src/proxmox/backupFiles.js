@@ -1,30 +1,47 @@
 import { apiPath } from './apiPath';
-import { asFlag, asNumber, asText, expectRows } from './fields';
+import { asFlag, asNumber, asRecord, asText, expectRows } from './fields';
 
 const ARCHIVE = /vzdump-(qemu|lxc|openvz)-(\d+)-(\d{4})_(\d\d)_(\d\d)-(\d\d)_(\d\d)_(\d\d)/;
 const SNAPSHOT = /:backup\/(vm|ct)\/(\d+)\/([\dT:-]+Z)$/;
 const GUEST_TYPES = { qemu: 'qemu', vm: 'qemu', lxc: 'lxc', ct: 'lxc', openvz: 'lxc' };
 
-/** An archive's name has the server's time with no zone, so that time is shown as it is written. */
+/** An archive's name has the node's time with no zone, so that time is shown as it is written. */
 function readName(volid) {
   const [, kind, id, ...time] = ARCHIVE.exec(volid) ?? SNAPSHOT.exec(volid) ?? [];
   if (!kind) return { type: null, vmid: null, ctime: null };
   const [year, month, ...rest] = time;
   const date = month ? new Date(year, month - 1, ...rest) : new Date(time[0]);
-  return { type: GUEST_TYPES[kind], vmid: Number(id), ctime: asNumber(date / 1000) };
+  return {
+    type: GUEST_TYPES[kind],
+    vmid: Number(id),
+    ctime: asNumber(date / 1000),
+    onNodeClock: Boolean(month),
+  };
 }
 
-function readBackup(row, storage) {
+/** What a Backup Server knows of a snapshot. Other storages check nothing. */
+function conditionOf({ format, size, verification }) {
+  if (!asText(format)?.startsWith('pbs-')) return null;
+  const { state } = asRecord(verification);
+  if (state === 'failed') return 'damaged';
+  // The size is written last. Until then the server says 1.
+  if (asNumber(size) === 1) return 'unfinished';
+  return state === 'ok' ? 'verified' : 'unverified';
+}
+
+function readBackup(row, node, storage) {
   const volid = asText(row.volid);
   const named = readName(volid);
   const size = asNumber(row.size);
   return {
     volid,
+    node,
     storage,
-    type: named.type,
+    type: named.type ?? ['qemu', 'lxc'].find((type) => type === row.subtype) ?? null,
     vmid: asNumber(row.vmid) || named.vmid,
     ctime: asNumber(row.ctime) || named.ctime,
-    // A Backup Server says 1 when it does not know.
+    onNodeClock: !asNumber(row.ctime) && Boolean(named.onNodeClock),
+    condition: conditionOf(row),
     size: size === 1 ? null : size,
     format: asText(row.format),
     notes: asText(row.notes),
@@ -36,6 +53,6 @@ function readBackup(row, storage) {
 export async function fetchBackupFiles(client, { node, storage, vmid }) {
   const path = apiPath`/nodes/${node}/storage/${storage}/content`;
   return expectRows(await client.get(path, { content: 'backup', vmid }))
-    .map((row) => readBackup(row, storage))
+    .map((row) => readBackup(row, node, storage))
     .filter((file) => file.volid && (!vmid || file.vmid === vmid));
 }

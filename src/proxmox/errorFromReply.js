@@ -1,5 +1,6 @@
 import { ProxmoxError } from './errors';
 import { asRecord, asText } from './fields';
+import { repairText } from './repairText';
 
 const MOST_CHARACTERS = 1000;
 const GENERIC_REASON = /^(Bad Request|Forbidden|Internal Server Error|Not Implemented|Not Found)$/i;
@@ -18,6 +19,8 @@ function kindOf(status, method, body) {
   return 'server';
 }
 
+const asMessage = (value) => asText(repairText(value));
+
 function missingPrivilege(text) {
   const [, path, privileges] = /Permission check failed \((\/[^,]*), ([^)]+)\)/.exec(text) ?? [];
   return path && { path, privilege: privileges.replaceAll('|', ' or ') };
@@ -27,8 +30,8 @@ function missingPrivilege(text) {
 export function errorFromReply({ status, statusText, data, config }) {
   const refused = Object.entries(asRecord(data?.errors));
   const reason = GENERIC_REASON.test(statusText) ? '' : (statusText ?? '');
-  const words = asText(data?.message) ?? reason.trim();
-  const complaints = refused.map((entry) => entry.map(asText).filter(Boolean).join(': '));
+  const words = asMessage(data?.message) ?? asMessage(reason) ?? '';
+  const complaints = refused.map((entry) => entry.map(asMessage).filter(Boolean).join(': '));
   const detail = (complaints.join('; ') || words).slice(0, MOST_CHARACTERS);
   return new ProxmoxError(kindOf(status, config.method, data), {
     status,

@@ -78,6 +78,7 @@ export async function fetchGuestConfig(client, guest) {
       return { slot, device: asText(mapping ?? host) };
     }),
     startsAtBoot: asFlag(config.onboot),
+    createdAt: asNumber(readOptions(config.meta).ctime),
     lock: asText(config.lock),
     notes: asText(config.description),
   };

@@ -33,6 +33,8 @@ export const taskListKey = (node, filter) => ['taskList', node, filter];
 export const taskStatusKey = (upid) => ['taskStatus', upid];
 export const bulkPowerCheckKey = (upid) => ['bulkPowerCheck', upid];
 export const taskDetailKey = (upid) => ['taskDetail', upid];
+export const taskFailureKey = (upid) => ['taskFailure', upid];
+export const seesAllTasksKey = (node) => ['seesAllTasks', node];
 export const taskEndTimeKey = (upid) => ['taskEndTime', upid];
 export const earlierLogKey = (upid, end) => ['earlierLog', upid, end];
 

@@ -11,6 +11,7 @@ const readConfig = (row) => ({
   name: asText(row.storage),
   type: asText(row.type),
   shared: asFlag(row.shared),
+  content: asText(row.content)?.split(',') ?? [],
   pool: BACKING.get(row.type)?.(row) ?? null,
   // A Ceph storage that names its monitors probably belongs to another cluster.
   server: asText(row.server ?? row.monhost),

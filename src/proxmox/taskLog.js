@@ -1,4 +1,5 @@
 import { asNumber, asText, expectRows } from './fields';
+import { repairText } from './repairText';
 import { taskPath } from './tasks';
 
 const OPENING_LINES = 200;
@@ -7,7 +8,7 @@ const TERMINAL_CODES = /\x1b\[[\d;?]*[A-Za-z]|[\x00-\x08\x0b-\x1f]/g;
 
 /** A progress meter redraws its line after a carriage return, so only the last drawing counts. */
 function readLine({ t }) {
-  const line = typeof t === 'string' ? t.trimEnd() : (asText(t) ?? '');
+  const line = typeof t === 'string' ? repairText(t).trimEnd() : (asText(t) ?? '');
   return line.slice(line.lastIndexOf('\r') + 1).replace(TERMINAL_CODES, '');
 }
 

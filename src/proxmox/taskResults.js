@@ -37,9 +37,8 @@ export async function fetchNodeTaskResults(client, node, filter) {
  * What a backup was asked to do: its `storage` ("" for the default) and its `selection` of guests.
  * One that failed before it began, as on an offline storage, logs no command. What is not known is null.
  */
-export async function fetchBackupRequest(client, upid) {
-  const log = expectRows(await client.get(`${taskPath(upid)}/log`, { limit: OPENING_LINES }));
-  const opening = log.map(({ t }) => asText(t)).join('\n');
+export function readBackupRequest(lines) {
+  const opening = lines.slice(0, OPENING_LINES).join('\n');
   const [, vmids, options] = /starting new backup job: vzdump([\d ]*)(.*)/.exec(opening) ?? [];
   if (options === undefined)
     return {
@@ -57,4 +56,9 @@ export async function fetchBackupRequest(client, upid) {
       excluded: readGuestIds(option('exclude')),
     },
   };
+}
+
+export async function fetchBackupRequest(client, upid) {
+  const log = expectRows(await client.get(`${taskPath(upid)}/log`, { limit: OPENING_LINES }));
+  return readBackupRequest(log.map(({ t }) => asText(t)));
 }

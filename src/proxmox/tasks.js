@@ -1,6 +1,7 @@
 import { apiPath } from './apiPath';
 import { ProxmoxError } from './errors';
 import { asNumber, asText, expectRecord, expectRows } from './fields';
+import { repairText } from './repairText';
 
 const UPID = /^UPID:([^:]+):[\dA-F]+:[\dA-F]+:([\dA-F]+):([^:]+):([^:]*):([^:]+):$/i;
 
@@ -34,7 +35,7 @@ const readTasks = (reply) =>
     .flatMap((row) => {
       const task = parseUpid(row.upid);
       const endtime = asNumber(row.endtime);
-      const status = asText(row.status);
+      const status = asText(repairText(row.status));
       const running = !endtime && (!status || status === 'RUNNING');
       return task ? [{ ...task, endtime, ...resultOf(running, status) }] : [];
     })
@@ -56,7 +57,7 @@ export const taskPath = (upid) => apiPath`/nodes/${parseUpid(upid)?.node}/tasks/
 export async function fetchTask(client, upid) {
   const reply = expectRecord(await client.get(`${taskPath(upid)}/status`));
   if (!['running', 'stopped'].includes(reply.status)) throw new ProxmoxError('notProxmox');
-  const result = resultOf(reply.status === 'running', asText(reply.exitstatus));
+  const result = resultOf(reply.status === 'running', asText(repairText(reply.exitstatus)));
   return { ...parseUpid(upid), endtime: null, ...result };
 }
 

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import BackupForm from '@/src/components/backups/BackupForm';
@@ -7,16 +8,25 @@ import ServerScreen from '@/src/components/server/ServerScreen';
 import StaleNotice from '@/src/components/server/StaleNotice';
 import { useGuest } from '@/src/hooks/guests/useGuest';
 
+const BACK_ACTIONS = ['GO_BACK', 'POP'];
+
 /** Takes the `node` whose guests are on offer, and optionally a `vmid` and `storage` to begin with. */
-export default function BackUpNowScreen({ route }) {
+export default function BackUpNowScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { node, vmid, storage } = route.params;
-  const [wanted, setWanted] = useState({ vmid, storage, mode: 'snapshot' });
-  const change = useCallback((more) => setWanted((last) => ({ ...last, ...more })), []);
-  const chooseGuest = useCallback((chosen) => change({ vmid: chosen }), [change]);
-  const query = useGuest(wanted.vmid);
-  const guest = query.data?.guest;
-  if (!guest) return <GuestPicker node={node} onChoose={chooseGuest} />;
+  const [choices, setChoices] = useState({ vmid, mode: 'snapshot', changingGuest: false });
+  const change = useCallback((more) => setChoices((last) => ({ ...last, ...more })), []);
+  const chooseGuest = useCallback((id) => change({ vmid: id, changingGuest: false }), [change]);
+  const query = useGuest(choices.vmid);
+  const { template, guest = template && { ...template, isTemplate: true } } = query.data ?? {};
+
+  // Back from the picker returns to the form. Anything else, such as a sign-out, leaves the screen.
+  usePreventRemove(choices.changingGuest && Boolean(guest), ({ data: { action } }) =>
+    BACK_ACTIONS.includes(action.type)
+      ? change({ changingGuest: false })
+      : navigation.dispatch(action),
+  );
+  if (!guest || choices.changingGuest) return <GuestPicker node={node} onChoose={chooseGuest} />;
 
   return (
     <ServerScreen
@@ -26,7 +36,7 @@ export default function BackUpNowScreen({ route }) {
     >
       <ScrollBody>
         {query.isError && <StaleNotice query={query} />}
-        <BackupForm guest={guest} wanted={wanted} onChange={change} />
+        <BackupForm guest={guest} preferredStorage={storage} choices={choices} onChange={change} />
       </ScrollBody>
     </ServerScreen>
   );

@@ -11,15 +11,15 @@ export default function NodeTasksScreen({ route }) {
   const { t } = useTranslation();
   const { node } = route.params;
   const [filter, setFilter] = useState('all');
-  const { query, tasks, loadOlder } = useNodeTasks(node, filter);
+  const list = useNodeTasks(node, filter);
   const refresh = useRefresh();
-  const running = tasks.filter(isRunning).length;
+  const running = list.tasks.filter(isRunning).length;
 
   return (
     <ServerScreen
       title={node}
       subtitle={running > 0 ? t('tasks.list.running', { count: running }) : t('tasks.list.history')}
-      updatedAt={query.dataUpdatedAt}
+      updatedAt={list.query.dataUpdatedAt}
       onRefresh={refresh}
       pinned={
         <Segments
@@ -30,14 +30,7 @@ export default function NodeTasksScreen({ route }) {
         />
       }
     >
-      <TaskList
-        key={filter}
-        query={query}
-        tasks={tasks}
-        filter={filter}
-        onLoadOlder={loadOlder}
-        onRefresh={refresh}
-      />
+      <TaskList key={filter} node={node} list={list} filter={filter} onRefresh={refresh} />
     </ServerScreen>
   );
 }

@@ -40,7 +40,7 @@ test('acceptance 10: a backup streams its log, and its file then appears', async
   ]);
 
   await tap(page, 'Back');
-  await expect(row(page, /^pihole 101 · .* · local .* tar\.zst$/)).toBeInViewport();
+  await expect(row(page, /^pihole, .*, local, .* tar\.zst$/)).toBeInViewport();
   expect(cluster.sent(/local\/content/)).toHaveLength(2);
 });
 
@@ -117,9 +117,9 @@ test('a storage that fails hides no other, and none is polled', async ({
   await openAtlasTab(page, 'Backups');
   await expectText(page, 'offsite could not be read');
   await page.getByRole('searchbox').fill(' CT 106');
-  await expect(row(page, /^nextcloud/)).toHaveCount(6);
+  await expect(row(page, /^nextcloud, /)).toHaveCount(6);
   await tap(page, 'Retry');
-  await expect(row(page, /^nextcloud 106 .* offsite .* pbs-ct$/)).toHaveCount(3);
+  await expect(row(page, /^nextcloud, .* offsite, Verified, .* pbs-ct$/)).toHaveCount(3);
 
   const polls = () => cluster.sent(/atlas\/storage$/).length;
   const before = polls();
@@ -137,7 +137,7 @@ for (const pve of [4, 5, 6, 7, 8, 9]) {
     await enter(await startCluster({ pve, pace: 10 }));
     await openAtlasTab(page, 'Backups');
     await expect(
-      row(page, /^opnsense 100 · \w+day \d\d:\d\d · backup-nfs [\d.]+ GiB vma/).first(),
+      row(page, /^opnsense, \w+day \d\d:\d\d.*, backup-nfs, [\d.]+ GiB, vma/).first(),
     ).toBeVisible();
     await planBackup(page, 'jellyfin');
     await chooseStorage(page, 'backup-nfs');
@@ -151,6 +151,6 @@ for (const pve of [4, 5, 6, 7, 8, 9]) {
       pve > 4 ? 'Backup of jellyfin' : 'Backup job',
     );
     await choose(page, 'Failed');
-    await expect(row(page, /root@pam/)).toHaveText([/^Console/, /^Backup of nextcloud/]);
+    await expect(row(page, /root@pam/)).toHaveText([/^Backup of nextcloud.*No space left/]);
   });
 }

@@ -80,6 +80,37 @@ test('a log is followed at its end, but not once the user has scrolled up', asyn
   await expect(text(page, 'TASK OK')).toBeInViewport();
 });
 
+test('a running log of wrapped lines is followed on a slow phone', async ({
+  page,
+  context,
+  startCluster,
+  enter,
+}) => {
+  const cluster = await startCluster();
+  const lengths = { opnsense: 150, 'postgres-01': 400, nextcloud: 800 };
+  const logs = Object.entries(lengths).map(([name, length]) => {
+    const log = makeLongLog(length, length).map((line, index) => line.repeat(1 + (index % 4)));
+    openTask(cluster.world, {
+      node: 'atlas',
+      type: 'qmigrate',
+      id: cluster.world.guest(name).vmid,
+      log,
+    });
+    return [name, log];
+  });
+  await enter(cluster);
+  await openAtlasTab(page, 'Tasks');
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  for (const [name, log] of logs) {
+    await row(page, `Migration of ${name}`).tap();
+    await expect(text(page, `${log.length} lines`)).toBeVisible();
+    log.push('Grüße 日本');
+    await expect(text(page, 'Grüße 日本')).toBeInViewport();
+    await tap(page, 'Back');
+  }
+});
+
 test('a long log opens at its end, jumps to its first error and is copied whole', async ({
   page,
   startCluster,
@@ -116,5 +147,5 @@ test('a task is stopped only after confirmation, and a refusal is shown', async 
   await expect(text(page, 'It needs Sys.Modify')).toBeVisible();
   cluster.logins.auditor.privileges.push('Sys.Modify');
   await tapAndConfirm(page, 'Stop task');
-  await expectResult(page, 'received interrupt');
+  await expectResult(page, 'Interrupted');
 });

@@ -111,7 +111,7 @@ describe('a full storage', () => {
     const local = server.world.storages.find(({ name }) => name === 'local');
     local.used = local.total * 0.95;
     await openScreen('Storage', server);
-    expect(shown()).toMatch(/local is 95% full\n.* · 0 B left/);
+    expect(shown()).toMatch(/local is 95% full\n0 B left/);
   });
 });
 

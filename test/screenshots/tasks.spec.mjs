@@ -34,8 +34,13 @@ test('tasks', async ({ page, context, startCluster, enter, shoot }) => {
   await expectResult(page, 'Warnings');
   await shoot('task-warnings');
   await tap(page, 'Back');
+  const restoreLog = faults.add({ on: /log$/, status: 500, reason: 'unable to open file' });
   await row(page, /^Backup .* Failed$/).tap();
-  await expectResult(page, 'Failed');
+  await expectText(page, 'The log did not load');
+  await shoot('task-no-log');
+  restoreLog();
+  await tap(page, 'Retry');
+  await expectResult(page, 'No space left');
   await shoot('task-failed');
   await tap(page, 'Back');
 
@@ -61,4 +66,21 @@ test('a backup job that left guests out', async ({ page, startCluster, enter, sh
   await row(page, /^Backup job/).tap();
   await expectResult(page, '2 guests were not backed up');
   await shoot('task-backup-job');
+});
+
+test('a backup job that was killed', async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  const log = [
+    'INFO: starting new backup job: vzdump --all 1',
+    'INFO: Starting Backup of VM 100 (qemu)',
+  ];
+  recordTask(cluster.world, { type: 'vzdump', status: 'unexpected status', log });
+  cluster.faults.add({ on: /atlas\/status$/, status: 403 });
+  await enter(cluster, 'auditor');
+  await openAtlasTab(page, 'Tasks');
+  await expectText(page, 'own tasks');
+  await shoot('tasks-only-own');
+  await row(page, /^Backup job/).tap();
+  await expectResult(page, 'Not started');
+  await shoot('task-job-killed');
 });

@@ -1,9 +1,11 @@
 import { clientFor } from '@/src/actions/server/clientFor';
 import { pollUntil, serverQuery } from '@/src/actions/server/serverQuery';
 import { followingSignal, followTask, refreshAfterTask } from '@/src/actions/tasks/followTask';
+import { taskFailureQuery } from '@/src/actions/tasks/taskFailureQuery';
 import { LIST_LAG_SECONDS } from '@/src/domain/freshGuestStates';
 import { actionOfTask, bootsGuest, statusAfter } from '@/src/domain/guestPower';
 import { pause } from '@/src/domain/pause';
+import { withoutCommandLine } from '@/src/domain/taskFailure';
 import { metHeldLock, nextStepAfter, sendGuestAction } from '@/src/proxmox/guestPower';
 import { fetchLatestTasks } from '@/src/proxmox/latestTasks';
 import { queryClient } from '@/src/proxmox/queryClient';
@@ -39,6 +41,13 @@ function beginRun(connectionId, guest, action) {
   return { connectionId, guest, action, signal, progress, update, poll, follow };
 }
 
+/** Why a task failed, from its log where its status does not say. */
+async function reasonOf({ connectionId }, task) {
+  const query = serverQuery(connectionId, { ...taskFailureQuery(task), networkMode: 'always' });
+  const failure = query.enabled ? await queryClient.fetchQuery(query).catch(() => null) : null;
+  return failure?.reason ?? withoutCommandLine(task.status);
+}
+
 /** The start that followed a reboot's task, if it has failed. */
 async function failedRestart({ connectionId, guest: { node, vmid } }, reboot) {
   const client = clientFor(connectionId);
@@ -57,7 +66,8 @@ async function awaitStatus(run, task, { phase, limitMs, overdue }) {
     if (state.status === statusAfter(run.action)) return { ending: task.outcome };
     if (state.haState === 'error') return { ending: 'haFailed' };
     const start = phase === 'restarting' && (await failedRestart(run, task));
-    if (start) return { ending: 'restartFailed', upid: start.upid, words: start.status };
+    if (start)
+      return { ending: 'restartFailed', upid: start.upid, words: await reasonOf(run, start) };
     if (Date.now() > giveUpAt) return { ending: overdue };
     await pause(STATE_POLL_MS);
   } while (!run.signal.aborted);
@@ -73,7 +83,8 @@ function searchForTask({ guest, update, poll }, findTask) {
   );
 }
 
-async function resultOfTask({ connectionId, guest, action, progress }, task) {
+async function resultOfTask(run, task) {
+  const { connectionId, guest, action, progress } = run;
   // The result is known, so no failure holds it back: the cluster's list follows anyway.
   const state = await queryClient
     .fetchQuery(serverQuery(connectionId, { ...guestStateQuery(guest), networkMode: 'always' }))
@@ -83,7 +94,7 @@ async function resultOfTask({ connectionId, guest, action, progress }, task) {
     return { ending: died ? 'stoppedAgain' : task.outcome };
   }
   if (progress()?.cancelled) return { ending: 'cancelled' };
-  return { ending: metHeldLock(task) ? 'lockHeld' : 'failed', words: task.status };
+  return { ending: metHeldLock(task) ? 'lockHeld' : 'failed', words: await reasonOf(run, task) };
 }
 
 async function carryOut(run, supersedes = []) {

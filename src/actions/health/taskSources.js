@@ -1,5 +1,7 @@
+import { taskFailureQuery } from '@/src/actions/tasks/taskFailureQuery';
 import { backupsToCompare, hasRecentResult, openFailures } from '@/src/domain/failedTasks';
 import { MINUTE_MS } from '@/src/domain/health/readSchedule';
+import { needsLogToExplain } from '@/src/domain/taskFailure';
 import {
   backupRequestKey,
   clusterTaskResultsKey,
@@ -12,6 +14,7 @@ import {
 } from '@/src/proxmox/taskResults';
 
 const POLL_MS = 30_000;
+const MOST_LOGS = 30;
 
 /** The cluster's list grows with the cluster, so a screen about `onlyNode` does without it. */
 export const newestTasks = ({ onlyNode }, ask) =>
@@ -31,10 +34,21 @@ export const newestTasks = ({ onlyNode }, ask) =>
  */
 export function failedTasks(facts, ask) {
   const { nodes, resources, guestsById, serverTime, onlyNode } = facts;
-  const recent = (tasks = []) => tasks.filter((task) => hasRecentResult(task, serverTime));
   // An offline node is not asked, but what it said before still stands.
   const isLive = (node) =>
     resources.nodes.some(({ name, status }) => name === node && status !== 'offline');
+  const isRecent = (task) => hasRecentResult(task, serverTime);
+
+  const logs = new Map();
+  function explained(task) {
+    const { upid, node } = task;
+    if (needsLogToExplain(task) && !logs.has(upid) && logs.size < MOST_LOGS)
+      logs.set(upid, ask({ ...taskFailureQuery(task), node, enabled: isLive(node) }));
+    return { ...task, ...logs.get(upid)?.data };
+  }
+  // The log may show that a user stopped the task, which is no failure.
+  const recent = (tasks = []) => tasks.filter(isRecent).map(explained).filter(isRecent);
+
   const askNode = (node, type, more) =>
     ask({
       node,
@@ -76,6 +90,7 @@ export function failedTasks(facts, ask) {
 
   return openFailures(results, new Map(requests.map(({ upid, data }) => [upid, data]))).filter(
     (task) =>
+      !logs.get(task.upid)?.isPending &&
       !runsAfter(task).some(({ isPending }) => isPending) &&
       !(comparing && requests.some(({ upid }) => upid === task.upid)),
   );

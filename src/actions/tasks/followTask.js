@@ -1,6 +1,6 @@
 import { pollUntil } from '@/src/actions/server/serverQuery';
 import { isRunning } from '@/src/domain/taskList';
-import { invalidate } from '@/src/proxmox/queryClient';
+import { fullKey, invalidate, queryClient } from '@/src/proxmox/queryClient';
 import {
   allBackupsKey,
   allGuestsKey,
@@ -10,6 +10,9 @@ import {
   taskStatusKey,
 } from '@/src/proxmox/queryKeys';
 import { fetchTask } from '@/src/proxmox/tasks';
+import { selectClockOffset, useServerClocks } from '@/src/stores/serverClocks';
+
+const SLOW_LISTING_MS = 15_000;
 
 // Most tasks take a second or two, and a backup can take hours.
 const POLLS = [
@@ -19,12 +22,19 @@ const POLLS = [
   { upTo: Infinity, everyMs: 10_000 },
 ];
 
-/** By connection id: the ids of the tasks `running` when last seen, and what stops following them. */
+/**
+ * By connection id: the ids of the tasks `running` when last seen and of the `endedBackups`, and a
+ * `controller` that stops all following.
+ */
 const followers = new Map();
 
 function followerOf(connectionId) {
   if (!followers.has(connectionId))
-    followers.set(connectionId, { running: new Set(), controller: new AbortController() });
+    followers.set(connectionId, {
+      running: new Set(),
+      endedBackups: new Set(),
+      controller: new AbortController(),
+    });
   return followers.get(connectionId);
 }
 
@@ -43,9 +53,26 @@ export function refreshAfterTask(connectionId, { type, vmid }) {
   keys.forEach((key) => invalidate(connectionId, key));
 }
 
+/** Marks as outdated the lists of backups that were read before a backup ended at `endtime`. */
+function refreshBackupsReadBefore(connectionId, endtime) {
+  const endedAt = endtime * 1000 - selectClockOffset(connectionId)(useServerClocks.getState());
+  queryClient.invalidateQueries({
+    queryKey: fullKey(connectionId, allBackupsKey()),
+    predicate: ({ state }) => state.data && state.dataUpdatedAt < endedAt + SLOW_LISTING_MS,
+  });
+}
+
 /** Takes the tasks of any reply, so that an end counts wherever it is first seen. */
 export function noteTasks(connectionId, tasks) {
-  const { running } = followerOf(connectionId);
+  const { running, endedBackups } = followerOf(connectionId);
+  const backups = tasks.filter((task) => task.type === 'vzdump' && !isRunning(task));
+  // A short backup can start and end between two polls.
+  const unseenEnds = backups
+    .filter(({ upid, endtime }) => endtime && !endedBackups.has(upid) && !running.has(upid))
+    .map(({ endtime }) => endtime);
+  if (unseenEnds.length > 0) refreshBackupsReadBefore(connectionId, Math.max(...unseenEnds));
+  for (const { upid, endtime } of backups) if (endtime || running.has(upid)) endedBackups.add(upid);
+
   for (const task of tasks) {
     if (isRunning(task)) running.add(task.upid);
     else if (running.delete(task.upid)) refreshAfterTask(connectionId, task);

@@ -6,7 +6,7 @@ import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
 
 const PRIVILEGES = ['VM.Backup', 'Datastore.AllocateSpace'];
 
-export default function BackUpNowButton(props) {
+export default function BackUpNowButton({ disabled, ...props }) {
   const { t } = useTranslation();
   const canSend = !useActionBlock();
   const lacks = useLacksPrivilege();
@@ -15,7 +15,7 @@ export default function BackUpNowButton(props) {
     <Button
       label={privilege ? t('backups.denied', { privilege }) : t('backups.backUpNow')}
       icon={FolderAddIcon}
-      disabled={!canSend || Boolean(privilege)}
+      disabled={disabled || !canSend || Boolean(privilege)}
       {...props}
     />
   );

@@ -7,6 +7,7 @@ import TaskRow from '@/src/components/tasks/TaskRow';
 import { taskSubject } from '@/src/components/tasks/taskTitle';
 import { useRunningBackups } from '@/src/hooks/backups/useRunningBackups';
 import { useResources } from '@/src/hooks/cluster/useResources';
+import { useGuestNames } from '@/src/hooks/guests/useGuestNames';
 import { isSilence } from '@/src/proxmox/errors';
 import BackUpNowButton from './BackUpNowButton';
 import MissedRead from './MissedRead';
@@ -16,13 +17,14 @@ import UnreadStorages from './UnreadStorages';
 // Unlike `isError`, this holds during the next try, so a notice does not blink with each poll.
 const lastFailed = ({ errorUpdatedAt, dataUpdatedAt }) => errorUpdatedAt > dataUpdatedAt;
 
-export default function BackupListHeader({ node, storage, backups, guestNames }) {
+export default function BackupListHeader({ node, storage, backups }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const guestNames = useGuestNames();
   const sideReads = { running: useRunningBackups(node), names: useResources() };
   const running = sideReads.running.data ?? [];
   const { storagesQuery, storages, unread } = backups;
-  // A link that is down fails every read, and one notice says it for all.
+  // When the server is silent every read fails, and one notice is enough.
   const serverSilent = sideReads.names.isRefetchError && isSilence(sideReads.names.error);
   const stale = serverSilent ? sideReads.names : storagesQuery.isRefetchError && storagesQuery;
   const errorShown = stale || !storagesQuery.isSuccess || unread.some(({ error }) => error);

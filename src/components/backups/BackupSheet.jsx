@@ -1,20 +1,25 @@
 import Copy01Icon from '@hugeicons/core-free-icons/Copy01Icon';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, copyText, Divider, Sheet, ValueRow } from '@/src/components/kit';
-import { formatBytes, formatTime } from '@/src/domain/format';
+import { Button, copyText, Divider, Notice, Sheet, ValueRow } from '@/src/components/kit';
+import { isUsable } from '@/src/domain/backups';
+import { formatBytes } from '@/src/domain/format';
 import { useOpenGuest } from '@/src/hooks/guests/useOpenGuest';
-import { backupTitle, looksOf } from './backupWords';
+import { useFormatTime } from '@/src/hooks/server/useFormatTime';
+import { backupTime, backupTitle, conditionTones, looksOf } from './backupWords';
 
 /** All that is known of one backup. */
-export default function BackupSheet({ file, guestNames, ...sheet }) {
+export default function BackupSheet({ file, owner, ...sheet }) {
   const { t } = useTranslation();
   const openGuest = useOpenGuest();
+  const formatTime = useFormatTime();
+  const condition = (part) => file.condition && t(`backups.conditions.${file.condition}.${part}`);
   const facts = Object.entries({
-    time: formatTime(file.ctime),
+    time: backupTime(file, formatTime),
     size: formatBytes(file.size),
     format: file.format,
     storage: file.storage,
+    verification: isUsable(file) && condition('label'),
     removal: file.protected && t('backups.file.protected'),
     notes: file.notes,
   }).filter(([, value]) => value);
@@ -25,7 +30,14 @@ export default function BackupSheet({ file, guestNames, ...sheet }) {
   }
 
   return (
-    <Sheet {...sheet} {...looksOf(file)} title={backupTitle(file, guestNames)}>
+    <Sheet {...sheet} {...looksOf(file)} title={backupTitle(file, owner)}>
+      {!isUsable(file) && (
+        <Notice
+          tone={conditionTones[file.condition]}
+          title={condition('label')}
+          message={condition('meaning')}
+        />
+      )}
       <View>
         {facts.map(([name, value]) => (
           <View key={name}>
@@ -41,7 +53,7 @@ export default function BackupSheet({ file, guestNames, ...sheet }) {
           onPress={() => copyText(file.volid)}
         />
       </View>
-      {file.vmid in guestNames && (
+      {owner && (
         <Button label={t('tasks.detail.openGuest')} variant="secondary" onPress={goToGuest} />
       )}
     </Sheet>

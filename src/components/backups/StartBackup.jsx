@@ -5,21 +5,23 @@ import { isLocked } from '@/src/components/guests/guestWords';
 import { ConfirmSheet, Notice, showToast, Text, useSheet } from '@/src/components/kit';
 import { describeError } from '@/src/components/server/describeError';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
-import { backupInterrupts } from '@/src/domain/backups';
+import { backupInterrupts } from '@/src/domain/backupPlan';
 import { useStartBackup } from '@/src/hooks/backups/useStartBackup';
 import { useActionBlock } from '@/src/hooks/server/useActionBlock';
 import { wordFor } from '@/src/strings';
 import BackUpNowButton from './BackUpNowButton';
+import StorageWarning from './StorageWarning';
 
-/** Sends the `plan`, after asking if it interrupts the guest, and goes on to its task. */
-export default function StartBackup({ plan }) {
+/** Sends the `plan` and opens its task. Asks first if it interrupts the guest or may not fit. */
+export default function StartBackup({ plan, shortage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canSend = !useActionBlock();
   const confirmation = useSheet();
-  const { guest, mode } = plan;
+  const { guest, storage, mode } = plan;
   const { name, type } = guest;
-  const words = (key) => t(`backups.${key}`, { name, context: type });
+  const words = (key) => t(`backups.${key}`, { name, storage: storage.name, context: type });
+  const question = backupInterrupts(plan) ? `mode.${mode}` : shortage && 'noRoom';
 
   const { start, isPending, error, moved } = useStartBackup(guest.vmid, (task, failure) => {
     if (!task) showToast(failure ? describeError(failure).title : words('moved.title'), 'danger');
@@ -42,7 +44,8 @@ export default function StartBackup({ plan }) {
       )}
       <BackUpNowButton
         busy={isPending}
-        onPress={() => (backupInterrupts(plan) ? confirmation.show(mode) : start(plan))}
+        disabled={!storage.active}
+        onPress={() => (question ? confirmation.show(question) : start(plan))}
       />
       <Text variant="detail" tone="onBackdrop" centered>
         {words('form.keepsOlder')}
@@ -51,12 +54,15 @@ export default function StartBackup({ plan }) {
         <ConfirmSheet
           {...confirmation.props}
           icon={Alert02Icon}
-          title={words(`mode.${confirmation.subject}.question`)}
-          message={words(`mode.${confirmation.subject}.meaning`)}
-          confirmLabel={words(`mode.${confirmation.subject}.confirm`)}
-          confirmDisabled={!canSend}
+          title={words(`${confirmation.subject}.question`)}
+          message={words(`${confirmation.subject}.meaning`)}
+          confirmLabel={words(`${confirmation.subject}.confirm`)}
+          confirmDisabled={!storage.active || !canSend}
           onConfirm={() => start(plan)}
-        />
+        >
+          <Text variant="label">{words('form.destination')}</Text>
+          <StorageWarning plan={plan} shortage={shortage} />
+        </ConfirmSheet>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import HardDriveIcon from '@hugeicons/core-free-icons/HardDriveIcon';
 import { MenuSheet, Row, useSheet } from '@/src/components/kit';
-import { freeSpace } from '@/src/domain/backups';
+import { freeSpace } from '@/src/domain/backupPlan';
 import { formatBytes, formatPercent, joinFacts } from '@/src/domain/format';
 import { fractionOf, NEARLY_FULL } from '@/src/domain/usage';
 import { t } from '@/src/strings';
@@ -25,7 +25,7 @@ export default function StorageChoice({ storages, chosen, onChoose }) {
     <>
       <Row
         icon={HardDriveIcon}
-        tone={toneOf(chosen)}
+        tone={chosen.active ? toneOf(chosen) : 'danger'}
         title={chosen.name}
         subtitle={describe(chosen)}
         aria-label={[title, chosen.name, describe(chosen)].join(', ')}

@@ -45,7 +45,7 @@ export default function GuestCards({ guest: listed, nodeOnline }) {
       <GuestUsage guest={guest} />
       <GuestLocation guest={guest} agent={config.data?.agent} />
       {!tasksFirst && tasks}
-      {nodeOnline && <LastBackup guest={guest} />}
+      {nodeOnline && <LastBackup guest={guest} config={config.data} tasks={knownTasks} />}
       {nodeOnline && <GuestConfig query={config} tags={guest.tags} />}
       <PowerConfirmation guest={guest} power={power} />
     </>

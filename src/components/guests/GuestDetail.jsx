@@ -1,6 +1,7 @@
 import Copy01Icon from '@hugeicons/core-free-icons/Copy01Icon';
 import SearchRemoveIcon from '@hugeicons/core-free-icons/SearchRemoveIcon';
 import { useTranslation } from 'react-i18next';
+import LastBackup from '@/src/components/backups/LastBackup';
 import { EmptyState, ScrollBody, Skeleton } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
 import ServerScreen from '@/src/components/server/ServerScreen';
@@ -49,6 +50,7 @@ export default function GuestDetail({ vmid, ...header }) {
             )
           }
         </QueryView>
+        {template?.status === 'stopped' && <LastBackup guest={{ ...template, isTemplate: true }} />}
       </ScrollBody>
     </ServerScreen>
   );

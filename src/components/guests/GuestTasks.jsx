@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Card, RowGroup, Section, Text } from '@/src/components/kit';
 import QueryView from '@/src/components/server/QueryView';
+import OnlyOwnTasks from '@/src/components/tasks/OnlyOwnTasks';
 import TaskRow from '@/src/components/tasks/TaskRow';
+import { useSeesOnlyOwnTasks } from '@/src/hooks/tasks/useSeesOnlyOwnTasks';
 
 const SHOWN = 5;
 
 export default function GuestTasks({ guest, query }) {
   const { t } = useTranslation();
+  const onlyOwn = useSeesOnlyOwnTasks(guest.node);
   return (
     <Section title={t('guests.detail.recentTasks')}>
       <QueryView query={query} needs="Sys.Audit">
@@ -24,6 +27,7 @@ export default function GuestTasks({ guest, query }) {
           )
         }
       </QueryView>
+      {onlyOwn && <OnlyOwnTasks node={guest.node} />}
     </Section>
   );
 }

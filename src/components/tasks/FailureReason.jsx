@@ -1,53 +1,28 @@
-import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { guestLabel } from '@/src/components/guests/guestWords';
-import { Divider, Row, Text } from '@/src/components/kit';
-import { backupFailures } from '@/src/domain/backupFailures';
-import { useOpenGuest } from '@/src/hooks/guests/useOpenGuest';
-import { space } from '@/src/theme';
+import { Text } from '@/src/components/kit';
+import { wasCancelled } from '@/src/domain/failedTasks';
+import { knownCauseOf } from '@/src/domain/taskFailure';
+import { useMissedGuests } from '@/src/hooks/tasks/useMissedGuests';
+import MissedGuests from './MissedGuests';
 import { describeTaskFailure } from './taskTitle';
 
-const MOST_GUESTS = 50;
-
-/** Why a task failed. For a backup only its whole `log` tells, and which guests it left out. */
+/** Why a task failed, what to do next, and which guests a backup job left out. */
 export default function FailureReason({ task, log, guestNames }) {
   const { t } = useTranslation();
-  const openGuest = useOpenGuest();
-  const failures = useMemo(
-    () => (task.type === 'vzdump' && log.missing === 0 ? backupFailures(log.lines()) : []),
-    [task.type, log],
-  );
-  const count = failures.length;
-  if (count === 0) return <Text selectable>{describeTaskFailure(task)}</Text>;
-  if (task.vmid) {
-    // A container's reason can hold a whole tar command.
-    return (
-      <Text selectable numberOfLines={6}>
-        {failures[0].reason}
-      </Text>
-    );
-  }
-
-  const context = count > MOST_GUESTS ? 'cut' : undefined;
+  const missed = useMissedGuests(task, log);
+  // After "job errors", each guest's row has its own reason.
+  const saidElsewhere = wasCancelled(task) || (missed.length > 0 && task.status === 'job errors');
+  const cause = task.type === 'vzdump' && knownCauseOf(task.reason);
   return (
-    <View>
-      <Text style={styles.count}>
-        {t('tasks.detail.notBackedUp', { count, context, shown: MOST_GUESTS })}
-      </Text>
-      {failures.slice(0, MOST_GUESTS).map(({ vmid, reason }, index) => (
-        <Fragment key={index}>
-          <Divider />
-          <Row
-            lines={3}
-            title={guestNames[vmid] ?? guestLabel({ type: 'unknown', vmid })}
-            subtitle={reason}
-            onPress={vmid in guestNames ? () => openGuest(vmid) : undefined}
-          />
-        </Fragment>
-      ))}
-    </View>
+    <>
+      {!saidElsewhere && <Text selectable>{describeTaskFailure(task)}</Text>}
+      {cause && (
+        <Text variant="detail" tone="muted">
+          {t(`tasks.advice.${cause}`)}
+        </Text>
+      )}
+      {missed.length > 0 && <MissedGuests missed={missed} guestNames={guestNames} />}
+      {wasCancelled(task) && missed.length === 0 && <Text>{t('tasks.detail.interrupted')}</Text>}
+    </>
   );
 }
-
-const styles = StyleSheet.create({ count: { marginBottom: space.md } });

@@ -4,7 +4,7 @@ import { EmptyState, Skeleton } from '@/src/components/kit';
 import QueryFallback from '@/src/components/server/QueryFallback';
 
 /** Why the list has no rows. */
-export default function NoTasks({ query, filter }) {
+export default function NoTasks({ query, filter, hasConsoles }) {
   const { t } = useTranslation();
   if (!query.data) {
     return <QueryFallback query={query} needs="Sys.Audit" skeleton={<Skeleton rows={7} />} />;
@@ -12,7 +12,7 @@ export default function NoTasks({ query, filter }) {
   return (
     <EmptyState
       icon={Task01Icon}
-      title={t(`tasks.list.empty.${filter}`)}
+      title={t(`tasks.list.empty.${filter}`, { context: hasConsoles ? 'consoles' : undefined })}
       message={t('tasks.list.empty.message')}
     />
   );

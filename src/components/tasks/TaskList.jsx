@@ -1,31 +1,32 @@
-import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Greyed, ListBody, Notice, Skeleton } from '@/src/components/kit';
+import { Button, Greyed, ListBody, RowGroup, Skeleton, SwitchRow } from '@/src/components/kit';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
 import StaleNotice from '@/src/components/server/StaleNotice';
 import { useGuestNames } from '@/src/hooks/guests/useGuestNames';
-import { useLacksPrivilege } from '@/src/hooks/server/useLacksPrivilege';
+import { useSeesOnlyOwnTasks } from '@/src/hooks/tasks/useSeesOnlyOwnTasks';
 import NoTasks from './NoTasks';
+import OnlyOwnTasks from './OnlyOwnTasks';
 import TaskRow from './TaskRow';
 import { taskSubject } from './taskTitle';
 
 const keyOf = ({ upid }) => upid;
 
-export default function TaskList({ query, tasks, filter, onLoadOlder, onRefresh }) {
+function OlderTasks({ query }) {
+  const { t } = useTranslation();
+  const load = () => query.fetchNextPage();
+  if (query.isFetchNextPageError)
+    return <ErrorNotice error={query.error} retrying={query.isFetching} onRetry={load} />;
+  if (query.isFetchingNextPage) return <Skeleton rows={2} />;
+  return <Button label={t('tasks.list.older')} variant="secondary" onPress={load} />;
+}
+
+/** `list` is what useNodeTasks gives. */
+export default function TaskList({ node, list, filter, onRefresh }) {
   const { t } = useTranslation();
   const guestNames = useGuestNames();
-  const lacks = useLacksPrivilege();
-  const olderFailed = query.isFetchNextPageError;
+  const { query, tasks, consoleCount } = list;
   const stale = query.isRefetchError;
-  const partial = lacks('Sys.Audit') && tasks.length > 0 && (
-    <Notice
-      tone="warning"
-      icon={SquareLock02Icon}
-      title={t('tasks.list.onlyOwn.title')}
-      message={t('tasks.list.onlyOwn.message')}
-    />
-  );
 
   const renderRow = useCallback(
     (task) => (
@@ -36,27 +37,38 @@ export default function TaskList({ query, tasks, filter, onLoadOlder, onRefresh 
     [stale, guestNames],
   );
 
+  const onlyOwn = useSeesOnlyOwnTasks(node);
+  const header = (stale || onlyOwn || consoleCount > 0) && (
+    <>
+      {stale && <StaleNotice query={query} />}
+      {onlyOwn && <OnlyOwnTasks node={node} />}
+      {consoleCount > 0 && (
+        <RowGroup>
+          <SwitchRow
+            label={t('tasks.list.showConsoles', { count: consoleCount })}
+            value={list.showConsoles}
+            onChange={list.setShowConsoles}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+
   return (
     <ListBody
       data={tasks}
       keyExtractor={keyOf}
       renderRow={renderRow}
       onRefresh={onRefresh}
-      onEndReached={onLoadOlder}
+      onEndReached={list.loadOlder}
       onEndReachedThreshold={2}
-      header={stale ? <StaleNotice query={query} /> : partial}
-      empty={query.hasNextPage ? null : <NoTasks query={query} filter={filter} />}
-      footer={
-        olderFailed ? (
-          <ErrorNotice
-            error={query.error}
-            retrying={query.isFetching}
-            onRetry={query.fetchNextPage}
-          />
-        ) : (
-          query.isFetchingNextPage && <Skeleton rows={2} />
+      header={header}
+      empty={
+        query.hasNextPage ? null : (
+          <NoTasks query={query} filter={filter} hasConsoles={consoleCount > 0} />
         )
       }
+      footer={query.hasNextPage && <OlderTasks query={query} />}
     />
   );
 }

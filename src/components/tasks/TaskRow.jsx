@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text, useShouldStack } from '@/src/components/kit';
-import { formatTime, joinFacts } from '@/src/domain/format';
+import { joinFacts } from '@/src/domain/format';
+import { useFormatTime } from '@/src/hooks/server/useFormatTime';
+import { useExplainedTask } from '@/src/hooks/tasks/useExplainedTask';
 import { space } from '@/src/theme';
 import { describeOutcome } from './outcomeLooks';
 import TaskDuration from './TaskDuration';
 import { describeTaskFailure, taskTitle } from './taskTitle';
 
 /** Without a `subject`, the screen around the row already says which guest it is about. */
-export default function TaskRow({ task, subject }) {
+export default function TaskRow({ task: listed, subject }) {
+  const task = useExplainedTask(listed);
+  const formatTime = useFormatTime();
   const navigation = useNavigation();
   const stacked = useShouldStack();
   const { icon, tone, label } = describeOutcome(task);
@@ -17,9 +21,14 @@ export default function TaskRow({ task, subject }) {
     <Row
       icon={icon}
       tone={tone}
-      lines={3}
+      lines={5}
       title={taskTitle(task, subject)}
-      subtitle={joinFacts(subject && task.vmid, formatTime(task.starttime), task.user, reason)}
+      subtitle={
+        <>
+          {reason ? <Text variant="detail">{`${reason}\n`}</Text> : null}
+          {joinFacts(subject && task.vmid, formatTime(task.starttime), task.user)}
+        </>
+      }
       figures={
         <View style={stacked ? styles.inLine : styles.stacked}>
           <TaskDuration task={task} unitCount={1} variant="detail" tone="muted" />

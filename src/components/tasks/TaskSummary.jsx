@@ -11,9 +11,10 @@ import {
 } from '@/src/components/kit';
 import { useBulkPowerResult } from '@/src/components/nodes/useBulkPowerResult';
 import ErrorNotice from '@/src/components/server/ErrorNotice';
-import { formatTime, joinFacts } from '@/src/domain/format';
+import { joinFacts } from '@/src/domain/format';
 import { isRunning } from '@/src/domain/taskList';
 import { useOpenGuest } from '@/src/hooks/guests/useOpenGuest';
+import { useFormatTime } from '@/src/hooks/server/useFormatTime';
 import { useStopTask } from '@/src/hooks/tasks/useStopTask';
 import { useTaskEndTime } from '@/src/hooks/tasks/useTask';
 import { space } from '@/src/theme';
@@ -25,6 +26,7 @@ import TaskDuration from './TaskDuration';
 export default function TaskSummary({ task, log, title, guestNames }) {
   const { t } = useTranslation();
   const openGuest = useOpenGuest();
+  const formatTime = useFormatTime();
   const stacked = useShouldStack();
   const endtime = useTaskEndTime(task);
   const stopping = useStopTask(task.upid);

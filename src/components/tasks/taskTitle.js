@@ -1,4 +1,5 @@
 import { isBackupJob } from '@/src/domain/failedTasks';
+import { withoutCommandLine } from '@/src/domain/taskFailure';
 import { t, wordFor } from '@/src/strings';
 
 /** "Backup", or "Backup of nextcloud". A type that we have no words for keeps the server's. */
@@ -12,5 +13,6 @@ export function taskTitle({ type, subject: id }, subject) {
 export const taskSubject = ({ vmid, subject }, guestNames) =>
   vmid ? (guestNames[vmid] ?? t('tasks.unnamedGuest', { vmid })) : subject;
 
-/** A failed task's status, in plain words where the server's own say nothing. */
-export const describeTaskFailure = ({ status }) => wordFor('tasks.failures', status);
+/** Why a task failed: the `reason` from its log if that has been read, else its status. */
+export const describeTaskFailure = ({ status, reason }) =>
+  wordFor('tasks.failures', reason ?? withoutCommandLine(status));

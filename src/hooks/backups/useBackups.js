@@ -1,14 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { backupFilesQuery } from '@/src/actions/backups/backupFilesQuery';
 import { newestFirst } from '@/src/domain/backups';
 import { useServerOptions } from '@/src/hooks/server/useServerQuery';
-import { fetchBackupFiles } from '@/src/proxmox/backupFiles';
-import { backupsKey } from '@/src/proxmox/queryKeys';
 import { useBackupStorages } from './useBackupStorages';
 import { useSeesAllBackups } from './useSeesAllBackups';
-
-const FRESH_MS = 5 * 60_000;
 
 const combine = (queries) => ({
   lists: queries.map(({ data }) => data ?? []),
@@ -20,9 +17,8 @@ const combine = (queries) => ({
 
 /**
  * The backups that a node can reach, newest first, or `only` those of a `vmid` or `storage`.
- * Never polled: listing wakes disks.
- * Each storage answers by itself: `awaited` names those still to, and `unread` has those that can't.
- * While some wait for a network, it is `paused`.
+ * Each storage is read separately: `awaited` names those not yet read, and `unread` has those that
+ * failed or are not active. While the phone is offline, it is `paused`.
  */
 export function useBackups(node, only) {
   const { vmid } = only;
@@ -30,16 +26,13 @@ export function useBackups(node, only) {
   const { query: storagesQuery, storages: all } = useBackupStorages(node);
   const storages = all.filter(({ name }) => !only.storage || name === only.storage);
   const names = storages.filter(({ active }) => active).map(({ name }) => name);
-  const privileges = useSeesAllBackups(names, vmid);
+  const privileges = useSeesAllBackups(
+    storages.map(({ name }) => name),
+    vmid,
+  );
 
   const { lists, reads, awaited, paused, readAt } = useQueries({
-    queries: names.map((storage) =>
-      toOptions({
-        key: backupsKey({ node, storage, vmid }),
-        read: (client) => fetchBackupFiles(client, { node, storage, vmid }),
-        staleTime: FRESH_MS,
-      }),
-    ),
+    queries: names.map((storage) => toOptions(backupFilesQuery({ node, storage, vmid }))),
     combine,
     subscribed: useIsFocused(),
   });

@@ -13,23 +13,30 @@ const POLL_MS = 2000;
 async function readOn(client, upid, earlier) {
   // In this order, the log of a task that has ended is whole.
   const task = await fetchTask(client, upid);
-  const tail = await fetchLogTail(client, upid, earlier?.tail);
-  return { task, tail: markProblems(tail) };
+  try {
+    return { task, tail: markProblems(await fetchLogTail(client, upid, earlier?.tail)) };
+  } catch (logError) {
+    return { task, tail: earlier?.tail, logError };
+  }
 }
 
-// A first read that got no answer tells nothing, so it is tried again.
-const mayStillRun = ({ state: { data, error } }) =>
-  data ? isRunning(data.task) : isTemporary(error) && !isFromNode(error);
+const gotNoAnswer = (error) => isTemporary(error) && !isFromNode(error);
 
-/** Data is `{ task, tail }`: a task and the end of its log, followed for as long as it runs. */
+const mayChange = ({ state: { data, error } }) =>
+  data ? isRunning(data.task) || gotNoAnswer(data.logError) : gotNoAnswer(error);
+
+/**
+ * Data is `{ task, tail, logError }`: a task and the end of its log, followed while it runs.
+ * After a `logError`, the tail is the one read before, if any.
+ */
 export const useTask = (upid) =>
   useServerQuery({
     key: taskDetailKey(upid),
     read: (client, { client: cache, queryKey }) =>
       readOn(client, upid, cache.getQueryData(queryKey)),
     onData: (connectionId, { task }) => noteTasks(connectionId, [task]),
-    refetchInterval: (query) => mayStillRun(query) && POLL_MS,
-    staleTime: (query) => (mayStillRun(query) ? 0 : Infinity),
+    refetchInterval: (query) => mayChange(query) && POLL_MS,
+    staleTime: (query) => (mayChange(query) || query.state.data?.logError ? 0 : Infinity),
   });
 
 export const useTaskEndTime = (task) =>

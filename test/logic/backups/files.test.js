@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { absenceOf, backupTitle } from '@/src/components/backups/backupWords';
-import { backupInterrupts, chooseStorage, findBackups } from '@/src/domain/backups';
+import { backupInterrupts, lackOfSpace, suggestStorage } from '@/src/domain/backupPlan';
+import { creationTime, findBackups } from '@/src/domain/backups';
 import { formatBytes, formatTime } from '@/src/domain/format';
 import { fetchBackupFiles } from '@/src/proxmox/backupFiles';
 import { fetchSeesAllBackups } from '@/src/proxmox/backupPrivileges';
@@ -25,10 +26,11 @@ test("a Backup Server's volume is in UTC, and its size of 1 is unknown", async (
 
 test('a backup is named after its guest, its ID or its file', async () => {
   const [archive, renamed] = await read([{ volid: ARCHIVE }, { volid: 'nas:backup/old.tar.gz' }]);
-  expect(backupTitle(archive, { 104: 'db' })).toBe('db');
-  expect(backupTitle(archive, {})).toBe('VM 104');
-  expect(backupTitle(renamed, {})).toBe('old.tar.gz');
-  expect(findBackups([archive, renamed], ' VM 104 DB', { 104: 'db' })).toEqual([archive]);
+  const guest = { vmid: 104, type: 'qemu', name: 'db' };
+  expect(backupTitle(archive, guest)).toBe('db');
+  expect(backupTitle(archive)).toBe('VM 104');
+  expect(backupTitle(renamed)).toBe('old.tar.gz');
+  expect(findBackups([archive, renamed], ' VM 104 DB', { 104: guest })).toEqual([archive]);
 });
 
 test('a damaged row shows no nonsense', () => {
@@ -57,7 +59,7 @@ test('a damaged row shows no nonsense', () => {
   return fc.assert(
     fc.asyncProperty(fc.array(fc.oneof(row, junk)), async (rows) => {
       const shown = (await read(rows)).map((file) => [
-        backupTitle(file, {}),
+        backupTitle(file),
         formatTime(file.ctime),
         formatBytes(file.size),
         file.format,
@@ -111,14 +113,14 @@ test.each([
   expect(offeredCompressions({ serverVersion }, { type })).toEqual(offered),
 );
 
-test('an inactive storage gives way to the one with most room', () => {
+test('the form starts on the storage with most room, unless another is preferred and active', () => {
   const storages = [
     { name: 'down', active: false, size: null, used: null },
     { name: 'big', active: true, size: 100, used: 99 },
     { name: 'roomy', active: true, size: 10, used: 1 },
   ];
-  expect(chooseStorage(storages, 'down').name).toBe('roomy');
-  expect(chooseStorage(storages, 'big').name).toBe('big');
+  expect(suggestStorage(storages, 'down').name).toBe('roomy');
+  expect(suggestStorage(storages, 'big').name).toBe('big');
 });
 
 test.each([
@@ -129,3 +131,38 @@ test.each([
 ])('mode %s interrupts a %s guest: %s', (mode, status, interrupts) =>
   expect(backupInterrupts({ mode, guest: { status } })).toBe(interrupts),
 );
+
+const archive = (size, format = 'vma.zst') => ({ storage: 'nas', size, format });
+
+test.each([
+  ['a large disk never backed up', {}, [], 'wholeDisk'],
+  ['a large disk with small backups', {}, [archive(20)], undefined],
+  ['a large last backup', {}, [archive(61), archive(20)], 'lastBackup'],
+  [
+    'no compression after small compressed backups',
+    { compression: 'none' },
+    [archive(20)],
+    'wholeDisk',
+  ],
+  ['a container with little data', { guest: { disk: 10, maxdisk: 400 } }, [], undefined],
+  [
+    'a Backup Server that has the guest',
+    { storage: { name: 'nas', type: 'pbs', size: 100, used: 40 } },
+    [archive(400, 'pbs-vm')],
+    undefined,
+  ],
+])('whether space is short for %s', (_, change, earlier, basis) => {
+  const plan = {
+    guest: { disk: null, maxdisk: 400 },
+    storage: { name: 'nas', size: 100, used: 40 },
+    compression: 'zstd',
+    ...change,
+  };
+  expect(lackOfSpace(plan, earlier)?.basis).toBe(basis);
+});
+
+test('a container dates from its creation, unless it was restored since', () => {
+  const [created, restored] = ['vzcreate', 'vzrestore'].map((type) => ({ type, starttime: 7 }));
+  expect(creationTime({ createdAt: null }, [created, restored])).toBe(7);
+  expect(creationTime({ createdAt: null }, [restored, created])).toBeNull();
+});
