@@ -1,4 +1,4 @@
-import { expect, test, text } from '../support/browser.mjs';
+import { expect, tap, test, text } from '../support/browser.mjs';
 import { openShell, status } from '../support/terminal.mjs';
 
 const TERMPROXY = /POST .*termproxy/;
@@ -36,3 +36,28 @@ for (const [program, layout] of Object.entries({
     expect(await terminal.lines()).toEqual(before);
   });
 }
+
+test('a command with keys missing cannot run before the user has seen it', async ({
+  page,
+  startCluster,
+  enter,
+}) => {
+  const cluster = await startCluster();
+  await enter(cluster);
+  const terminal = await openShell(page);
+  await terminal.type('echo /var/');
+  await terminal.shows('/var/');
+  await duringGap(page, cluster, async () => {
+    await terminal.type('old');
+    await terminal.keysReachedApp();
+  });
+  await expect(text(page, 'Some keys may not have arrived')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await terminal.keysReachedApp();
+  await expect(page.getByRole('toolbar').getByLabel('Ctrl+C')).toBeEnabled();
+
+  await tap(page, 'Continue typing');
+  await terminal.focused();
+  await terminal.run('old');
+  await terminal.shows(/# echo \/var\/old\n\/var\/old\n/);
+});

@@ -234,6 +234,8 @@ test('unanswered keys lead to a check of the link, and the shell is kept', async
   await terminal.keysReachedApp();
   restore();
   await status(page, 'Connected');
+  await tap(page, 'Continue typing');
+  await terminal.focused();
   await terminal.run('b');
   await terminal.shows('<ab>');
 });

@@ -39,6 +39,7 @@ test('a question asked during a gap shows, and no key or old query answers it', 
   tab.type('\r');
   await tab.goOnline();
   await tab.shows(/\nRemove\? \[Y\/n\]$/);
+  tab.send('keepTyping');
   tab.run('n');
   await tab.shows('\n<n>\n');
 });
@@ -135,7 +136,8 @@ test('a paste that is cut short is dropped whole', async ({ nodes }) => {
   const tab = await nodes.atPrompt();
   tab.link.bytesOut = 20_000;
   tab.paste('touch ran\n'.repeat(6000));
-  await tab.is({ notice: 'pasteCut', attached: true });
+  await tab.is({ lostKeys: 'pasteCut', attached: true });
+  tab.send('keepTyping');
   tab.paste('echo next$?');
   tab.type('\r');
   await tab.shows(/^root@atlas:~# echo next\$\?\nnext0\nroot@atlas:~#$/);

@@ -55,8 +55,12 @@ test('the terminal at work', async ({ page, startCluster, enter, shoot }) => {
   cluster.cutLinks();
   await expect(text(page, 'keeps trying')).toBeVisible();
   await shoot('terminal-resuming');
+  await terminal.type('ls');
+  await terminal.keysReachedApp();
   restore();
   await expect(text(page, 'Connected · resumable')).toBeVisible();
+  await shoot('terminal-keys-lost');
+  await tap(page, 'Continue typing');
   await shoot('terminal-resumed');
   await terminal.focus();
   await terminal.run('htop');

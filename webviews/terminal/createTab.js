@@ -52,9 +52,11 @@ export function createTab(stage, look, onReplayEnd) {
   const isLaidOut = watchLayout(terminal);
   let live = true;
   let typing = false;
-  terminal.onData(
-    (text) => (typing || !output.isReplay()) && post('input', { id: tab.id, text, typed: typing }),
-  );
+  terminal.onData((text) => {
+    const drawingOldOutput = output.isReplay();
+    if (typing || !drawingOldOutput)
+      post('input', { id: tab.id, text, typed: typing, drawingOldOutput });
+  });
   terminal.onBinary((bytes) => post('input', { id: tab.id, bytes }));
 
   const echo = createInstantEcho(terminal, () => typing);

@@ -15,9 +15,10 @@ const keepFocus = (event) => event.preventDefault();
 
 /**
  * The keys that a phone lacks. `keyboard` is usePageKeyboard's; `actions` are the screen's own.
- * While `disabled`, the keys that would send something are dimmed. A `compact` bar shares its row.
+ * While `disabled`, the keys that would send something are dimmed, but for `exceptKey`.
+ * A `compact` bar shares its row.
  */
-export default function KeyBar({ substitutes, keyboard, actions, compact, disabled }) {
+export default function KeyBar({ substitutes, keyboard, actions, compact, disabled, exceptKey }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
@@ -63,7 +64,7 @@ export default function KeyBar({ substitutes, keyboard, actions, compact, disabl
         <KeyCap
           cap={cap}
           state={keyboard.held[cap.tap] ?? keyboard.held[cap.swipe]}
-          disabled={disabled && !SEND_NOTHING.includes(cap.tap)}
+          disabled={disabled && ![...SEND_NOTHING, exceptKey].includes(cap.tap)}
           onKey={onKey}
         >
           {cap.tap === 'nextPage' && pageDots}

@@ -49,7 +49,8 @@ function resumingAdvice({ status, error, everConnected }) {
   };
 }
 
-function connectedAdvice({ silent, notice, atLogin, unsure, blank, resumeId }) {
+function connectedAdvice({ lostKeys, silent, notice, atLogin, unsure, blank, resumeId }) {
+  if (lostKeys) return advice(lostKeys, 'warning', ['keepTyping']);
   if (silent) return advice('silent', 'warning', []);
   if (atLogin && notice === 'loginRefused') return advice(notice, 'warning', ['saveLogin']);
   if (atLogin) return advice(resumeId ? 'loginToResume' : 'login', 'accent', ['saveLogin']);

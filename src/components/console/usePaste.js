@@ -7,16 +7,19 @@ import { t } from '@/src/strings';
 export const showRefusal = ({ refused, facts }) =>
   showToast(t(`terminal.refused.${refused}`, facts), 'warning');
 
-/** Checks a paste, and asks first if it has line breaks. Render a PasteSheet with the result. */
-export function usePaste({ connected, prepare = preparePaste, onPaste }) {
+/**
+ * Checks a paste, and asks first if it has line breaks. Render a PasteSheet with the result.
+ * `blocker` is the reason why nothing can be sent now, if there is one.
+ */
+export function usePaste({ blocker, prepare = preparePaste, onPaste }) {
   const preview = useSheet();
   // The link can drop while the question is open.
-  const deliver = (text) => (connected ? onPaste(text) : showRefusal({ refused: 'notConnected' }));
+  const deliver = (text) => (blocker ? showRefusal({ refused: blocker }) : onPaste(text));
 
   function offer(pasted) {
     const prepared = prepare(pasted);
     if (prepared.refused) showRefusal(prepared);
-    else if (prepared.needsPreview && connected) preview.show(prepared.text);
+    else if (prepared.needsPreview && !blocker) preview.show(prepared.text);
     else deliver(prepared.text);
   }
 

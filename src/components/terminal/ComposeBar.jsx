@@ -12,7 +12,7 @@ export default function ComposeBar({ input }) {
   const { compose } = input;
   const insert = {
     label: t('terminal.compose.insert'),
-    disabled: !input.connected || !compose.text,
+    disabled: Boolean(input.blocker) || !compose.text,
     onPress() {
       compose.send();
       compose.focus();

@@ -31,6 +31,7 @@ export default function ShellNotice({ shell }) {
     makeResumable: tell('attach'),
     skip: tell('skip'),
     dismiss: tell('dismiss'),
+    keepTyping: tell('keepTyping'),
     saveLogin: loginSheet.show,
     close: () => closeShell(id),
     forget() {

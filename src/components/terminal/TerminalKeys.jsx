@@ -44,7 +44,8 @@ export default function TerminalKeys({ input, onCopyOutput }) {
       <KeyBar
         keyboard={input.keyboard}
         compact={sideBySide}
-        disabled={!input.connected && input.mode !== 'compose'}
+        disabled={Boolean(input.blocker) && input.mode !== 'compose'}
+        exceptKey={input.blocker === 'keysPaused' && 'Ctrl+C'}
         actions={{
           paste: input.pasteClipboard,
           snippets: picker.show,

@@ -18,7 +18,7 @@ const CONTROLS = /[\0-\x08\x0a-\x1f\x7f-\x9f]/;
  * The draft of each tab, and the way from it to the shell. `onType` sends text as if it were typed.
  * `inputProps` go on the field; `pressKey` and `insert` are for the key bar.
  */
-export function useCompose({ shellId, connected, keyboard, onType }) {
+export function useCompose({ shellId, blocker, keyboard, onType }) {
   const field = useRef(null);
   const [drafts, setDrafts] = useState({});
   const draft = drafts[shellId] ?? EMPTY_DRAFT;
@@ -41,7 +41,7 @@ export function useCompose({ shellId, connected, keyboard, onType }) {
 
   /** Types the draft, and then `press` if there is one. */
   function send(press) {
-    if (!connected) return showRefusal({ refused: 'notConnected' });
+    if (blocker) return showRefusal({ refused: blocker });
     if (draft.text) onType(draft.text);
     update(() => EMPTY_DRAFT);
     return press && keyboard.pressKey(press);
@@ -52,8 +52,8 @@ export function useCompose({ shellId, connected, keyboard, onType }) {
     const edited = plain && editDraft(draft, press.key);
     if (edited) accept({ ...edited, moved: true });
     else if (plain && ['Tab', 'Enter'].includes(press.key)) send(press);
-    else if (connected) keyboard.pressKey(press);
-    else showRefusal({ refused: 'notConnected' });
+    else if (blocker === 'notConnected') showRefusal({ refused: blocker });
+    else keyboard.pressKey(press);
   }
 
   return {

@@ -16,13 +16,13 @@ export function useTerminalInput(page, shell) {
   const [mode, setMode] = useState('shell');
   const [pageReady, setPageReady] = useState(false);
   const shellId = shell?.id;
-  const connected = shell?.status === 'connected';
+  const blocker = shell?.status === 'connected' ? shell.lostKeys && 'keysPaused' : 'notConnected';
   const composing = mode === 'compose';
 
   const keyboard = usePageKeyboard(page);
   const compose = useCompose({
     shellId,
-    connected,
+    blocker,
     keyboard,
     onType: (text) => send('type', { text }),
   });
@@ -33,7 +33,7 @@ export function useTerminalInput(page, shell) {
   }
 
   const paste = usePaste({
-    connected,
+    blocker,
     onPaste(text) {
       send('paste', { text });
       toShell();
@@ -70,10 +70,15 @@ export function useTerminalInput(page, shell) {
     if (failed && pageReady) hideKeyboard();
   }, [failed, pageReady]);
 
+  // The tap on "Continue typing" can take the focus.
+  const paused = blocker === 'keysPaused';
+  const refocus = useEffectEvent(() => !blocker && mode === 'shell' && keyboard.show());
+  useEffect(() => (paused ? () => refocus() : undefined), [paused]);
+
   return {
     mode,
     setMode,
-    connected,
+    blocker,
     compose,
     paste,
     insert,

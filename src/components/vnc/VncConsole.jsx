@@ -56,7 +56,7 @@ export default function VncConsole({ target, graphical = false, children }) {
   });
   const connected = status === 'connected';
   const paste = usePaste({
-    connected,
+    blocker: !connected && 'notConnected',
     prepare: prepareTyping,
     onPaste(text) {
       send('type', { text });

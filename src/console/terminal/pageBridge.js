@@ -15,8 +15,8 @@ export function createPageBridge() {
 
   const handlers = {
     taken: ({ queue }) => queue.acknowledge(),
-    input: ({ onEvent }, { text, bytes, typed }) =>
-      onEvent('keys', { bytes: bytes ?? utf8Bytes(text), typed }),
+    input: ({ onEvent }, { text, bytes, typed, drawingOldOutput }) =>
+      onEvent('keys', { bytes: bytes ?? utf8Bytes(text), typed, drawingOldOutput }),
     size(tab, { cols, rows }) {
       if (tab.size?.cols === cols && tab.size?.rows === rows) return;
       tab.size = { cols, rows };

@@ -232,6 +232,69 @@ describe('resuming', () => {
   });
 });
 
+describe('keys that may be lost', () => {
+  async function resume(rig) {
+    await rig.link.emit(PROMPT);
+    await rig.link.emit(says('ready 0'));
+    rig.link.written = '';
+  }
+
+  test.each([
+    ['dropped in a gap', (rig) => rig.link.emit(null).then(() => rig.type('old'))],
+    ['sent into a dead link', (rig) => rig.type('old') ?? pass(6000)],
+    ['sent with their Enter into a dead link', (rig) => rig.type('old\r') ?? pass(6000)],
+  ])('%s pause all later keys until the user has looked', async (_, loseKeys) => {
+    const rig = await openAttached();
+    await loseKeys(rig);
+    await resume(rig);
+    rig.type('\r');
+    expect(rig.view.lostKeys).toBe('keysLost');
+    rig.shell.send('keepTyping');
+    rig.type('a');
+    expect(rig.link.written).toBe('ka\n');
+  });
+
+  test.each([
+    ['a status', 'ls', (link) => pass(1100).then(link.answer)],
+    ['the line break of their Enter', 'ls\r', (link) => link.emit('ls\r\n')],
+  ])('are confirmed by %s', async (_, keys, confirm) => {
+    const rig = await openAttached();
+    rig.type(keys);
+    await confirm(rig.link);
+    await rig.link.emit(null);
+    await resume(rig);
+    rig.type('a');
+    expect(rig.link.written).toBe('ka\n');
+  });
+
+  test('keep the rest of a password from a new login:', async () => {
+    const rig = await openAttached({ user: 'oncall@pve' });
+    rig.type('hun');
+    await rig.link.emit(null);
+    await rig.link.emit('pve1 login: ');
+    rig.type('ter2');
+    expect(rig.link.written).toBe('');
+  });
+
+  test('include those pressed before old output is drawn, and Ctrl+C ends the pause', async () => {
+    const rig = await openAttached();
+    rig.shell.send('keys', { bytes: '\r', typed: true, drawingOldOutput: true });
+    expect(rig.view.lostKeys).toBe('keysLost');
+    rig.type('\x03');
+    expect(rig.link.written).toMatch(/^k\\x03\n/);
+    expect(rig.view.lostKeys).toBeNull();
+  });
+
+  test('do not include those typed while a new shell connects', async () => {
+    const rig = await open({ wanted: false });
+    rig.shell.send('connect');
+    rig.type('last ');
+    await pass();
+    rig.type('reboot\r');
+    expect(rig.link.written).toBe('last reboot\r');
+  });
+});
+
 describe('a saved Linux login', () => {
   test('is typed at login: and Password:, once, and forgotten if refused', async () => {
     const rig = await open({ user: 'oncall@pve', login: LOGIN });
@@ -327,7 +390,7 @@ describe('a resumable link', () => {
     rig.type('a pasted line of text\r');
     if (confirmed) await rig.link.answer();
     await rig.link.emit(null);
-    expect(rig.view.notice).toBe(notice);
+    expect(rig.view.lostKeys).toBe(notice);
   });
 
   test.each([

@@ -8,6 +8,7 @@ import {
   waitingFor,
 } from '@/src/console/terminal/prompts';
 import { onReady } from './attached';
+import { loseKeys } from './lostKeys';
 import {
   after,
   connect,
@@ -101,7 +102,10 @@ function start(state) {
 }
 
 function enter(state) {
-  if (state.resumeId) return sendScript({ ...state, hidden: true, heldKeys: '' }, 'resume');
+  if (state.resumeId) {
+    const told = state.heldKeys ? loseKeys(state) : state;
+    return sendScript({ ...told, hidden: true, heldKeys: '' }, 'resume');
+  }
   if (state.wanted) return start(state);
   return state.asciiOnly ? sendScript(state, 'plain') : stayPlain(state);
 }
@@ -165,7 +169,7 @@ export function onOpened(state, { token, wanted: chosen, login, asciiOnly }) {
   const needsPrompt =
     !state.guest && (wanted || (asciiOnly && !chosen) || state.insert || login !== 'unneeded');
   const next = { ...marked, everConnected: true, phase: needsPrompt ? 'greeting' : 'plain' };
-  return needsPrompt ? after(next, QUIET_MS.nothing) : next;
+  return needsPrompt ? after(next, QUIET_MS.nothing) : releaseKeys(next);
 }
 
 // Even a password prompt answers Enter and Ctrl+C.

@@ -2,7 +2,8 @@ import { saysNothing } from '@/src/console/terminal/prompts';
 import { isTemporary } from '@/src/proxmox/errors';
 import { attachedPhases } from './attached';
 import { canAttach, enteringPhases, onOpened } from './entering';
-import { connect, leaveLink, logsInAlone, retry, rewind, run } from './state';
+import { confirmKeys, loseKeys, passKeys } from './lostKeys';
+import { connect, holdKeys, leaveLink, logsInAlone, retry, rewind, run } from './state';
 
 export { initialState } from './state';
 
@@ -20,6 +21,8 @@ const PHASES = {
       state.resumeId && !error.consoleBlocker && isTemporary(error)
         ? retry(state, error)
         : leaveLink(state, { phase: 'failed', error }),
+    // Only a new shell is certain to have nothing running that could read them.
+    keys: (state, keys) => (state.guest ? loseKeys(state) : holdKeys(state, keys)),
     check: resumeNow,
     moved: connect,
   },
@@ -34,7 +37,7 @@ const PHASES = {
 };
 
 const IN_ANY_PHASE = {
-  connect: (state) => connect({ ...state, retries: 0 }),
+  connect: (state) => connect({ ...state, retries: 0, lostKeys: state.resumeId && state.lostKeys }),
   close: (state) => leaveLink(state, { phase: 'ended' }),
   end(state) {
     if (!state.resumeId) return run(state, 'closeTab');
@@ -51,15 +54,26 @@ const IN_ANY_PHASE = {
     return costsNoLogin ? connect(rewind(state)) : state;
   },
   dismiss: (state) => ({ ...state, notice: null }),
+  keepTyping: (state) => ({ ...state, lostKeys: null }),
 };
 
 /** An event is `{ type, now }` and its facts. One that a phase does not list changes nothing. */
 export function transition(state, event) {
   const handle = PHASES[state.phase][event.type] ?? IN_ANY_PHASE[event.type];
-  const current = { ...state, now: event.now, effects: [] };
-  // Keys that cannot go now are dropped: sent late, they could land in anything.
-  const dropped = event.type === 'keys' && statusOf(state) !== 'connected';
-  return handle && !dropped ? handle(current, event) : current;
+  const current = confirmKeys({ ...state, now: event.now, effects: [] }, event);
+  if (event.type === 'keys') return onKeys(current, event, handle);
+  return handle ? handle(current, event) : current;
+}
+
+/**
+ * Keys that cannot go now are dropped: sent late, they could land in anything. So are those pressed
+ * while the page was still `drawingOldOutput`, since they could answer a question not yet shown.
+ */
+function onKeys(state, keys, take) {
+  const status = statusOf(state);
+  if (!keys.typed) return take && status === 'connected' ? take(state, keys) : state;
+  const canGo = take && !keys.drawingOldOutput && ['connecting', 'connected'].includes(status);
+  return canGo ? passKeys(state, keys, take) : loseKeys(state);
 }
 
 /** Whether closing the link may end a command. */
@@ -88,6 +102,7 @@ export function viewOf(state) {
     notice,
     command,
     size,
+    lostKeys: state.lostKeys,
     attached: status === 'connected' && phase in attachedPhases,
     fragile: isFragile(state),
     atLogin: login === 'manual' && ['greeting', 'asking'].includes(phase),

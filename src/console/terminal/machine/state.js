@@ -1,4 +1,5 @@
 import { retryDelay, wasSteady } from '@/src/console/shared/backOff';
+import { lostWithLink } from './lostKeys';
 
 // The state of a shell, and the steps that every phase uses. Each step returns a new state.
 
@@ -29,6 +30,8 @@ const NO_LINK = {
   interrupt: 0,
   /** The paste that the node has not confirmed: `{ serial, length }`. */
   paste: null,
+  /** The same for the last keys: `{ serial, endsLine }`. */
+  unconfirmed: null,
   /** How much output the node may send: see recording.js. */
   flow: null,
   /** Old output that is still arriving: `{ from, until, sizes }`. */
@@ -63,6 +66,8 @@ export const initialState = ({ guest = false, resumeId = null, insert = '' }) =>
   ending: null,
   /** Something to tell the user until they hide it. */
   notice: null,
+  /** Why keys are paused: keysLost or pasteCut. */
+  lostKeys: null,
 });
 
 /** Asks for an effect. shell.js lists them. */
@@ -85,13 +90,13 @@ export const endReplay = (state) =>
     : state;
 
 export function leaveLink(state, change) {
-  const cutPaste = state.paste && (state.resumeId ? 'pasteCut' : state.guest && 'guestPasteCut');
   return {
     ...run(endReplay(state), 'closeLink'),
     ...NO_LINK,
     error: null,
     ending: null,
-    notice: cutPaste || state.notice,
+    notice: state.paste && state.guest ? 'guestPasteCut' : state.notice,
+    lostKeys: lostWithLink(state),
     ...change,
   };
 }
