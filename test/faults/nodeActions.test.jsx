@@ -63,6 +63,11 @@ test.each([
   expect(shown()).toContain(headline);
   expect(shown()).toContain(`${name}\n${reason}`);
   expect(screen.queryByText('OK')).toBeNull();
+  await press('Back');
+  await press('Tasks', 'tab');
+  expect(screen.getByRole('button', { name: new RegExp(`^${action}`) })).toHaveTextContent(
+    /Warning/,
+  );
 });
 
 test('Reboot names running tasks, open shells and an unhealthy Ceph', async () => {

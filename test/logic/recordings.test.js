@@ -17,7 +17,8 @@ import { fetchNodeStorages } from '@/src/proxmox/nodeStorages';
 import { fetchHeldPrivileges } from '@/src/proxmox/privileges';
 import { fetchResources } from '@/src/proxmox/resources';
 import { fetchResourcesPart } from '@/src/proxmox/resourcesPart';
-import { fetchTaskEndTime, fetchTaskPage } from '@/src/proxmox/taskHistory';
+import { fetchTaskFailure } from '@/src/proxmox/taskFailure';
+import { fetchSeesAllTasks, fetchTaskEndTime, fetchTaskPage } from '@/src/proxmox/taskHistory';
 import { fetchLogBefore, fetchLogTail } from '@/src/proxmox/taskLog';
 import { fetchBackupRequest, fetchNodeTaskResults } from '@/src/proxmox/taskResults';
 import { fetchClusterTasks, fetchTask, stopTask } from '@/src/proxmox/tasks';
@@ -272,7 +273,7 @@ const readerOf = ({ route }) => READERS.find(({ pattern }) => pattern.test(route
       const [task] = await through((client) => fetchNodeTaskResults(client, 'atlas'));
       expect(task).toMatchObject(failure);
       const page = await through((client) =>
-        fetchTaskPage(client, { node: 'atlas', filter: 'failed', start: 0 }),
+        fetchTaskPage(client, { node: 'atlas', failedOnly: true, start: 0 }),
       );
       expect(page.tasks[0]).toMatchObject(failure);
       expect(await through((client) => fetchTaskEndTime(client, task))).toBe(task.endtime);
@@ -283,6 +284,16 @@ const readerOf = ({ route }) => READERS.find(({ pattern }) => pattern.test(route
         fetchBackupRequest(client, upid),
       );
       expect(request).toMatchObject({ storage: 'tiny', selection: { vmids: [200], all: false } });
+    });
+
+    test.each([
+      ['full storage', { reason: expect.stringMatching(/No space left on device/i) }],
+      ['stop a plain container backup', { interrupted: true }],
+    ])('why a backup failed: %s', async (step, expected) => {
+      const read = async (client, { upid }) =>
+        fetchTaskFailure(client, await fetchTask(client, upid));
+      const [failure] = await readAll(pve, step, /log$/, read);
+      expect(failure).toMatchObject(expected);
     });
 
     test('a long log opens at its end, with its UTF-8 decoded', async () => {
@@ -325,6 +336,11 @@ const readerOf = ({ route }) => READERS.find(({ pattern }) => pattern.test(route
     expect((await readLast(9, 'cable pulled', /status\/start/)).detail).toBe(
       'cluster not ready - no quorum?',
     );
+  });
+
+  test("a tenant does not see other users' tasks", async () => {
+    const read = (client) => fetchSeesAllTasks(client, 'atlas');
+    expect(await readLast(8, 'tour-tenant_pve', /atlas\/status/, read)).toBe(false);
   });
 
   test('an HA start counts as a start only once HA has acted', async () => {

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Notice } from '@/src/components/kit';
-import { formatTime } from '@/src/domain/format';
 import { actionOfTask, canForceStop } from '@/src/domain/guestPower';
+import { useFormatTime } from '@/src/hooks/server/useFormatTime';
 import ForceStopButton from './ForceStopButton';
 
 /** A shutdown or reboot that holds the guest's lock, whoever began it. */
 export default function BlockingTaskNotice({ guest, task, power }) {
   const { t } = useTranslation();
+  const formatTime = useFormatTime();
   const navigation = useNavigation();
   const forcible = canForceStop(guest, task);
   const sentences = [

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/src/components/kit';
-import { formatTime } from '@/src/domain/format';
 import { journalCommand } from '@/src/domain/guestCommands';
 import { useStopWindow } from '@/src/hooks/guests/useStopWindow';
+import { useFormatTime } from '@/src/hooks/server/useFormatTime';
 import NodeCommandButton from './NodeCommandButton';
 
 /** For a stopped guest whose last power task, `start`, started it. */
 export default function StoppedByItselfNotice({ guest, start }) {
   const { t } = useTranslation();
+  const formatTime = useFormatTime();
   const stop = useStopWindow(guest, start);
   if (!stop) return null;
 

@@ -2,16 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { guestLabel } from '@/src/components/guests/guestWords';
 import { Row, Text } from '@/src/components/kit';
 import { outcomeLooks } from '@/src/components/tasks/outcomeLooks';
-import { useConnectionId } from '@/src/hooks/connections/useConnection';
 import { useOpenGuest } from '@/src/hooks/guests/useOpenGuest';
-import { useBulkPowerChecks } from '@/src/stores/bulkPowerChecks';
+import { useBulkPowerCheck } from '@/src/hooks/nodes/useBulkPowerCheck';
 
 /** For a Start all or Stop all sent from here: the `outcome` to show in place of OK, and `details`. */
 export function useBulkPowerResult(task) {
   const { t } = useTranslation();
-  const connectionId = useConnectionId();
   const openGuest = useOpenGuest();
-  const check = useBulkPowerChecks((all) => all[connectionId]?.[task.upid]);
+  const check = useBulkPowerCheck(task);
   if (!check || task.outcome === 'running') return {};
 
   const { action, total, unchanged } = check;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text, useShouldStack } from '@/src/components/kit';
 import { joinFacts } from '@/src/domain/format';
+import { useBulkPowerCheck } from '@/src/hooks/nodes/useBulkPowerCheck';
 import { useFormatTime } from '@/src/hooks/server/useFormatTime';
 import { useExplainedTask } from '@/src/hooks/tasks/useExplainedTask';
 import { space } from '@/src/theme';
@@ -15,7 +16,10 @@ export default function TaskRow({ task: listed, subject }) {
   const formatTime = useFormatTime();
   const navigation = useNavigation();
   const stacked = useShouldStack();
-  const { icon, tone, label } = describeOutcome(task);
+  const incomplete = useBulkPowerCheck(task)?.unchanged?.length > 0 && task.outcome === 'ok';
+  const { icon, tone, label } = describeOutcome(
+    incomplete ? { ...task, outcome: 'warning' } : task,
+  );
   const reason = tone === 'danger' && describeTaskFailure(task);
   return (
     <Row
