@@ -178,6 +178,19 @@ test("old data keeps its age when the phone's clock is set back", async () => {
   expect(shown()).toContain('Updated 3 min ago');
 });
 
+test.each([
+  ['No space left on device', /Backup of nextcloud failed\n.* · No space left on device/],
+  ["command 'tar cpf - ./' failed: interrupted by signal", /All is well/],
+])('a container backup whose log ends with "%s"', async (error, words) => {
+  const log = [
+    'INFO: Starting Backup of VM 106 (lxc)',
+    `ERROR: Backup of VM 106 failed - ${error}`,
+  ];
+  endTask(openTask(world, { node: 'atlas', type: 'vzdump', id: 106, log }), 'job errors');
+  await openScreen('Dashboard', server);
+  expect(shown()).toMatch(words);
+});
+
 test('a running backup shows, opens its log, and goes when it ends', async () => {
   const backup = openTask(world, {
     node: 'atlas',
