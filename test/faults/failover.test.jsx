@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { AppState, RefreshControl } from 'react-native';
+import { pause } from '@/src/domain/pause';
 import { getSession } from '@/src/stores/sessions';
 import { dropLink, replyOf } from './demoServer';
 import { connectToDemo, openScreen, press, readAgain, settle, shown } from './screens';
@@ -91,6 +92,21 @@ test.each(['VM', 'Summary', 'Storage', 'Tasks', 'Backups'])(
     expect(shown().match(/^.*is not answering.*$/gm)).toHaveLength(1);
   },
 );
+
+test('a backup storage that takes 18 seconds is listed after Keep waiting', async () => {
+  server = await connectToDemo();
+  server.fault = (answer, line) =>
+    line.endsWith('/content') ? pause(18_000).then(answer) : answer();
+  await openScreen('Backups', server);
+  await settle(15_000);
+  const slowStorages = screen.getAllByText('Keep waiting').length;
+  const sizes = () => shown().match(/[MG]iB/g)?.length ?? 0;
+  const sizesBefore = sizes();
+  await press('Keep waiting');
+  await settle(18_000);
+  expect(screen.queryAllByText('Keep waiting')).toHaveLength(slowStorages - 1);
+  expect(sizes()).toBeGreaterThan(sizesBefore);
+});
 
 describe('on a large cluster', () => {
   const LARGE = { nodes: 10, guests: 200 };

@@ -1,14 +1,18 @@
 import { hashKey } from '@tanstack/react-query';
-import { fullKey } from '@/src/proxmox/queryClient';
+import { queryClient } from '@/src/proxmox/queryClient';
 
 // A little longer than a node waits for a Backup Server.
 const LONG_SILENCE_MS = 130_000;
 
-const awaitedKeys = new Set();
+const slowQueries = new Set();
 
-/** Until the app is closed, this query is allowed a long silence. */
-export const keepWaitingFor = (connectionId, key) =>
-  awaitedKeys.add(hashKey(fullKey(connectionId, key)));
+/** Until the app is closed, the query that failed with this error is allowed a long silence. */
+export function keepWaitingAfter(error) {
+  const failed = queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ state }) => state.error === error });
+  failed.forEach(({ queryHash }) => slowQueries.add(queryHash));
+}
 
 export const timeoutOf = (queryKey) =>
-  awaitedKeys.has(hashKey(queryKey)) ? LONG_SILENCE_MS : undefined;
+  slowQueries.has(hashKey(queryKey)) ? LONG_SILENCE_MS : undefined;

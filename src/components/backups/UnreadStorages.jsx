@@ -8,7 +8,7 @@ export default function UnreadStorages({ unread }) {
   return unread.map(({ name, error, ...read }) => (
     <MissedRead
       key={name}
-      read={error && read}
+      read={error && { ...read, error }}
       title={t('backups.unread.title', { name })}
       message={
         error ? t('backups.unread.failed', describeError(error)) : t('backups.unread.inactive')
