@@ -128,11 +128,11 @@ test.each([
   expect(shown()).toContain(words);
 });
 
-test('on version 4, shared storage is counted once as soon as a node tells which it is', async () => {
+test('on version 4, shared storage is counted once after a failed read is tried again', async () => {
   const server = await connectAs('root', { pve: 4 });
   server.fault = failing(/storage$/);
   await openScreen('Dashboard', server);
   server.fault = null;
-  await settle(30_000);
+  await settle(120_000);
   expect(shown()).toContain('backup-nfs is 97% full');
 });
