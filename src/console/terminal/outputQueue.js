@@ -22,11 +22,11 @@ function createPile() {
       pile.size -= sizeOf(pile.items[0]);
       return pile.items.shift();
     },
-    /** Drops the oldest items, always keeping the newest. Returns whether it dropped any. */
+    /** Drops the oldest items, always keeping the newest. Returns those dropped. */
     trim(most) {
-      const before = pile.size;
-      while (pile.size > most && pile.items.length > 1) pile.takeOldest();
-      return pile.size < before;
+      const dropped = [];
+      while (pile.size > most && pile.items.length > 1) dropped.push(pile.takeOldest());
+      return dropped;
     },
   };
   return pile;
@@ -40,19 +40,20 @@ export function createOutputQueue() {
   const waiting = createPile();
   const history = createPile();
   let unacknowledged = 0;
-  let skipped = false;
+  /** One item that stands for all that were skipped. */
+  let gap;
   let historyCut = false;
   let deliver;
 
   function flush() {
     while (deliver && waiting.items.length > 0 && unacknowledged < MOST_UNACKNOWLEDGED_BATCHES) {
       const batch = createPile();
-      if (skipped) batch.add({ note: t('shells.notes.skipped') });
-      skipped = false;
+      if (gap) batch.add({ ...gap, note: t('shells.notes.skipped') });
+      gap = undefined;
       while (waiting.items.length > 0 && batch.size < BATCH) batch.add(waiting.takeOldest());
 
       batch.items.forEach(history.add);
-      historyCut = history.trim(HISTORY) || historyCut;
+      historyCut = history.trim(HISTORY).length > 0 || historyCut;
       unacknowledged += 1;
       deliver(batch.items);
     }
@@ -61,7 +62,9 @@ export function createOutputQueue() {
   return {
     add(items) {
       items.forEach(waiting.add);
-      skipped = waiting.trim(MOST_WAITING) || skipped;
+      // A page that missed the end of a replay would take no more keys.
+      for (const item of waiting.trim(MOST_WAITING))
+        gap = { ...gap, ...(sizeOf(item) === 0 && item) };
       flush();
     },
 

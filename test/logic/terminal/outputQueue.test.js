@@ -30,3 +30,11 @@ test('a frozen page costs bounded memory, and the gap is marked', () => {
   expect(items.at(-1)).toBe('last');
   expect(queue.history()).toEqual([{ note: expect.stringMatching(/lost/) }, 'last']);
 });
+
+test('a frozen page still learns that a replay has ended', () => {
+  const { queue, takeAll } = queueWithPage();
+  [{ replay: true }, 'old', { replay: false }, ...Array(20).fill(MEGABYTE)].forEach((item) =>
+    queue.add([item]),
+  );
+  expect(takeAll()[2]).toMatchObject({ replay: false });
+});
