@@ -220,3 +220,13 @@ test('Ctrl+C ends a flood, and a long listing keeps its last 10,000 lines', asyn
   const last = Array.from({ length: 10_000 }, (_, index) => 290_001 + index).join('\n');
   await expect.poll(async () => (await clipboard(page)).includes(last)).toBe(true);
 });
+
+test('half of a split screen keeps the tabs, the menu and room to compose', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 400 });
+  await terminal.fitted();
+  await expect(button(page, 'More')).toBeInViewport({ ratio: 1 });
+  await tap(page, 'More');
+  await tap(page, 'Compose');
+  const field = await page.getByRole('textbox', { name: 'Compose' }).boundingBox();
+  expect(field.width).toBeGreaterThan(150);
+});

@@ -11,11 +11,13 @@ import NewShellButton from './NewShellButton';
 import ShellMenuButton from './ShellMenuButton';
 import ShellStatusLine from './ShellStatusLine';
 import ShellTabs from './ShellTabs';
+import { useIsShortAndWide } from './useIsShortAndWide';
 
 export default function TerminalHeader({ shell, menuItems }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isShort = useIsShortScreen();
+  const statusInBar = useIsShortAndWide();
   // On its side with the keyboard up, a phone has only a few lines to spare.
   const tucked = useKeyboardState(({ isVisible }) => isVisible) && isShort;
   useStayAwake(useTerminalOptions(({ keepAwake }) => keepAwake) && isLive(shell));
@@ -29,11 +31,11 @@ export default function TerminalHeader({ shell, menuItems }) {
           onPress={() => navigation.goBack()}
         />
         <ShellTabs activeId={shell.id} />
-        {isShort && <ShellStatusLine shell={shell} />}
+        {statusInBar && <ShellStatusLine shell={shell} />}
         <NewShellButton shell={shell} />
         <ShellMenuButton shell={shell} menuItems={menuItems} />
       </FloatingBar>
-      {(!isShort || tucked) && <ShellStatusLine shell={shell} />}
+      {(!statusInBar || tucked) && <ShellStatusLine shell={shell} />}
     </>
   );
 }

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import KeyBar from '@/src/components/console/KeyBar';
 import { keyIcons } from '@/src/components/console/keyLooks';
-import { MenuSheet, useIsShortScreen, useSheet } from '@/src/components/kit';
+import { MenuSheet, useSheet } from '@/src/components/kit';
 import { STOCK_SNIPPETS } from '@/src/domain/snippet';
 import { useSnippets } from '@/src/stores/snippets';
 import Command from './Command';
 import ComposeBar from './ComposeBar';
+import { useIsShortAndWide } from './useIsShortAndWide';
 
 /** The key bar, with Compose and the list of snippets. `input` is useTerminalInput's. */
 export default function TerminalKeys({ input, onCopyOutput }) {
@@ -18,7 +19,7 @@ export default function TerminalKeys({ input, onCopyOutput }) {
   const picker = useSheet();
   const showsCompose = input.mode !== 'shell';
   // On a phone on its side, two bars and the keyboard would leave no room for the terminal.
-  const sideBySide = useIsShortScreen() && showsCompose;
+  const sideBySide = useIsShortAndWide() && showsCompose;
 
   const items = [
     ...[...snippets, ...STOCK_SNIPPETS].map(({ name, command }) => ({
