@@ -73,10 +73,9 @@ export function createTab(stage, look, onReplayEnd) {
     restore: output.restore,
     find: createFind(terminal),
 
-    /** Whether keys and sizes are reaching the server. */
-    setLive(value) {
-      live = value;
-      echo.setLive(value);
+    setLive(connected, keysPaused) {
+      live = connected;
+      echo.setLive(connected && !keysPaused);
     },
 
     // Old output is drawn at its own size. And a program that never hears of a smaller size

@@ -105,8 +105,8 @@ listen({
   },
   type: ({ text }) => tabs.active?.type(text),
   find: (message) => tabs.active?.find(message),
-  live({ id, live }) {
-    tabs.get(id).setLive(live);
+  live({ id, live, paused }) {
+    tabs.get(id).setLive(live, paused);
     tabs.refit();
   },
   toBottom() {

@@ -32,7 +32,7 @@ export function addShell(connectionId, target, start) {
     output: (items) => pageBridge.write(id, items),
     onChange(view) {
       updateTab(id, view);
-      pageBridge.setLive(id, view.status === 'connected' && !view.lostKeys);
+      pageBridge.setLive(id, { live: view.status === 'connected', paused: Boolean(view.lostKeys) });
     },
   });
   registry.set(id, shell);

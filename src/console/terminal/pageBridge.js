@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/shallow';
 import { utf8Bytes } from '@/src/domain/utf8Bytes';
 import { createOutputQueue } from './outputQueue';
 
@@ -7,9 +8,9 @@ export function createPageBridge() {
   let send;
 
   function openOnPage(id) {
-    const { queue, size, modes, live } = tabs.get(id);
+    const { queue, size, modes, status } = tabs.get(id);
     send({ type: 'open', id, size, modes, history: queue.history() });
-    send({ type: 'live', id, live });
+    send({ type: 'live', id, ...status });
     queue.deliverTo((items) => send({ type: 'write', id, items }));
   }
 
@@ -28,7 +29,7 @@ export function createPageBridge() {
   return {
     /** `onEvent(type, facts)` is told of keys, a resize, and what a new page lacks. */
     add(id, onEvent) {
-      tabs.set(id, { queue: createOutputQueue(), onEvent, modes: [], live: false });
+      tabs.set(id, { queue: createOutputQueue(), onEvent, modes: [], status: { live: false } });
       if (send) openOnPage(id);
     },
 
@@ -39,11 +40,11 @@ export function createPageBridge() {
 
     write: (id, items) => tabs.get(id)?.queue.add(items),
 
-    /** Tells the page whether keys are being sent. */
-    setLive(id, live) {
-      if (!tabs.has(id) || tabs.get(id).live === live) return;
-      tabs.get(id).live = live;
-      send?.({ type: 'live', id, live });
+    /** Tells the page whether the shell is connected (`live`), and whether keys are `paused`. */
+    setLive(id, status) {
+      if (!tabs.has(id) || shallow(tabs.get(id).status, status)) return;
+      tabs.get(id).status = status;
+      send?.({ type: 'live', id, ...status });
     },
 
     /** Call with nothing when the page is gone. */
