@@ -35,7 +35,7 @@ test('acceptance 2: port 70000 is refused and nothing is saved', async ({ page, 
   await tap(page, 'Add');
   await fill(page, { Name: 'Lab', Host: 'localhost', Port: 70000 });
   await tap(page, 'Save');
-  await expect(text(page, 'Port must be a whole number from 1 to 65535.')).toBeInViewport();
+  await expect(text(page, 'The port must be a whole number from 1 to 65535.')).toBeInViewport();
   expect(await stored(page)).toEqual([]);
 
   await tap(page, 'Back');

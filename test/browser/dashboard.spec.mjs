@@ -46,7 +46,7 @@ for (const [pve, login] of [
       '256 MiB of 8 GiB',
       new RegExp(`^${cluster.world.release.version}(-\\d+)?$`),
     );
-    await expect(page.getByRole('img', { name: /^CPU use/ })).toBeVisible();
+    await expect(page.getByRole('img', { name: /^CPU usage/ })).toBeVisible();
   });
 }
 
@@ -145,7 +145,7 @@ test('one 403 names its privilege and blanks nothing else', async ({
   );
   await nodeCard(page, 'atlas').tap();
   await expectTexts(page, '29 of 94 GiB', /^It needs Sys.Audit on/);
-  await expect(page.getByRole('img', { name: /^CPU use/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^CPU usage/ })).toBeVisible();
 });
 
 test('a token with no privileges is told so', async ({ page, startCluster, enter }) => {
@@ -191,7 +191,7 @@ test('a chart changes its period and reads a value or a gap under a finger', asy
   await tap(page, 'Last hour');
   await page.getByRole('radio', { name: 'Last day' }).tap();
 
-  const chart = page.getByRole('img', { name: 'CPU use. Last day. The peak was 42%.' });
+  const chart = page.getByRole('img', { name: 'CPU usage. Last day. The peak was 42%.' });
   await chart.tap({ position: { x: 240, y: 50 } });
   await expect(page.getByRole('status')).toContainText(/\d\d:\d\d42%/);
   await chart.tap({ position: { x: 70, y: 50 } });

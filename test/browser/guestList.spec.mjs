@@ -102,7 +102,7 @@ test('the detail says why: lock, HA, tasks and settings', async ({ page, startCl
   await openGuest(page, 'postgres-01');
   await expectStatus(page, /watchdog.*HA error/);
   await expectText(page, 'Locked for a backup');
-  await expectText(page, 'The HA manager has given up');
+  await expectText(page, 'The HA manager has stopped trying');
   await expectText(page, /^200 GiB$/);
   await expectText(page, /^[\d.]+ [GT]B in · [\d.]+ GB out$/);
   await expectText(page, '200 GiB · local-lvm');

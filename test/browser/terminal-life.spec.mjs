@@ -245,7 +245,7 @@ const failures = [
   { cause: 'a token on version 8', pve: 8, login: 'token', words: 'Use a password' },
   {
     cause: 'a proxy that blocks WebSockets',
-    words: 'must pass on WebSockets',
+    words: 'must forward WebSockets',
     breakIt: ({ faults }) => faults.add({ on: /vncwebsocket/, body: '{}' }),
   },
   {

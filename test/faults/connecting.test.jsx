@@ -173,7 +173,7 @@ describe('certificates', () => {
     await type(/^Code/, CODE);
     await press('Sign in');
     expect(shown()).toContain('The certificate has changed');
-    expect(shown()).not.toContain('may have taken that code');
+    expect(shown()).not.toContain('may have used that code');
     expect(hasButton('Edit connection')).toBe(true);
   });
 });

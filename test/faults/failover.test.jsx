@@ -34,7 +34,7 @@ test.each([
   server.fault = dropLink;
   await settle(10_000);
   for (const name of names) expect(button(name)).toBeDisabled();
-  expect(shown()).toContain('Actions are off until it answers');
+  expect(shown()).toContain('Actions are disabled until the server answers');
 
   server.fault = null;
   await press('Retry');

@@ -33,7 +33,7 @@ test('a Reset that the server carries out 25 s late is found, and never offered 
     line.startsWith('POST') ? new Promise(() => setTimeout(answer, 25_000)) : answer();
   await confirm('Reset');
   await settle(22_000);
-  expect(shown()).toContain('The server may still carry it out');
+  expect(shown()).toContain('The action may still run on the server');
   expect([hasButton('Retry'), hasButton('Stop waiting')]).toEqual([false, true]);
   await settle(7000);
   expect([hasButton('Retry'), hasButton('Reboot')]).toEqual([false, true]);

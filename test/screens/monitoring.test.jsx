@@ -28,7 +28,7 @@ test("the Dashboard leads to a node's Summary, its chart and the temperature hel
     expect(await screen.findByText(fact)).toBeOnTheScreen();
   }
 
-  const chart = await screen.findByLabelText('CPU use. Last hour. The peak was 60%.');
+  const chart = await screen.findByLabelText('CPU usage. Last hour. The peak was 60%.');
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
   const [line] = chart.findAll(({ props }) => props.d && props.fill === 'none');
   expect(line.props.d.match(/M/g)).toHaveLength(2);

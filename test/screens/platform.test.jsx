@@ -26,7 +26,9 @@ test('a render error is reported, and its screen leads back to the connections',
     }),
   ];
   await act(() => useConnections.save({ connections: [{ ...connection }] }));
-  expect(screen.getByRole('heading', { name: 'Quorate ran into a fault' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: 'Quorate had an unexpected error' }),
+  ).toBeOnTheScreen();
   expect(services.reportError.mock.calls).toEqual([[fault]]);
 
   spies.forEach((spy) => spy.mockRestore());

@@ -24,5 +24,5 @@ test('the Storage tab leads to a pool, and its member to the disk', async () => 
   await expectOnScreen('About 5 min left', 'Checksum 2');
 
   await press('/dev/sda3');
-  await expectOnScreen('SSD Life Left', 'Watch', 'S1');
+  await expectOnScreen('SSD Life Left', 'Warning', 'S1');
 });

@@ -26,7 +26,7 @@ test('failover and addresses', async ({ page, startCluster, openApp, shoot }) =>
   await expectText(page, 'Wrong certificate');
   await field(page, 'Address').fill('pve2.vpn/pve');
   await tap(page, 'Add address');
-  await expectText(page, 'leads straight to a node');
+  await expectText(page, 'the direct address of a node');
   await shoot('addresses');
 });
 
@@ -37,7 +37,7 @@ test('a guest whose node or link fails', async ({ page, startCluster, enter, sho
   await openGuest(page, cluster.world.guests.find(({ node }) => node === 'borealis').name);
   for (const [name, fail, words] of [
     ['node-refuses', () => (borealis.clockBehind = true), 'refused this sign-in'],
-    ['no-route', () => cluster.faults.add({ cut: 'before' }), 'Actions are off'],
+    ['no-route', () => cluster.faults.add({ cut: 'before' }), 'Actions are disabled'],
   ]) {
     fail();
     await tap(page, 'Refresh');

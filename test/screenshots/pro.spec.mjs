@@ -48,7 +48,7 @@ test('the paywall and node actions', async ({ page, startCluster, enter, shoot }
   await shoot('node-going-down');
   cluster.faults.add({ cut: 'before' });
   await tap(page, 'Refresh');
-  await text(page, 'It was told to reboot').waitFor();
+  await text(page, 'The reboot command was sent').waitFor();
   await shoot('node-rebooting');
 });
 

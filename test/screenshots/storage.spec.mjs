@@ -54,7 +54,7 @@ test('a healthy node, and a bad night', async ({ page, context, startCluster, en
     inactive: true,
   });
   await tap(page, 'Refresh');
-  await expect(text(page, /Resilver under way/)).toBeVisible();
+  await expect(text(page, /Resilver in progress/)).toBeVisible();
   await shoot('storage-bad-night');
   await rowNamed(page, /^Pool tank/).tap();
   await shoot('storage-pool-degraded');

@@ -137,9 +137,9 @@ test.each([
     { type: 'hdd' },
     'May be failing: Has pending sectors',
   ],
-  [ata(194, 'Temperature_Celsius', '68'), { type: 'hdd' }, 'Too hot: Hotter than it is made for'],
+  [ata(194, 'Temperature_Celsius', '68'), { type: 'hdd' }, 'Too hot: Above its temperature limit'],
   [ata(194, 'Temperature_Celsius', '68'), { type: 'ssd' }, 'PASSED'],
-  [sas(56), { type: 'unknown' }, 'Too hot: Hotter than it is made for'],
+  [sas(56), { type: 'unknown' }, 'Too hot: Above its temperature limit'],
   [sas(55), { type: 'unknown' }, 'OK'],
   [
     { health: 'UNKNOWN' },
