@@ -46,7 +46,7 @@ const showWhyItEnded = (connectionId, { error }) =>
 
 const FORGET_ROUTE = [forgetContact, returnToOwnAddress];
 
-// Nothing that one login saw or set going may pass for another's, or for another server's.
+// One login's data and actions must never show under another login or server.
 const FORGET_LOGIN = [
   closeShellsOf,
   forgetGuestActions,
@@ -140,7 +140,7 @@ function onFallbacks(fallbacks, before) {
     if (address !== before[id] && getSession(id)) run('addressChange', id);
 }
 
-/** Makes every subscription that the app has outside its screens. Returns the undo. */
+/** Makes every subscription that the app has outside its screens. Returns a clean-up function. */
 export function startLifecycle() {
   const timer = setInterval(() => run('minute'), MINUTE_MS);
   queryClient.mount();

@@ -18,7 +18,7 @@ const protection = Platform.select({
   },
 });
 
-/** Keeps the app's content out of the app switcher. Returns the undo. */
+/** Keeps the app's content out of the app switcher. Returns a clean-up function. */
 export function hideFromAppSwitcher() {
   // Android rejects these only when the app has no window, and so nothing to hide.
   protection?.start().catch(() => {});

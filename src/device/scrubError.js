@@ -15,7 +15,7 @@ const BUNDLE_FRAME =
 const IDENTIFIER = /^[a-z_$][\w$]{0,63}$/i;
 
 function framesOf({ stack, message }) {
-  // The stack begins with the message, which could hold lines that pass for frames.
+  // The stack begins with the message, which could hold lines that look like frames.
   const lines = stack.replace(message, '').split('\n');
   return lines.flatMap((line) => {
     const [, name, file, row, column] = BUNDLE_FRAME.exec(line) ?? [];

@@ -41,7 +41,7 @@ export const readSecret = (connectionId, kind) =>
 
 export const saveSecret = (connectionId, kind, value) =>
   access(async () => {
-    // Listed first, so that a kill between the two writes leaves nothing that cannot be found.
+    // Listed first, so that a crash between the two writes leaves nothing that cannot be found.
     await writeIndex([...new Set([...(await readIndex()), connectionId])]);
     await secureStore.set(keyOf(connectionId, kind), value);
   });

@@ -1,7 +1,7 @@
 import { phoneScreenLock } from './screenLock';
 
 /**
- * The four seams. An entry file installs them before anything runs; nothing else chooses them.
+ * The four services. An entry file installs them before anything runs; nothing else chooses them.
  *
  * - `network`: see network.js.
  * - `billing`: see billing.js. Absent where no store billing is plugged in.

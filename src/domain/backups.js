@@ -2,7 +2,7 @@ import { searchWords } from './guestSearch';
 import { plainText } from './plainText';
 
 const DAY_MS = 24 * 3600_000;
-// One more than a weekly job leaves.
+// One day more than the time between weekly backups.
 const OLD_FROM_DAYS = 8;
 
 export const holdsBackups = ({ content = [] }) => content.includes('backup');

@@ -42,7 +42,7 @@ export const certificateFacts = ({ https, certFingerprint }) => ({
   trustedByPhone: https && !certFingerprint,
 });
 
-/** Whether a session opened for one is good for the other. */
+/** Whether a session opened for one connection is valid for the other. */
 export const sameAccess = (one, other) =>
   Boolean(one && other) &&
   apiBaseUrl(one) === apiBaseUrl(other) &&

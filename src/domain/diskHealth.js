@@ -3,7 +3,7 @@ const WORN_OUT_PERCENT = 90;
 // Makers rate hard disks for up to 60 °C.
 const HARD_DISK_LIMIT_C = 60;
 
-// Counts that stay at zero on a sound disk. Its own verdict says PASSED long after they rise.
+// Counts that stay at zero on a healthy disk. Its own verdict says PASSED long after they rise.
 const COUNT_TONES = {
   criticalWarning: 'danger',
   pending: 'danger',
@@ -16,7 +16,7 @@ const NVME_TEMPERATURE_WARNING = 0x02;
 const TOO_HOT = { kind: 'tooHot', tone: 'warning' };
 const WAS_TOO_HOT = { kind: 'wasTooHot', tone: 'warning' };
 
-/** Heat calls for cooling, and every other concern for a look at the disk itself. */
+/** Heat needs better cooling. Every other concern is about the disk itself. */
 export const isHeat = ({ kind }) => kind === TOO_HOT.kind || kind === WAS_TOO_HOT.kind;
 
 const wearConcern = (percent) =>
@@ -30,7 +30,7 @@ function faultOf({ name, failed, measure, amount, value }) {
   if (failed === 'now') return { kind: 'failingNow', tone: 'danger', name };
   const tone = COUNT_TONES[measure];
   if (tone && amount > 0) return { kind: measure, tone, count: amount };
-  // The count cannot be read, but the disk has marked itself down for it.
+  // The count cannot be read, but the disk has lowered the attribute's value.
   if (tone && amount === null && value > 0 && value < 100) return { kind: measure, tone };
   return failed ? { kind: 'failedBefore', tone: 'warning', name } : null;
 }

@@ -20,7 +20,9 @@ const fallbackAt = (host, port, { name, fingerprint }) => ({
   isFallback: true,
 });
 
-/** Where each node is, as the cluster lists it. A proxy's or a router's port says nothing of theirs. */
+/**
+ * Where each node is, as the cluster lists it. A proxy's or a router's port is not the nodes' port.
+ */
 export function nodeAddresses(connection, nodes) {
   const direct = !connection.pathPrefix && nodes.some(({ ip }) => ip === connection.host);
   return nodes

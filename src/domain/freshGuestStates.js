@@ -1,7 +1,7 @@
 // Nodes report to the cluster's list every 10 seconds, and a round can itself take seconds.
 export const LIST_LAG_SECONDS = 20;
 
-/** After a restart the status is the same, and only the uptime gives the old row away. */
+/** After a restart the status is the same, and only the uptime shows that the row is old. */
 const isBehind = (listed, state) =>
   listed.status !== state.status || listed.uptime > state.uptime + LIST_LAG_SECONDS;
 

@@ -1,6 +1,6 @@
 import { LIST_LAG_SECONDS } from './freshGuestStates';
 
-// Uptime counts whole seconds, so a shorter span is too rough. A longer one is not the present.
+// Uptime counts whole seconds, so a shorter span is too rough. A longer one is not a current rate.
 const SHORTEST_SPAN = 5;
 const LONGEST_SPAN = 300;
 

@@ -8,7 +8,9 @@ const NO_FIGURES = { cpu: null, mem: null, disk: null, uptime: null };
 
 export const namesNode = (typed, name) => plainText(typed).toLowerCase() === name.toLowerCase();
 
-/** The votes that stay when only the nodes named `staying` do. Unless `known`, each node has one. */
+/**
+ * The votes that remain with only the nodes in `staying`. Unless `known`, each node has one vote.
+ */
 function countVotes(nodes, staying, votes) {
   const sum = (names) => names.reduce((total, name) => total + (votes?.byNode[name] ?? 1), 0);
   const qdevice = votes?.qdevice ?? { votes: 0 };
@@ -20,9 +22,9 @@ function countVotes(nodes, staying, votes) {
 }
 
 /**
- * What taking a node down would cost. `cluster` and `votes` are missing where the user may not read
- * them, and `leaving` names the nodes already on their way down.
- * `isEntryNode` tells whether the app is connected through the node, and is null when not known.
+ * The effects of taking a node down. `cluster` and `votes` are missing where the user may not read
+ * them, and `leaving` names the nodes already on their way down. `isEntryNode` tells whether the
+ * app is connected through the node, and is null when not known.
  */
 export function outageImpact(name, { resources: { nodes, guests }, cluster, votes }, leaving) {
   const residents = guests.filter(({ node, status }) => node === name && status !== 'stopped');

@@ -53,7 +53,7 @@ function firstComplaint(lines) {
   return found?.words.replace(TOOL_PREFIX, '');
 }
 
-// A full storage breaks a pipe, and only the program at its far end tells why.
+// A full storage causes a broken pipe, and only the program that reads the pipe logs why.
 const causeIn = (lines) => NO_ROOM.exec(lines.join('\n'))?.[0] ?? firstComplaint(lines);
 
 /** The reason behind an error `message`, from the log `lines` before it where it gives none. */

@@ -15,7 +15,7 @@ const readChecks = ({ checks }) =>
       count: asNumber(summary?.count) ?? asNumber(/\d+/.exec(asText(summary?.message))?.[0]),
     }));
 
-// Ceph had no codes before Luminous. Its words without their figures stand in for one.
+// Ceph had no codes before Luminous, so the message without its numbers is used as one.
 const readSummary = ({ summary }) =>
   asRows(summary)
     .filter((row) => asText(row.summary))

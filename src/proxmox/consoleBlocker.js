@@ -1,4 +1,4 @@
-/** Servers word these refusals badly or not at all, so they are told from who asked which version. */
+/** Servers explain these refusals badly or not at all, so the cause comes from login and version. */
 export function consoleBlockerOf(client, { authMethod, realm }, { vmid }, { kind }) {
   const takesTokens = vmid
     ? client.since('9.1.9') || (client.since('8.4.19') && !client.since('9'))

@@ -11,7 +11,7 @@ async function throwCause(client, error) {
   if (error.kind !== 'upgradeRefused') throw error;
   if (error.status >= 502) throw errorFromReply({ status: error.status, config: {} });
   if (error.status !== 401) throw error;
-  // This fails if the sign-in has lapsed. Otherwise only the console's own ticket has.
+  // This fails if the sign-in has expired. Otherwise only the console's own ticket has expired.
   await client.get('/version');
   throw new ProxmoxError('consoleRefused');
 }

@@ -12,7 +12,7 @@ function kindOf(status, method, body) {
   // Proxmox never answers with a web page.
   const isPage = typeof body === 'string' && /^\s*</.test(body);
   if (status === 403) return isPage ? 'blocked' : 'forbidden';
-  // On a write these can come from a proxy, and must not pass for a feature that is merely absent.
+  // On a write these can come from a proxy, and must not be mistaken for a missing feature.
   if ((status === 404 || status === 501) && method === 'get') return 'unsupported';
   if ((status >= 502 && status <= 504) || (status >= 500 && isPage)) return 'gateway';
   if (status >= 595) return 'nodeUnreachable';

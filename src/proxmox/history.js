@@ -16,7 +16,7 @@ const readPoint = (row) => ({
   zfsCache: asNumber(row.arcsize),
 });
 
-/** A node's past, or with `type` and `vmid` a guest's, oldest first. A gap's figures are null. */
+/** A node's history, or with `type` and `vmid` a guest's, oldest first. A gap's figures are null. */
 export async function fetchHistory(client, { node, type, vmid }, timeframe) {
   const owner = vmid ? apiPath`/nodes/${node}/${type}/${vmid}` : apiPath`/nodes/${node}`;
   const points = expectRows(await client.get(`${owner}/rrddata`, { timeframe, cf: 'AVERAGE' }))

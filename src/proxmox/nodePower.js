@@ -26,7 +26,7 @@ export async function sendNodePower(client, { node, action }) {
       path: apiPath`/nodes/${node}/status`,
       params: { command: action },
       expected: { node, types: [] },
-      // These leave no task that could settle a lost answer.
+      // These commands start no task, so a lost answer cannot be checked.
       search: () => null,
     });
     return true;

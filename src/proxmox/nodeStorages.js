@@ -14,7 +14,7 @@ function readStorage(row) {
     active,
     size: active ? asNumber(row.total) : null,
     used: active ? asNumber(row.used) : null,
-    // Less than the difference, where the file system holds some back.
+    // Less than size minus used, where the file system reserves space.
     free: active ? asNumber(row.avail) : null,
   };
 }

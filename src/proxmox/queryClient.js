@@ -2,7 +2,7 @@ import { focusManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 const settledStates = new WeakMap();
 
-/** Query functions only read. What a reply sets going is its query's `onData` or `onError`. */
+/** Query functions only read. Side effects belong in the query's `onData` or `onError`. */
 function onSettled(data, error, query) {
   const [connectionId] = query.queryKey;
   const before = settledStates.get(query);

@@ -14,7 +14,9 @@ const NEVER_DELIVERED = [501, 595];
 const answerWasLost = (error) =>
   !NEVER_DELIVERED.includes(error.status) && (mayHaveRun(error) || error.status > 501);
 
-/** A node that will not list its tasks may still act. To a silent one, nothing is sent. */
+/**
+ * A node that refuses to list its tasks may still accept the write. A silent one is sent nothing.
+ */
 function tolerateRefusal(error) {
   if (!isFromNode(error)) throw error;
   return null;
@@ -44,7 +46,7 @@ export async function sendOnce(
 ) {
   const listTasks = (reader) => fetchLatestTasks(reader, expected);
   const earlier = await listTasks(client).catch(tolerateRefusal);
-  // A phone can suspend the app here, and an order must not go out long after it was given.
+  // A phone can suspend the app here, and a write must not be sent long after the user's tap.
   if (Date.now() - askedAt > TIMEOUT_MS) throw new ProxmoxError('timeout');
   const isOurs = ({ upid, type }) =>
     expected.types.includes(type) && !earlier.some((task) => task.upid === upid);

@@ -9,7 +9,7 @@ const DEFAULT_NAME = /^\d+ Wear_Leveling_Count|^233 Media_Wearout_Indicator/;
 const MOST_ERASES_WHEN_NEW = 30;
 
 function fromLifeAttribute({ id, value, threshold, count, isMaintained }) {
-  // A raw 0 is as often unused as it is the end of life.
+  // A raw 0 can mean "unused" as well as "no life left".
   const rawIsPercent = count <= 100 && (count > 0 || (id === 169 && value === 0));
   // Some firmware never lowers the value, or raises it. The raw figure is then the life left.
   if (!isMaintained || value === 100) {
@@ -26,7 +26,7 @@ function fromDefaultName({ id, value, worst, threshold, count, isMaintained, isP
   // A new drive and an attribute that never moves both say 100.
   if (value === 100) return count <= MOST_ERASES_WHEN_NEW && !(threshold >= 50) ? 0 : null;
   if (id !== 233) return 100 - value;
-  // Life that counts down never stands above its worst. Many drives count gigabytes here.
+  // A value that counts down is never above its worst value. Many drives count gigabytes here.
   const countsDown = !(worst < value);
   return countsDown && (count === 0 || isPrefail || threshold > 0) ? 100 - value : null;
 }

@@ -5,7 +5,7 @@ import { asText } from './fields';
 const ONE_PIXEL_REQUEST = btoa('\x03\0\0\0\0\0\0\x01\0\x01');
 
 /**
- * A VM's screen, or the server's picture of a shell: `{ password, send, read, keepAlive, close }`.
+ * A VM's screen, or a shell shown as a screen: `{ password, send, read, keepAlive, close }`.
  * `websocket` makes both offer a plain VNC password in place of a second layer of TLS.
  */
 export async function openVnc(client, target) {

@@ -13,7 +13,7 @@ export default function NodeStorageScreen({ route }) {
   const { node } = route.params;
   const refresh = useRefresh();
   const overview = useStorageOverview(node);
-  // Only its state is wanted: a lost link is then told once, above all the sections.
+  // Only its state is used: a network failure then shows once, above all the sections.
   const link = useResources(Boolean);
   const counted = (key, { length }) => length > 0 && t(key, { count: length });
   const counts = joinFacts(

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
 /**
- * What came of each Start all and Stop all sent from here, by connection id and then task id:
- * `{ action, total, unchanged }`. `unchanged` is null until the guests have been checked.
+ * The result of each Start all and Stop all sent from here, by connection id and then task id: `{
+ * action, total, unchanged }`. `unchanged` is null until the guests have been checked.
  */
 export const useBulkPowerChecks = create(() => ({}));
 

@@ -38,7 +38,7 @@ export function beginOutage(facts) {
   useNodeOutages.setState(({ outages }) => ({ outages: [...outages, outage] }));
 }
 
-/** The node that the app talks to cannot report its own absence, so its silence has to. */
+/** The connected node cannot report that it is down, so its silence counts as that report. */
 export const noteClusterSilent = (connectionId) =>
   reviseOutages(connectionId, (outage) =>
     outage.isEntryNode !== false && outage.phase === 'leaving'

@@ -34,7 +34,7 @@ export const selectResumable =
 export const chooseResumable = (connectionId, wanted) =>
   useResumableShells.save(({ choices }) => ({ choices: { ...choices, [connectionId]: wanted } }));
 
-// A shell works without its record, so a full phone must not stand in its way.
+// A shell works without its record, so a failed save is ignored.
 const saveQuietly = (change) => useResumableShells.save(change).catch(() => {});
 
 export const markIntroduced = () => saveQuietly({ introduced: true });

@@ -70,5 +70,5 @@ export const greyOut = (palette) => ({
   ...Object.fromEntries(liveColors.map((name) => [name, palette.grey])),
 });
 
-/** A faint wash of a palette colour, for the ground of a tile or pill. */
+/** A faint tint of a palette colour, for the background of a tile or pill. */
 export const tint = (color) => `${color}22`;

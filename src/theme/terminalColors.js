@@ -32,7 +32,7 @@ export function terminalColors({ colors, dark }) {
       selectionBackground: selection,
       selectionInactiveBackground: selection,
     },
-    // Programs assume a dark ground, and their white text would vanish on a light one.
+    // Programs assume a dark background, and their white text would vanish on a light one.
     minimumContrastRatio: dark ? 1 : 4.5,
   };
 }

@@ -3,7 +3,7 @@ import { thin } from './thinning';
 
 // Painting costs more than parsing, so a backlog is drawn in few, large slices.
 const SLICE_BYTES = 128 * 1024;
-// While a flood lasts, all that is drawn will be pushed out again, so it gets only a glimpse.
+// During a flood, whatever is drawn scrolls away at once, so little is drawn.
 const GLIMPSE = { bytes: 2048, everyMs: 400 };
 const FLOOD_OVER_AFTER_MS = 60;
 const THIN_AFTER_BYTES = 16 * 1024;

@@ -1,6 +1,6 @@
 import { screenOf } from './geometry';
 
-// xterm knows each mouse protocol and where the links are, so touches reach it as mouse events.
+// xterm knows each mouse protocol and where the web links are, so touches reach it as mouse events.
 
 const at = ({ x, y }) => ({ clientX: x, clientY: y, bubbles: true, cancelable: true });
 

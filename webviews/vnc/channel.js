@@ -18,7 +18,7 @@ export function createChannel(onSend) {
     onerror: null,
     onclose: null,
 
-    // A key's press and release travel together, or a slow link would make the guest repeat it.
+    // A key's press and release travel together, or a slow network would make the guest repeat it.
     send(bytes) {
       if (unsent.length === 0) queueMicrotask(flush);
       unsent.push(...bytes);

@@ -15,7 +15,7 @@ export const nodeFingerprintsQuery = {
   onData: learnNodes,
 };
 
-/** For when a node has come or gone, or the app talks to another one. */
+/** Call when a node goes offline or returns, or the app connects through another one. */
 export function rereadMembers(connectionId) {
   invalidate(connectionId, clusterStatusKey());
   invalidate(connectionId, nodeFingerprintsKey());

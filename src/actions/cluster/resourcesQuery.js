@@ -29,7 +29,7 @@ function onReading(connectionId, { nodes, guests }, before) {
   dropOldGuestStates(connectionId);
   noteGuestCounters(connectionId, guests);
   advanceOutages(connectionId, nodes);
-  // Slower polls must not go on saying what this reply has outdated.
+  // The server answers again, so slower polls must not keep showing their errors.
   if (before?.error) retryFailedQueries(connectionId);
 }
 
@@ -38,7 +38,7 @@ function onError(connectionId, error) {
   if (isSilence(error)) noteClusterSilent(connectionId);
 }
 
-/** The cluster's list, and all that follows from a reply to it. */
+/** The query for the cluster's list, with the updates that each reply triggers. */
 export const resourcesQuery = {
   key: resourcesKey(),
   read: (client) => fetchResources(client),

@@ -10,7 +10,7 @@ async function saveSecrets(id, secrets) {
     await (value ? saveSecret(id, kind, value) : deleteSecret(id, kind));
 }
 
-/** Secrets come last, so that a kill leaves none that the user cannot see and delete. */
+/** Secrets are saved last, so that a crash leaves none that the user cannot see and delete. */
 async function add(connection, secrets) {
   await useConnections.save(({ connections }) => ({ connections: [...connections, connection] }));
   try {
@@ -32,7 +32,7 @@ function outdatedKinds(before, after, { tokenSecret }) {
   ].filter(Boolean);
 }
 
-/** In this order, a kill between any two steps leaves no secret beside another server's address. */
+/** In this order, a crash between any two steps leaves no secret beside another server's address. */
 async function replace(before, connection, secrets) {
   const { id } = connection;
   const outdated = outdatedKinds(before, connection, secrets);
@@ -79,7 +79,8 @@ export async function finishDeletions() {
 
 /**
  * Rejects with nothing changed, or resolves like finishDeletions. One write both deletes the
- * connection and notes that its secrets must go, so the next launch finishes what a kill cut short.
+ * connection and notes that its secrets must go, so the next launch finishes an interrupted
+ * deletion.
  */
 export async function deleteConnection(id) {
   await useConnections.save(({ connections, deleted }) => ({

@@ -28,7 +28,7 @@ export async function readSavedSecret(connection) {
   return secret;
 }
 
-// The mark is set first and cleared last, so that "Forget password" is offered for any that is kept.
+// The flag is set first and cleared last, so that a saved password always has "Forget password".
 const markSecret = (connectionId, hasSecret, rememberPassword = hasSecret) =>
   patchConnection(connectionId, { hasSecret, rememberPassword });
 
@@ -84,7 +84,9 @@ export async function offerSecondFactor(connection, challenge, answer) {
   }
 }
 
-/** Gives what offerPassword gives. A refused password is forgotten, lest it lock the account. */
+/**
+ * Returns offerPassword's result. A refused password is forgotten, so it cannot lock the account.
+ */
 export async function offerSavedSecret(connection) {
   const secret = await readSavedSecret(connection);
   if (usesToken(connection)) return { credentials: tokenCredentials(connection, secret) };
@@ -93,7 +95,7 @@ export async function offerSavedSecret(connection) {
   } catch (error) {
     if (error.signInCause !== 'password') throw error;
     dropIfEdited(connection);
-    // Either is enough to keep it from being sent again.
+    // Either step is enough to stop the password from being sent again.
     await Promise.allSettled([
       deleteSecret(connection.id, 'password'),
       markSecret(connection.id, false, true),

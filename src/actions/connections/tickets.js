@@ -13,7 +13,7 @@ import {
 
 const MINUTE = 60_000;
 const RENEW_AT = 90 * MINUTE;
-// A minute short of the server's two hours, so that no request sets out with a dying ticket.
+// A minute less than the server's two hours, so that no ticket expires during a request.
 const EXPIRE_AT = 119 * MINUTE;
 
 const renewing = new Set();
@@ -44,7 +44,7 @@ async function renew(connectionId, session) {
 /** Nothing waits for a renewal, since the old ticket stays valid beside the new one. */
 export function checkTicket(connectionId) {
   const session = getSession(connectionId);
-  // Offline, Sign-in could do nothing but take the last data off the screen.
+  // Offline, the Sign-in screen could not work and would only hide the last data.
   if (!session?.ticket || !onlineManager.isOnline()) return;
   const age = Date.now() - session.issuedAt;
   if (hasExpired(session)) endSession(connectionId, 'expired');

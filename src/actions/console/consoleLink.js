@@ -7,7 +7,7 @@ import { fetchResources } from '@/src/proxmox/resources';
 import { getConnection } from '@/src/stores/connections';
 import { noteGuestState } from '@/src/stores/freshGuestStates';
 
-/** Opens a console with `open(client, target)`. A failure that will last has a `consoleBlocker`. */
+/** Opens a console with `open(client, target)`. A permanent failure has a `consoleBlocker`. */
 export async function openConsoleLink(connectionId, target, open) {
   const client = clientFor(connectionId);
   const connection = getConnection(connectionId);

@@ -3,7 +3,10 @@ import { useAddresses } from '@/src/stores/addresses';
 import { getFallback, returnToOwnAddress } from '@/src/stores/fallbacks';
 import { getSession } from '@/src/stores/sessions';
 
-/** Keeps the `ip` or `fingerprint` of each listed node. Over plain HTTP, anyone could have written them. */
+/**
+ * Saves the `ip` or `fingerprint` of each listed node. Not over plain HTTP, where anyone could have
+ * forged them.
+ */
 export function learnNodes(connectionId, listed) {
   if (!getSession(connectionId)?.address.https || listed.length === 0) return;
   // If the phone cannot save them now, the next reply tries again.

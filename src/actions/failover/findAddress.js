@@ -44,7 +44,7 @@ export async function findAddress({ current, others, headStartMs, onAnswer, ...c
     const found = await firstTruthy([asked, ...tries]);
     if (!found || found === current) return undefined;
 
-    // The silence may have been the phone's own, and that has just ended.
+    // The phone itself may have been offline until just now.
     const lastChanceMs = Math.min(LIMIT_MS, Math.max(LEAST_LAST_CHANCE_MS, Date.now() - began));
     const again = firstTruthy([asked, askCurrent(finished.signal)]);
     return (await Promise.race([again, pause(lastChanceMs)])) ? undefined : found;

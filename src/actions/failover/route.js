@@ -40,7 +40,7 @@ async function moveIfSilent(connection, contact) {
     others,
     nodes: known.nodes,
     credentials: getSession(id),
-    // On a slow link, every poll would otherwise dial the whole cluster.
+    // On a slow network, every poll would otherwise contact the whole cluster.
     headStartMs: Math.min(MOST_HEAD_START_MS, LEAST_HEAD_START_MS + contact.pingMs),
     onAnswer: () => (contact.pingMs = Date.now() - began),
   });
@@ -55,7 +55,10 @@ function search(connection) {
   return contact.search;
 }
 
-/** Sends once, to the address in use. Its silence starts a search, and leaving it ends the call. */
+/**
+ * Sends once, to the address in use. If it is silent, a search for another address starts. A change
+ * of address ends the call.
+ */
 async function sendWatched(connection, sendTo) {
   const { id } = connection;
   const contact = contactOf(id);
@@ -97,8 +100,8 @@ async function sendWatched(connection, sendTo) {
 }
 
 /**
- * A `route` for createClient that leads to whichever of a connection's addresses answers.
- * A call that is not `repeatable` goes to one address only, whatever becomes of it.
+ * A `route` for createClient that leads to whichever of a connection's addresses answers. A call
+ * that is not `repeatable` goes to one address only, even if it fails.
  */
 export const routeOf =
   (connection) =>
@@ -113,7 +116,7 @@ export const routeOf =
         return await sendWatched(connection, sendTo);
       } catch (error) {
         if (!isSilence(error)) throw error;
-        // A call that timed out has had its search while it waited.
+        // A call that timed out has already searched for another address while it waited.
         if (getFallback(id) === fallback && error.kind !== 'timeout') await search(connection);
         if (!repeatable || getFallback(id) === fallback || repeats === MOST_REPEATS) throw error;
       }

@@ -85,7 +85,7 @@ function searchForTask({ guest, update, poll }, findTask) {
 
 async function resultOfTask(run, task) {
   const { connectionId, guest, action, progress } = run;
-  // The result is known, so no failure holds it back: the cluster's list follows anyway.
+  // The result is known, so a failure here is ignored. The cluster's list catches up anyway.
   const state = await queryClient
     .fetchQuery(serverQuery(connectionId, { ...guestStateQuery(guest), networkMode: 'always' }))
     .catch(() => null);
@@ -101,7 +101,7 @@ async function carryOut(run, supersedes = []) {
   const { connectionId, guest, action, signal } = run;
   const client = clientFor(connectionId, signal);
   const askedAt = Date.now();
-  // If one keeps running, this action fails and says why.
+  // If a task cannot be stopped, this action fails and says why.
   for (const upid of supersedes) await stopTask(client, upid).catch(() => {});
   const search = (findTask) => searchForTask(run, findTask);
   const task = await sendGuestAction(client, guest, action, { askedAt, search });

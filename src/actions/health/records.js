@@ -6,7 +6,7 @@ const SUMMARY_EVERY_MS = 60_000;
 const recordsOf = (list, connectionId) =>
   selectRecords(list, connectionId)(useHealthRecords.getState());
 
-// The checks work without their records, so a full phone must not stand in their way.
+// The checks work without their records, so a failed save is ignored.
 const saveQuietly = (...change) => replaceRecords(...change).catch(() => {});
 
 const isAmong = (items) => (record) => items.some(({ id }) => id === record.id);
@@ -19,7 +19,7 @@ export function acknowledge(connectionId, { id, check, node, severity, measures 
 export const unacknowledge = (connectionId, problem) =>
   replaceRecords('acknowledgements', connectionId, isAmong([problem]));
 
-/** A problem that has gone or worsened needs acknowledging anew. */
+/** A problem that has cleared or got worse must be acknowledged again. */
 export function dropLapsedAcknowledgements(connectionId, { results, facts }) {
   const lapsed = lapsedAcknowledgements(
     recordsOf('acknowledgements', connectionId),

@@ -34,7 +34,7 @@ export const newestTasks = ({ onlyNode }, ask) =>
  */
 export function failedTasks(facts, ask) {
   const { nodes, resources, guestsById, serverTime, onlyNode } = facts;
-  // An offline node is not asked, but what it said before still stands.
+  // An offline node is not asked, but its earlier reply still counts.
   const isLive = (node) =>
     resources.nodes.some(({ name, status }) => name === node && status !== 'offline');
   const isRecent = (task) => hasRecentResult(task, serverTime);

@@ -13,11 +13,11 @@ import { isPermanent, ProxmoxError } from '@/src/proxmox/errors';
 import { fullKey, queryClient } from '@/src/proxmox/queryClient';
 import { serverNow } from '@/src/stores/serverClocks';
 
-// Enough to read three nodes at once. One slow kind of request cannot take every lane.
+// Enough to read three nodes at once. One slow kind of request cannot use every slot.
 const LANES = 24;
 const LANES_PER_SOURCE = 6;
 
-// A large cluster's replies arrive by the hundred, and are worked through in batches.
+// A large cluster sends hundreds of replies, so they are handled in batches.
 const batchMs = (readCount) => Math.min(500, Math.floor(readCount / 100) * 100);
 
 const periodOf = ({ everyMs }, data) =>
@@ -50,7 +50,7 @@ function readOf(connectionId, description, now) {
 /**
  * Keeps the facts of `sources` (see sources.js) up to date, and gives `onFacts` each new
  * `{ facts, reads, rechecking, outdated }`. `update(given)` sets what the sources start from.
- * Nothing is read until `start()`, which returns its undo.
+ * Nothing is read until `start()`, which returns a clean-up function.
  *
  * All reads go out at the start. After that they take turns, the most overdue first, so that the
  * cost of a resting screen does not grow with the cluster.
@@ -68,7 +68,7 @@ export function watchFacts(connectionId, sources, onFacts) {
   const optionsOf = ({ node, everyMs, requests, read, ...description }, inSourceLane) =>
     serverQuery(connectionId, {
       staleTime: ({ state }) => periodOf({ everyMs }, state.data) ?? 0,
-      // Coming back from a long stay in a shell must not start every check from nothing.
+      // Returning after a long time in a shell must not restart every check.
       gcTime: HOUR_MS,
       ...description,
       read(client, context) {

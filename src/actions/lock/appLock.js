@@ -34,7 +34,7 @@ function updateEnabled() {
 }
 
 export async function checkScreenLock() {
-  // A phone that cannot say is taken to have one.
+  // If the phone cannot tell, assume that it has a screen lock.
   const hasScreenLock = await services.screenLock.isSet().catch(() => true);
   useAppLock.setState({ hasScreenLock });
   updateEnabled();
@@ -89,7 +89,7 @@ export async function lockAtLaunch() {
   onAppState(getAppState());
 }
 
-/** Returns the undo. */
+/** Returns a clean-up function. */
 export function startAppLock() {
   const undo = [
     watchAppState(onAppState),

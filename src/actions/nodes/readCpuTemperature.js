@@ -28,7 +28,7 @@ async function readSensors(connectionId, node) {
   if (!hasTermproxy(clientFor(connectionId))) throw new ProxmoxError('unsupported');
   const isRoot = loginOf(getConnection(connectionId)) === 'root@pam';
   const login = isRoot ? undefined : await readLinuxLogin(connectionId, node);
-  // Known without a shell, which would log a task for nothing.
+  // Checked before opening a shell, which would add a useless task to the node's list.
   if (!isRoot && !login) throw unseenFailure('needsLogin');
 
   const link = await openConsoleLink(connectionId, { node }, (client, target) =>
@@ -54,7 +54,7 @@ export async function readCpuTemperature(connectionId, node) {
     await forgetLinuxLogin(connectionId, node).catch(() => {});
 }
 
-/** Does that for those of the `nodes` that report none themselves, unless tried within `freshMs`. */
+/** Reads those `nodes` that report no temperature themselves, unless tried within `freshMs`. */
 export function readCpuTemperatures(connectionId, nodes, freshMs = 0) {
   const session = getSession(connectionId);
   return pLimit(AT_ONCE).map(nodes, async (node) => {

@@ -7,11 +7,10 @@ import { hasPro } from '@/src/stores/pro';
 import { checkBulkPower } from './checkBulkPower';
 
 /**
- * The one way to a node action, and so the one place that asks for Pro.
- *
- * `order` is `{ node, action }`, with `vmids` for startAll and stopAll, or with the node's `uptime`
- * and `isEntryNode` for reboot and shutdown. Resolves with `{ locked: true }`, with `{}`, or with
- * the `task` and `checked`, which is checkBulkPower's promise.
+ * Every node action runs through here, so this is the only place that checks for Pro. `order` is `{
+ * node, action }`, with `vmids` for startAll and stopAll, or with the node's `uptime` and
+ * `isEntryNode` for reboot and shutdown. Resolves with `{ locked: true }`, with `{}`, or with the
+ * `task` and `checked`, which is checkBulkPower's promise.
  */
 export async function runNodeAction(connectionId, order) {
   if (!hasPro()) return { locked: true };

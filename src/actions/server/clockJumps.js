@@ -4,7 +4,7 @@ const LEAST_JUMP_MS = 30_000;
 
 let lastOrigin;
 
-// It rises while the phone sleeps, but falls only when the clock is set back.
+// This value rises while the phone sleeps, and falls only when the clock is set back.
 const clockOrigin = () => Date.now() - performance.now();
 
 export function notePhoneClock() {

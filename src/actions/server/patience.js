@@ -6,7 +6,7 @@ const LONG_SILENCE_MS = 130_000;
 
 const slowQueries = new Set();
 
-/** Until the app is closed, the query that failed with this error is allowed a long silence. */
+/** Gives the query that failed with this error a longer timeout, until the app is closed. */
 export function keepWaitingAfter(error) {
   const failed = queryClient
     .getQueryCache()

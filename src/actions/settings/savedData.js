@@ -23,7 +23,7 @@ const savedStores = [
 ];
 
 export async function loadSavedData() {
-  // A failure here is met again, and shown, at the first use of a secret.
+  // A failure here happens again, and is shown, at the first use of a secret.
   purgeSecretsOfEarlierInstall().catch(() => {});
   const results = await Promise.all(
     savedStores.map((store) => store.load().catch(() => ({ keptAside: true }))),
@@ -46,7 +46,7 @@ export async function eraseSavedData() {
   const attempt = (step) => step().catch((error) => failures.push(error));
 
   await attempt(deleteAllSecrets);
-  // Losing a connection closes its shells and writes to other stores, so those are erased after.
+  // Deleting a connection closes its shells and writes to other stores, so those are erased after.
   await attempt(useConnections.erase);
   const others = savedStores.filter((store) => store !== useConnections);
   await Promise.all(others.map(({ erase }) => attempt(erase)));

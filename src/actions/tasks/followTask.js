@@ -62,7 +62,7 @@ function refreshBackupsReadBefore(connectionId, endtime) {
   });
 }
 
-/** Takes the tasks of any reply, so that an end counts wherever it is first seen. */
+/** Takes the tasks of any reply, so that a task's end is noticed wherever it first appears. */
 export function noteTasks(connectionId, tasks) {
   const { running, endedBackups } = followerOf(connectionId);
   const backups = tasks.filter((task) => task.type === 'vzdump' && !isRunning(task));

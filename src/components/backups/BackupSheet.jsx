@@ -8,7 +8,7 @@ import { useOpenGuest } from '@/src/hooks/guests/useOpenGuest';
 import { useFormatTime } from '@/src/hooks/server/useFormatTime';
 import { backupTime, backupTitle, conditionTones, looksOf } from './backupWords';
 
-/** All that is known of one backup. */
+/** The details of one backup. */
 export default function BackupSheet({ file, owner, ...sheet }) {
   const { t } = useTranslation();
   const openGuest = useOpenGuest();

@@ -2,7 +2,7 @@ import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/src/components/kit';
 
-/** Keeps the files that useBackups found from passing for all that there are. */
+/** Warns that there may be more backups than useBackups found. */
 export default function SomeHidden({ backups: { seesAll, files } }) {
   const { t } = useTranslation();
   if (seesAll !== false || files.length === 0) return null;

@@ -13,7 +13,7 @@ import TimeframePicker from './TimeframePicker';
 const NODE_METRICS = ['cpu', 'ram', 'network', 'load'];
 const GUEST_METRICS = ['cpu', 'ram', 'network', 'disk'];
 
-/** The past of a `node` or of a `guest`, both as useResources gives them. */
+/** The history of a `node` or of a `guest`, both as useResources gives them. */
 export default function HistoryCard({ node, guest }) {
   const { t } = useTranslation();
   const [metric, setMetric] = useState('cpu');

@@ -22,7 +22,7 @@ import { useConnectionStatuses } from '@/src/stores/connectionStatuses';
 import { useSessions } from '@/src/stores/sessions';
 import { size, space } from '@/src/theme';
 
-// None is green: that a server answers does not mean that it is well.
+// No status is green, because a server that answers can still have problems.
 const TONES = {
   connected: 'accent',
   reachable: 'accent',

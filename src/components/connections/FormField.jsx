@@ -2,7 +2,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/src/components/kit';
 
-/** One text field of the connection form. A paste is sorted into its fields at once, typing on leaving. */
+/**
+ * One text field of the connection form. Pasted text is split into its fields at once, and typed
+ * text when the field loses the focus.
+ */
 export default function FormField({ form, name, ...props }) {
   const { t } = useTranslation();
   const {

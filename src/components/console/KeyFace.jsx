@@ -60,6 +60,6 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   lit: { backgroundColor: colors.accent },
   top: { position: 'absolute', top: 2 },
-  // One sign straight above another reads as a third.
+  // Two symbols directly above each other would look like one symbol.
   corner: { position: 'absolute', top: 3, right: 4, width: 10, alignItems: 'center' },
 }));

@@ -9,7 +9,7 @@ import { keyIcons, keyLabel } from './keyLooks';
 
 const GESTURES = ['tap', 'swipe'];
 
-/** There is room here to name an icon. */
+/** The picker has room to show an icon's name. */
 const face = (name, lit) => (
   <KeyFace tap={name} lit={lit} style={styles.face}>
     {keyIcons[name] && (

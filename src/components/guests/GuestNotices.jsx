@@ -7,7 +7,7 @@ import { Button, Notice } from '@/src/components/kit';
 import { wordFor } from '@/src/strings';
 import { isLocked } from './guestWords';
 
-/** Why a guest is as it is: its node, its storage, the HA manager, a lock or a migration. */
+/** Explains a guest's state: its node, its storage, the HA manager, a lock or a migration. */
 export default function GuestNotices({ guest, nodeOnline }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

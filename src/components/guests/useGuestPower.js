@@ -20,7 +20,10 @@ import { forgetGuestAction } from '@/src/stores/guestActions';
 import { t } from '@/src/strings';
 import { describeEnding } from './describeEnding';
 
-/** Tells of the end on any screen of the same cluster. The guest's own has a notice for trouble. */
+/**
+ * Reports the result on any screen of the same cluster. The guest's own screen shows failures in a
+ * notice.
+ */
 function announce(connectionId, guest, action, ending) {
   const { name } = guest;
   // A refusal can end the session, and take the cluster's screens with it.

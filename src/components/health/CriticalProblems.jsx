@@ -25,7 +25,7 @@ function Alarm({ children }) {
   return <ActiveTheme value={alarmThemeOf(useTheme())}>{children}</ActiveTheme>;
 }
 
-/** Lost quorum, dead nodes and the like, which stand above everything else. */
+/** Critical problems, such as lost quorum or an offline node, shown above everything else. */
 export default function CriticalProblems({ problems }) {
   useAnnouncement(describeProblem(problems[0]).title);
   return <ProblemCard problems={problems} Frame={Alarm} />;

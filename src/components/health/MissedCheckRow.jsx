@@ -8,7 +8,10 @@ import { useRefresh } from '@/src/hooks/server/useRefresh';
 import { hasServerReason, ProxmoxError } from '@/src/proxmox/errors';
 import { listChecks, listNodes } from './listNames';
 
-/** The checks that one cause kept from running. A server that silently withholds gives no `error`. */
+/**
+ * The checks that could not run for one cause. There is no `error` if the server hides data
+ * silently.
+ */
 export default function MissedCheckRow({ miss: { cause, checks, nodes, error, needs } }) {
   const { t } = useTranslation();
   const refresh = useRefresh();

@@ -14,7 +14,7 @@ export default function NeedsAttention({ report, problems, node }) {
   const errorShown = useContext(ErrorShownAbove);
   const misses = report.misses.filter(({ error }) => !(error && errorShown));
   const clear = report.problems.length + report.misses.length === 0;
-  // Known problems stand while they are checked again, but an earlier all-clear does not.
+  // Known problems stay on screen while they are checked again, but "All is well" does not.
   const checking = report.checking || (clear && report.rechecking);
   const rowCount = problems.length + misses.length;
   if (!clear && !checking && rowCount + notes.length + acknowledged.length === 0) return null;

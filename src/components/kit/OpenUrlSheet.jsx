@@ -5,7 +5,7 @@ import ConfirmSheet from './ConfirmSheet';
 import Excerpt from './Excerpt';
 import { showToast } from './Toast';
 
-/** A link's text can differ from where it leads, so the address is shown first. */
+/** A web link's text can differ from where it leads, so the address is shown first. */
 export default function OpenUrlSheet({ url, ...sheet }) {
   const { t } = useTranslation();
   const open = () => Linking.openURL(url).catch(() => showToast(t('common.link.failed'), 'danger'));

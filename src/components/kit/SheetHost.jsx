@@ -2,7 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { createContext, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Called by an open sheet to hide what lies beneath from screen readers. Returns the undo. */
+/** Hides the screen under an open sheet from screen readers. Returns a clean-up function. */
 export const CoverScreen = createContext(null);
 
 export const CoveredBySheet = createContext(false);

@@ -3,7 +3,7 @@ import { useContext, useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { isStrayTap } from './strayTaps';
 
-/** The one pressable: everything that can be tapped answers in the same way. */
+/** The only pressable, so that everything that can be tapped gives the same feedback. */
 export default function Touchable({ role = 'button', disabled = false, onPress, style, ...props }) {
   const control = useId();
   const screen = useContext(NavigationContext);

@@ -16,7 +16,7 @@ export function isStrayTap(
     control !== last.control &&
     timeStamp - last.timeStamp < DOUBLE_TAP_MS &&
     Math.hypot(pageX - last.pageX, pageY - last.pageY) < SAME_PLACE;
-  // A press by a keyboard or a screen reader has no place.
+  // A press by a keyboard or a screen reader has no position.
   last = pageX ? { screen, control, timeStamp, pageX, pageY } : {};
   return stray;
 }

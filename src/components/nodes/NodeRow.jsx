@@ -37,7 +37,10 @@ function Usage({ label, fraction, tone, style }) {
   );
 }
 
-/** `ramIsCache` keeps a full RAM bar calm. `usage` is drawn in place of the CPU and RAM figures. */
+/**
+ * `ramIsCache` turns off the warning colour of a full RAM bar. `usage` is drawn in place of the CPU
+ * and RAM figures.
+ */
 function NodeRow({ node, ramIsCache = false, usage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { outageWarnings } from './outageWarnings';
 
 const GUEST_KINDS = ['running', 'halted', 'underHa'];
 
-/** What a reboot or shutdown will cost. Beside an open keyboard there is room only for headlines. */
+/** The effects of a reboot or shutdown. Beside an open keyboard there is room only for headlines. */
 export default function OutageImpact({ action, impact }) {
   const { t } = useTranslation();
   const typing = useKeyboardState(({ isVisible }) => isVisible);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Pill } from '@/src/components/kit';
 import { radius, themedStyles } from '@/src/theme';
 
-/** Brings its own ground, so that it keeps its contrast on a raised button. */
+/** Has its own background, so that it keeps its contrast on a raised button. */
 export default function ProPill() {
   const { t } = useTranslation();
   return (

@@ -6,7 +6,7 @@ import QueryFallback from './QueryFallback';
 import StaleNotice from './StaleNotice';
 import { useIsToldAbove } from './useIsToldAbove';
 
-// When the link drops every query goes stale, and one notice says it for all.
+// When the network drops every query goes stale, and one notice says it for all.
 export const ErrorShownAbove = createContext(false);
 
 /** Draws `children(data)`, or the loading, offline, failed or stale state of the query. */

@@ -10,7 +10,10 @@ export const ScreenFailures = createContext(null);
 let lastPlace = 0;
 const nextPlace = () => (lastPlace += 1);
 
-/** When a node is lost, every part of its screen fails alike. Whether a part higher up says so. */
+/**
+ * When a node is down, every part of its screen fails in the same way. True if a part higher up
+ * already shows that error.
+ */
 export function useIsToldAbove(error) {
   const [place] = useState(nextPlace);
   const [alone] = useState(createScreenFailures);

@@ -12,7 +12,7 @@ export default function DiskRow({ node, disk }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { devpath, model, type, size, concerns, error } = disk;
-  // An earlier PASSED must not speak for a disk that has stopped answering.
+  // A disk that has stopped answering must not keep showing its earlier PASSED.
   const smart = error ? undefined : disk.smart;
   const health = smart
     ? healthLook(smart, concerns)

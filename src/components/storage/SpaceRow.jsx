@@ -7,7 +7,7 @@ import { space } from '@/src/theme';
 import SplitLine from './SplitLine';
 import StackedRow from './StackedRow';
 
-/** A storage or volume above its bar. Space that is only `allocated` is no worry when full. */
+/** A storage or volume above its bar. Space that is only `allocated` gets no warning when full. */
 export default function SpaceRow({ volume, kind, allocated = false, children }) {
   const { t } = useTranslation();
   const { name, used, size, active = true } = volume;

@@ -6,7 +6,7 @@ export const diskTypeName = (type) => type && t(`storage.disks.types.${type}`);
 export const describeDiskConcern = ({ kind, name, count }) =>
   t(`storage.smart.concerns.${kind}`, { name, count });
 
-/** Quorate's verdict as a `label` and a `tone`. With nothing against it, that is the disk's own word. */
+/** Quorate's verdict as a `label` and a `tone`. Without concerns, it is the disk's own result. */
 export function healthLook({ verdict, health }, [worst]) {
   if (worst) {
     const byTone = t(`storage.disks.verdicts.${worst.tone}`);

@@ -26,7 +26,7 @@ export default function SnippetForm({ snippet, onDone }) {
   const [done, setDone] = useState(false);
   const finish = (saving) => reportSave(saving.then(() => setDone(true)));
 
-  // Leaving waits a render, until the guard has let go.
+  // Leave one render later, when the discard guard is off.
   const leave = useEffectEvent(onDone);
   useEffect(() => {
     if (done) leave();

@@ -18,7 +18,7 @@ export default function TerminalHeader({ shell, menuItems }) {
   const navigation = useNavigation();
   const isShort = useIsShortScreen();
   const statusInBar = useIsShortAndWide();
-  // On its side with the keyboard up, a phone has only a few lines to spare.
+  // In landscape with the keyboard up, a phone has only a few lines to spare.
   const tucked = useKeyboardState(({ isVisible }) => isVisible) && isShort;
   useStayAwake(useTerminalOptions(({ keepAwake }) => keepAwake) && isLive(shell));
 

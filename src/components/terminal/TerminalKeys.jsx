@@ -18,7 +18,7 @@ export default function TerminalKeys({ input, onCopyOutput }) {
   const { snippets } = useSnippets();
   const picker = useSheet();
   const showsCompose = input.mode !== 'shell';
-  // On a phone on its side, two bars and the keyboard would leave no room for the terminal.
+  // In landscape, two bars and the keyboard would leave no room for the terminal.
   const sideBySide = useIsShortAndWide() && showsCompose;
 
   const items = [

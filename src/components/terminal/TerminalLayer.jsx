@@ -5,7 +5,7 @@ import TerminalHost from './TerminalHost';
 
 const WARM_UP_AFTER_MS = 1500;
 
-/** Loads the terminal out of sight once a Dashboard has had its turn, so that a shell opens at once. */
+/** Preloads the hidden terminal shortly after sign-in, so that a shell opens at once. */
 export default function TerminalLayer() {
   const signedIn = useSessions(({ sessions }) => Object.values(sessions).some(Boolean));
   const anyShell = useShells(({ shells }) => shells.length > 0);

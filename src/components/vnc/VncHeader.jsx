@@ -10,7 +10,7 @@ import { space } from '@/src/theme';
 import { describeLink } from './describeLink';
 import VncActions from './VncActions';
 
-/** On a phone on its side it stands `upright` beside the picture, which needs the height. */
+/** In landscape it stands `upright` beside the picture, which needs the height. */
 export default function VncHeader({ name, status, view, upright, onFit, onReconnect }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ const DELAYS_MS = [0, 250, 1000, 2000, 4000, 8000];
 const LONGEST_DELAY_MS = 15_000;
 const STEADY_AFTER_MS = 5000;
 
-/** The pause before a console's next try at a link. */
+/** The pause before a console next tries to open a link. */
 export const retryDelay = (retries) => DELAYS_MS[retries] ?? LONGEST_DELAY_MS;
 
 export const hasRetriedEnough = (retries) => retries >= DELAYS_MS.length;

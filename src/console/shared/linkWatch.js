@@ -3,9 +3,9 @@ const KEEP_ALIVE_MS = 20_000;
 const UNANSWERED_MS = 3000;
 
 /**
- * Keeps a link alive and notices when it is not. Keep-alives get no answer, and neither do keys at
- * a password prompt, so silence only raises the question: `probe` settles it over HTTP.
- * `onSilence` is told when the server answers while this link still owes an answer.
+ * Keeps a link alive and detects a dead one. Keep-alives get no answer, and neither do keys at a
+ * password prompt, so after silence `probe` checks the server over HTTP. `onSilence` is called when
+ * the server answers but this link has not.
  */
 export function watchLink({ link, probe, onStall, onRecover, onSilence }) {
   const keepAlive = setInterval(link.keepAlive, KEEP_ALIVE_MS);
@@ -50,7 +50,7 @@ export function watchLink({ link, probe, onStall, onRecover, onSilence }) {
     check,
     stall,
     typed(owesAnswer = false) {
-      // Such a key gets the whole wait, however long the silent ones before it took.
+      // A key that expects an answer gets the full wait, even if earlier keys started the timer.
       if (owesAnswer && !answerOwed) cancelCheck();
       answerOwed ||= owesAnswer;
       timer ??= setTimeout(check, UNANSWERED_MS);

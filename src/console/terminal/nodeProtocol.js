@@ -60,7 +60,7 @@ const FROM_NODE = {
 
 /**
  * Gives a function that turns each chunk of a link, in base64, into events: `output`, and the
- * script's messages. These carry the link's random `token`, so no output can pass for one.
+ * script's messages. These carry the link's random `token`, so no output can be mistaken for one.
  */
 export function createLinkReader(token) {
   const opening = MARK + token;

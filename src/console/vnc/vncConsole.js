@@ -71,7 +71,7 @@ export function createVncConsole({ openLink, outlivesLink, toPage, onChange }) {
     }
   }
 
-  /** Any answer settles the question before this does, so it can only say no. */
+  /** Any answer cancels the probe before it ends, so it always returns false. */
   async function probe() {
     link.keepAlive();
     await pause(ANSWER_WITHIN_MS);

@@ -21,7 +21,7 @@ const merge = (state, change) => ({ ...state, ...change });
 
 function opening({ id, hasSecret }) {
   const { reason, error } = useSessions.getState().endings[id] ?? {};
-  // Signing in unasked would undo a sign-out, or loop on a 401.
+  // Signing in automatically would undo a sign-out, or loop on a 401.
   if (hasSecret && !['signedOut', 'refused'].includes(reason)) return { ...AT_REST, busy: true };
   return { ...AT_REST, error: reason === 'expired' ? signInFailure('expired') : error };
 }
@@ -110,10 +110,10 @@ export function useSignIn(connection, reportSave) {
         return { credentials };
       }),
 
-    /** A code or key is spent once accepted, so a dropped link after that must not cost another. */
+    /** A code or key works only once, so a network failure after it must not ask for another. */
     finish: () => attempt(() => ({ credentials: state.earned })),
 
-    /** The refused handshake sent nothing, so what it held back now goes for the first time. */
+    /** The refused handshake sent nothing, so this does not repeat a request. */
     async trustCertificate(certFingerprint) {
       await patchConnection(id, { certFingerprint });
       forgetSession(id);

@@ -18,7 +18,7 @@ export function useReachability(connection) {
     queryKey: fullKey(connection.id, reachabilityKey(addresses)),
     queryFn: ({ signal }) => checkReachability(addresses, signal, known.nodes),
     refetchInterval: EVERY_MS,
-    // An answer from before the cluster was opened says nothing on the way back.
+    // An answer from before the cluster was opened is out of date when the user returns.
     gcTime: 0,
     subscribed: useIsFocused(),
   });

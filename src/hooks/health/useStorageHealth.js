@@ -16,7 +16,7 @@ function useDiskVerdicts(node, list, disks) {
   const connectionId = useConnectionId();
   const focused = useIsFocused();
   const saved = useRecords('nodeDisks').find((record) => record.node === node);
-  // A request that was lost on the way is no verdict.
+  // A lost request says nothing about the disk.
   const readings = disks.map((disk) =>
     disk.smart || disk.concerns.length > 0 ? disk : { ...disk, readAt: null },
   );

@@ -3,7 +3,7 @@ import { selectOutage, useNodeOutages } from '@/src/stores/nodeOutages';
 
 export const useNodeOutage = (name) => useNodeOutages(selectOutage(useConnectionId(), name));
 
-/** The outage of a node that the app is, or may be, connected through, once the link has failed. */
+/** The outage of a node that the app is, or may be, connected through, once it stops answering. */
 export function useEntryNodeOutage() {
   const connectionId = useConnectionId();
   return useNodeOutages(({ outages }) =>

@@ -11,7 +11,7 @@ import { fetchVotes } from '@/src/proxmox/votes';
 
 const orNull = (request) => request.catch(() => null);
 
-/** The node's own word on its guests, with the HA state that only the cluster's list has. */
+/** The guests as their node lists them, with the HA state that only the cluster's list has. */
 function withPresentGuests(resources, present) {
   const listed = new Map(resources.guests.map((guest) => [guest.vmid, guest]));
   const all = present.map((guest) => ({ ...listed.get(guest.vmid), ...guest }));

@@ -9,6 +9,6 @@ export const SLOW_POLL = {
     state.data === undefined && isPermanent(state.error) ? false : SLOW_POLL_MS,
 };
 
-/** A `refetchInterval` for what is read once, and must not stay unread. */
+/** A `refetchInterval` for a query that is read once, and tried again if that fails. */
 export const untilAnswered = (query) =>
   query.state.data === undefined && SLOW_POLL.refetchInterval(query);

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { ProxmoxError } from '@/src/proxmox/errors';
 import { useServerOptions } from './useServerQuery';
 
-// Phones keep only a few links to one server, and the screen's own requests must find one free.
+// Phones open only a few connections to a server, and the screen's own requests need a free one.
 const LANES = 3;
 
 const outcomes = (queries) =>

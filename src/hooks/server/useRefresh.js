@@ -8,7 +8,7 @@ import { fullKey, queryClient } from '@/src/proxmox/queryClient';
 export function useRefresh() {
   const connectionId = useConnectionId();
   return useCallback(async () => {
-    // The phone's own word on being offline can be out of date.
+    // The phone's offline status can be out of date.
     if (!onlineManager.isOnline()) {
       if (!(await clusterAnswers(connectionId))) return;
       onlineManager.setOnline(true);

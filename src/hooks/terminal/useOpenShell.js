@@ -5,9 +5,9 @@ import { useConnectionId } from '@/src/hooks/connections/useConnection';
 import { hasTermproxy } from '@/src/proxmox/termproxy';
 
 /**
- * Gives a function that opens the terminal on a `{ node }` or a guest's text console.
- * With `{ insert: text }`, a node's new shell gets that text at its prompt, and does not run it.
- * A server that has no terminals shows a picture of one, through VNC.
+ * Gives a function that opens the terminal on a `{ node }` or a guest's text console. With `{
+ * insert: text }`, a node's new shell gets that text at its prompt, and does not run it. A server
+ * that has no text consoles shows the shell through VNC.
  */
 export function useOpenShell() {
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { layOut } from './layout';
 
 const SLOW_FROM_MS = 60;
 const ROUND_TRIPS_KEPT = 5;
-// Leaves room for a link's jitter.
+// Allows for network jitter.
 const OVERDUE_AFTER_ROUND_TRIPS = 1.3;
 const MOST_PENDING_KEYS = 200;
 // When an echo could be chance, such as a command from the history that begins like the password.

@@ -91,14 +91,14 @@ const withScript = {
       : next;
   },
 
-  // A new link costs a manual login, so that is left to the user.
+  // A new link would need a manual login, so the user decides.
   unanswered(state) {
     if (state.heard) return state;
     if (logsInAlone(state)) return retry(state);
     return run({ ...state, health: 'stalled' }, 'reportIdle', false);
   },
 
-  /** `modes` are all that the shell's programs had switched by the place skipped to. */
+  /** `modes` restores the terminal modes that were set before the new position. */
   skipped(state, { modes }) {
     const sinceReset = modes.split('\x1bc').pop();
     const items = [...state.beforeOutput, { modes: 'reset', note: 'skipped' }, sinceReset];

@@ -134,7 +134,7 @@ export const letGo = (state) => ({
 
 export const forget = (state) => letGo(run(state, 'forgetShell', state.resumeId));
 
-/** The resumable shell is no more. */
+/** The resumable shell no longer exists. */
 export function finish(state, ending) {
   const ended = leaveLink(forget(state), { phase: 'ended', ending, notice: null });
   return state.goal === 'end' ? run(ended, 'closeTab') : ended;
