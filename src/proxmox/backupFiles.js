@@ -3,19 +3,27 @@ import { asFlag, asNumber, asRecord, asText, expectRows } from './fields';
 
 const ARCHIVE = /vzdump-(qemu|lxc|openvz)-(\d+)-(\d{4})_(\d\d)_(\d\d)-(\d\d)_(\d\d)_(\d\d)/;
 const SNAPSHOT = /:backup\/(vm|ct)\/(\d+)\/([\dT:-]+Z)$/;
-const GUEST_TYPES = { qemu: 'qemu', vm: 'qemu', lxc: 'lxc', ct: 'lxc', openvz: 'lxc' };
+const GUEST_TYPES = new Map(
+  Object.entries({ qemu: 'qemu', vm: 'qemu', lxc: 'lxc', ct: 'lxc', openvz: 'lxc' }),
+);
 
-/** An archive's name has the node's time with no zone, so that time is shown as it is written. */
-function readName(volid) {
-  const [, kind, id, ...time] = ARCHIVE.exec(volid) ?? SNAPSHOT.exec(volid) ?? [];
-  if (!kind) return { type: null, vmid: null, ctime: null };
+/** Which guest was backed up, and when. What servers before 7.2 leave out is in the volume's name. */
+function readOrigin(row, volid) {
+  const type = GUEST_TYPES.get(row.subtype) ?? null;
+  const vmid = asNumber(row.vmid) || null;
+  const ctime = asNumber(row.ctime) || null;
+  const name = type && vmid && ctime ? null : (ARCHIVE.exec(volid) ?? SNAPSHOT.exec(volid));
+  if (!name) return { type, vmid, ctime, onNodeClock: false };
+
+  const [, kind, id, ...time] = name;
   const [year, month, ...rest] = time;
+  // An archive's name has the node's time with no zone, so that time is shown as it is written.
   const date = month ? new Date(year, month - 1, ...rest) : new Date(time[0]);
   return {
-    type: GUEST_TYPES[kind],
-    vmid: Number(id),
-    ctime: asNumber(date / 1000),
-    onNodeClock: Boolean(month),
+    type: GUEST_TYPES.get(kind),
+    vmid: vmid ?? Number(id),
+    ctime: ctime ?? asNumber(date / 1000),
+    onNodeClock: !ctime && Boolean(month),
   };
 }
 
@@ -31,16 +39,16 @@ function conditionOf({ format, size, verification }) {
 
 function readBackup(row, node, storage) {
   const volid = asText(row.volid);
-  const named = readName(volid);
+  const { type, vmid, ctime, onNodeClock } = readOrigin(row, volid);
   const size = asNumber(row.size);
   return {
     volid,
     node,
     storage,
-    type: named.type ?? ['qemu', 'lxc'].find((type) => type === row.subtype) ?? null,
-    vmid: asNumber(row.vmid) || named.vmid,
-    ctime: asNumber(row.ctime) || named.ctime,
-    onNodeClock: !asNumber(row.ctime) && Boolean(named.onNodeClock),
+    type,
+    vmid,
+    ctime,
+    onNodeClock,
     condition: conditionOf(row),
     size: size === 1 ? null : size,
     format: asText(row.format),

@@ -19,7 +19,7 @@ test('a failed backup leads from the Dashboard to its reason, its log and its gu
   enter,
 }) => {
   await enter(await startCluster());
-  await row(page, /Backup of nextcloud failed/).tap();
+  await row(page, /^Backup of nextcloud failed/).tap();
   await expectResult(page, /Failed.*2 min 8 s.*root@pam.*No space left on device/);
   await expect(text(logOf(page), /^ERROR: Backup of VM 106/)).toBeVisible();
   await tap(page, 'Open guest');
