@@ -1,7 +1,7 @@
 import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
 import ArrowUp01Icon from '@hugeicons/core-free-icons/ArrowUp01Icon';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Text } from '@/src/components/kit';
+import { Icon, Row, Text, useShouldStack } from '@/src/components/kit';
 import { ageOf, isUsable } from '@/src/domain/backups';
 import { joinFacts } from '@/src/domain/format';
 import { t } from '@/src/strings';
@@ -16,12 +16,13 @@ function warningAbout(files, owner, today) {
 
 /** A guest above its backups. Among search results, `group` is only part of them, so it is not judged. */
 export default function BackupGroupHeading({ group, owner, today, searching, open, onToggle }) {
+  const stacked = useShouldStack();
   const { id, files } = group;
   const [newest] = files;
   const warning = owner && !searching && warningAbout(files, owner, today);
   return (
     <Row
-      {...looksOf(newest)}
+      {...(!stacked && looksOf(newest))}
       lines={3}
       style={styles.heading}
       title={backupTitle(newest, owner)}
