@@ -143,6 +143,20 @@ describe('entering', () => {
     );
   });
 
+  test('a script that never answers stays unseen, and twice leads to a plain shell', async () => {
+    const rig = await open();
+    for (const links of [2, 3]) {
+      await rig.link.emit(PROMPT);
+      await rig.link.emit(rig.link.written);
+      await pass(23_000);
+      expect(rig.app.openLink).toHaveBeenCalledTimes(links);
+    }
+    rig.type('ls');
+    expect(rig.link.written).toBe('ls');
+    expect(rig.screen).not.toContain('base64');
+    expect(rig.view).toMatchObject({ notice: 'unable', resumeId: null });
+  });
+
   test('without dtach the shell goes on as a plain one', async () => {
     const rig = await open();
     await rig.link.emit(PROMPT);

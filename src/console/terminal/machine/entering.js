@@ -166,8 +166,8 @@ export function onOpened(state, { token, wanted: chosen, login, asciiOnly }) {
   if (state.resumeId) return after({ ...sized, phase: 'greeting', hidden: true }, ATTACH_WITHIN_MS);
 
   const marked = show(sized, state.everConnected && { modes: 'reset', note: 'reconnected' });
-  const needsPrompt =
-    !state.guest && (wanted || (asciiOnly && !chosen) || state.insert || login !== 'unneeded');
+  const needsScript = state.retries <= 1 && (chosen || asciiOnly);
+  const needsPrompt = !state.guest && (needsScript || state.insert || login !== 'unneeded');
   const next = { ...marked, everConnected: true, phase: needsPrompt ? 'greeting' : 'plain' };
   return needsPrompt ? after(next, QUIET_MS.nothing) : releaseKeys(next);
 }
@@ -253,13 +253,7 @@ export const enteringPhases = {
         ? finish(state, 'gone')
         : leaveLink(state, { phase: 'detached', ending: 'gone' });
     },
-    timeout: (state) =>
-      state.hidden
-        ? retry(state, { kind: 'timeout' })
-        : stayPlain(
-            show({ ...letGo(state), heldKeys: '', touched: true }, state.greeting),
-            'unable',
-          ),
+    timeout: (state) => retry(state.hidden ? state : letGo(state), { kind: 'timeout' }),
   },
 
   /** A guest's console, or a shell that ends with its link. */
