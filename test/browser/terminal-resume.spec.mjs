@@ -158,6 +158,40 @@ test('a paste that has reached the node is finished, before any later key', asyn
   expect(readFileSync(nodes.file('got'), 'utf8') === `${pasted}later\n`).toBe(true);
 });
 
+test('Ctrl+C discards a paste that nothing reads', async ({ nodes }) => {
+  const tab = await nodes.atPrompt();
+  tab.run(`sh -c 'echo a$?; exec sleep 600'`);
+  await tab.shows('a0');
+  tab.paste('touch ran\n'.repeat(300));
+  tab.type('\x03');
+  await tab.shows(PROMPT);
+  tab.run('echo b$?');
+  await tab.shows('b130');
+  expect(existsSync(nodes.file('ran'))).toBe(false);
+});
+
+test('the shell has what a login loads, such as tab completion', async ({ nodes }) => {
+  nodes.write('.bash_profile', '. ~/.profile; complete -W unlock qm');
+  const tab = await nodes.atPrompt();
+  tab.type('qm u\t');
+  await tab.shows('qm unlock');
+});
+
+test('no output is lost when tail is killed', async ({ nodes }) => {
+  const tab = await nodes.atPrompt();
+  process.kill(Number.parseInt(processesOf(`^tail .*${ramOf(tab)}/`)));
+  await eventually(() => [tab.links, tab.view.attached]).toEqual([2, true]);
+  tab.run('echo a$?');
+  await tab.shows(/^root@atlas:~# echo a\$\?\na0\n/);
+});
+
+test('a program that has replaced the shell is not taken for an idle one', async ({ nodes }) => {
+  const tab = await nodes.atPrompt();
+  tab.run(`exec sh -c 'printf "root@db$?:~# "; read a'`);
+  await tab.shows('db0');
+  expect(await tab.isIdle()).toBe(false);
+});
+
 test('more output than is kept gives a marked gap, the last screen and the modes', async ({
   nodes,
 }) => {
@@ -292,7 +326,7 @@ test('nothing is typed into tmux that starts at login, and the user is told', as
 });
 
 test('without dtach there is a plain shell, and the user is told', async ({ nodes }) => {
-  for (const tool of ['bash', 'head', 'tr', 'base64'])
+  for (const tool of ['bash', 'head', 'tr', 'base64', 'id'])
     symlinkSync(`/usr/bin/${tool}`, nodes.file(`.bin/${tool}`));
   nodes.write('.bashrc', `${readFileSync(nodes.file('.bashrc'))}\nPATH=~/.bin`);
   const tab = nodes.open();

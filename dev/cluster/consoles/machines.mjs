@@ -10,6 +10,12 @@ PS1='\[\e[32m\]root@'$DEMO_HOST'\[\e[0m\]:\[\e[34m\]\w\[\e[0m\]# '
 alias ls='ls --color=auto' grep='grep --color=auto'
 `;
 
+// /etc/profile has just replaced the PATH that leads to the demo's tools.
+const PROFILE = `
+PATH=$HOME/.bin:$PATH
+[ -z "$BASH" ] || . ~/.bashrc
+`;
+
 const LOGIN = String.raw`
 trap 'echo; exec bash -c "$BASH_EXECUTION_STRING"' INT
 stty echo
@@ -69,7 +75,8 @@ function scratchFolder(world) {
 export function homeOf(world, host) {
   const home = path.join(scratchFolder(world), host);
   mkdirSync(path.join(home, '.bin'), { recursive: true });
-  if (!existsSync(path.join(home, '.bashrc'))) writeFileSync(path.join(home, '.bashrc'), BASHRC);
+  for (const [name, text] of Object.entries({ '.bashrc': BASHRC, '.profile': PROFILE }))
+    if (!existsSync(path.join(home, name))) writeFileSync(path.join(home, name), text);
   return home;
 }
 

@@ -31,7 +31,8 @@ record() {
 # Runs inside dtach for as long as the shell lives. If the recorder fails, tee goes on without it.
 hold() {
   trap 'rm -rf "$ram"' EXIT
-  local start="stty iutf8 cols $cols rows $rows; ln -s \$\$ $ram/shell; exec env SHELL=$SHELL $SHELL"
+  # Only a login shell loads Debian's tab completion.
+  local start="stty iutf8 cols $cols rows $rows; ln -s \$\$ $ram/shell; exec env SHELL=$SHELL $SHELL -l"
   SHELL=/bin/sh script -qc "$start" /dev/null | tee -p /dev/tty | record 2>/dev/null
   # An open link gets a moment to send the last output.
   flock -w 10 "$ram" true
@@ -81,8 +82,9 @@ send_output() {
     say at "$at"
     exec 5< <(exec tail -c +$((at % SIZE + 1)) -f -s 0.05 --pid="$recorder" "$file")
     stdbuf -o0 head -c $count <&5
-    kill $!
     ((at += count))
+    # If someone killed tail, less was sent. On a new link the app asks for the byte that it lacks.
+    kill $! && measure && ((at <= length)) || ! alive "$recorder" || kill -HUP -- -$$
   done
   if alive "$shell"; then
     say unrecorded
@@ -93,19 +95,34 @@ send_output() {
   cat >/dev/null
 }
 
+# Before Proxmox VE 8, script locks up when a program's input is full.
+# Fails if the program does not read, and Ctrl+C is waiting.
+type_in_parts() {
+  while IFS= read -rN 2048 part || [ "$part" ]; do
+    printf %s "$part"
+    waits=0
+    while sleep 0.002; alive "$shell" && read -t 0 <&6; do
+      if ((++waits > 50)) && [ -e "$ram/interrupt" ]; then return 1; fi
+    done
+  done
+}
+
 # Outlives the link, to finish a paste that has arrived. The next link's keys wait for it.
 type_keys() {
   trap '' HUP
   flock 6
   while IFS= read -r line; do
-    if ((${#line} < 2048)); then printf %b "$line"; continue; fi
-    # Before Proxmox VE 8, script locks up when a program's input is full.
-    printf %b "$line" | while IFS= read -rN 2048 part || [ "$part" ]; do
-      printf %s "$part"
-      while sleep 0.002; alive "$shell" && read -t 0 <&6; do :; done
-    done
+    if ((${#line} >= 2048)); then
+      printf %b "$line" | type_in_parts && continue
+      until [ "$line" = '\x03' ]; do IFS= read -r line || exit; done
+    fi
+    printf %b "$line"
+    [ "$line" = '\x03' ] && rm -f "$ram/interrupt"
   done | dtach -p "$socket"
 }
+
+# The shell's newest child, or the program that has replaced the shell.
+program() { ps -o comm= -p "$shell" --ppid "$shell" | sed "1{/^${SHELL##*/}\$/d}" | tail -n 1; }
 
 resize() {
   [ "$(stty -F "$tty" size)" = "$2 $1" ] && return
@@ -116,6 +133,8 @@ resize() {
 end_shell() {
   local job=$(($(ps -o tpgid= -p "$shell")))
   ((job > 1)) || return
+  # The app closes the link as soon as the shell has gone, which can be before the last step.
+  trap '' HUP
   kill -HUP -- "$shell" -$job
   for _ in {1..50}; do kill -0 -- "$shell" -$job && sleep 0.02; done
   kill -KILL -- "$shell" -$job
@@ -127,9 +146,11 @@ end_shell() {
 # Proxmox sets this for a shell on another node, and bash then takes é for an editing command.
 [ "$LC_ALL" = C ] && unset LC_ALL
 [ "$action" = start ] && ! start && action=plain
-[ "$action" = plain ] && { say plain; exec "$SHELL"; }
+[ "$action" = plain ] && { say plain; exec "$SHELL" -l; }
 
 exec 2>/dev/null
+# It would end every read below.
+unset TMOUT
 LC_ALL=C dtach="^dtach -[cn] .*/\.quorate/$id "
 stty raw -echo
 [ -O "$ram" ] && [ ! -L "$ram" ] || ram=/dev/null
@@ -150,12 +171,13 @@ resize "$cols" "$rows"
 
 # A line that the link cut short is never read, so a paste arrives whole or not at all.
 while IFS= read -r line; do
+  [ "$line" = 'k\x03' ] && : >"$ram/interrupt"
   case ${line::1} in
     k) printf '%s\n' "${line:1}" >&4 ;;
     l) echo "limit ${line:1}" >&3 ;;
     s) { sleep 0.05 && measure && echo "skip $((length - ${line:1}))" >&3; } & ;;
     r) resize ${line:1} ;;
-    q) say status "${line:1}" "$(ps -o comm= --ppid "$shell" | tail -n 1)" & ;;
+    q) say status "${line:1}" "$(program)" & ;;
     e) end_shell ;;
   esac
 done
