@@ -1,8 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { Screen, ScrollBody } from '@/src/components/kit';
+import { RowGroup, Screen, ScrollBody, Section } from '@/src/components/kit';
 import ProCard from '@/src/components/pro/ProCard';
-import PreferenceGroup from '@/src/components/settings/PreferenceGroup';
 import { usePreferenceGroups } from '@/src/components/settings/usePreferenceGroups';
+
+function PreferenceGroup({ title, rows }) {
+  if (rows.length === 0) return null;
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {rows.map(({ id, Control, ...props }) => (
+          <Control key={id} {...props} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,18 +1,22 @@
 import ArrowLeft02Icon from '@hugeicons/core-free-icons/ArrowLeft02Icon';
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shellStatus, shellTone } from '@/src/components/console/shellLooks';
 import { useRotateItem } from '@/src/components/console/useRotateItem';
 import { Dot, FloatingBar, Header, IconButton, Text, useAnnouncement } from '@/src/components/kit';
 import { joinFacts } from '@/src/domain/format';
+import { t } from '@/src/strings';
 import { space } from '@/src/theme';
-import { describeLink } from './describeLink';
 import VncActions from './VncActions';
+
+const describeLink = (status) =>
+  status === 'reconnecting'
+    ? { label: t('console.reconnecting.status'), tone: 'warning' }
+    : { label: shellStatus({ status }), tone: shellTone({ status }) };
 
 /** In landscape it stands `upright` beside the picture, which needs the height. */
 export default function VncHeader({ name, status, view, upright, onFit, onReconnect }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = () => navigation.goBack();
   const { label, tone } = describeLink(status);
