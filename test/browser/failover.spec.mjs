@@ -51,11 +51,14 @@ for (const by of ['refusal', 'silence']) {
       await terminal.shows('set0');
 
       cluster.killNode('atlas', by);
-      await page.keyboard.press('Enter');
+      // A silent link is noticed when a key gets no answer. Typing is then paused.
+      if (by === 'silence') await page.keyboard.press('Enter');
       await expect
         .poll(() => cluster.sent(/borealis\/vncwebsocket/).at(-1).localNode.name)
         .not.toBe('atlas');
       await status(page, 'Connected · resumable');
+      if (by === 'silence') await tap(page, 'Continue typing');
+      await terminal.focused();
       await terminal.run('echo still-$kept');
       await terminal.shows('still-alive');
     });
