@@ -80,11 +80,12 @@ export const headersOf = (values) =>
   values.headers.filter(({ value }) => value || keepsHeaders(values));
 
 /** What saving would remove from a connection without the user having asked for that. */
-export function droppedByEdit(values, saved) {
+export function droppedByEdit(values, saved, addedAddresses) {
   const dropped = {
     password: saved?.hasSecret && !usesToken(saved) && !keepsSecret(values, saved),
     certificate: saved?.certFingerprint && values.certFingerprint && !pinOf(values),
     headers: headersOf(values).length < values.headers.length,
+    addresses: addedAddresses.length > 0 && apiBaseUrl(values) !== apiBaseUrl(saved),
   };
   return Object.keys(dropped).filter((name) => dropped[name]);
 }

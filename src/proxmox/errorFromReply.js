@@ -14,7 +14,8 @@ function kindOf(status, method, body) {
   if (status === 403) return isPage ? 'blocked' : 'forbidden';
   // On a write these can come from a proxy, and must not be mistaken for a missing feature.
   if ((status === 404 || status === 501) && method === 'get') return 'unsupported';
-  if ((status >= 502 && status <= 504) || (status >= 500 && isPage)) return 'gateway';
+  // Cloudflare reports a dead server with 520 to 530, and not always as a web page.
+  if ((status >= 502 && status < 595) || (status >= 500 && isPage)) return 'gateway';
   if (status >= 595) return 'nodeUnreachable';
   return 'server';
 }

@@ -15,20 +15,21 @@ async function knock(address, cancelled, nodes) {
     return 'reachable';
   } catch (error) {
     if (error.kind === 'certificateChanged') return 'certificate';
-    const answered =
-      error.status > 0 || ['certificateUntrusted', 'notProxmox'].includes(error.kind);
-    return answered && !isSilence(error) ? 'reachable' : 'unreachable';
+    if (error.kind === 'certificateUntrusted') return 'reachable';
+    // A gateway's login, or a hotel's, says nothing about the server behind it.
+    const answered = error.status > 0 || error.kind === 'notProxmox';
+    return answered && !isSilence(error) ? 'unknown' : 'unreachable';
   }
 }
 
 /**
- * Whether a connection answers, asked without credentials: "reachable", "unreachable", or
- * "certificate" when that of its own address, the first, has changed.
+ * Whether a connection answers, asked without credentials: "reachable", "unreachable", "unknown"
+ * when something else answered for it, or "certificate" when that of its own address has changed.
  */
 export const checkReachability = ([own, ...others], signal, nodes) =>
   inLane(async () => {
     const found = await knock(own, signal);
-    if (found !== 'unreachable') return found;
+    if (found === 'reachable' || found === 'certificate') return found;
     const answers = await Promise.all(others.map((address) => knock(address, signal, nodes)));
     return answers.includes('reachable') ? 'reachable' : found;
   });

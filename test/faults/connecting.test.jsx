@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addAddress } from '@/src/actions/failover/addresses';
 import { NetworkError } from '@/src/device/network';
 import { readSecret, saveSecret } from '@/src/device/secrets';
 import { useConnections } from '@/src/stores/connections';
@@ -190,10 +191,11 @@ test('Remember password stays on after a saved password was refused', async () =
 
 test('the form says what a new address would remove', async () => {
   await edit({ hasSecret: true, certFingerprint: FINGERPRINT });
+  await act(() => addAddress('lab', { host: 'vpn.test', port: 8006 }));
   expect(shown()).not.toContain('Saving will remove');
   await fill('Host', 'other.test');
   expect(shown()).toMatch(
-    /Saving will remove:\n• The saved password.*\n• The accepted certificate/,
+    /Saving will remove:\n• The saved password.*\n• The accepted certificate.*\n• The other addresses/,
   );
 });
 

@@ -27,6 +27,7 @@ const TONES = {
   connected: 'accent',
   reachable: 'accent',
   checking: 'muted',
+  unknown: 'muted',
   offline: 'muted',
   signInNeeded: 'warning',
   certificate: 'danger',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Card, Notice, whyNotSaved } from '@/src/components/kit';
 import { droppedByEdit } from '@/src/domain/connectionForm';
 import { realmProblem } from '@/src/domain/realms';
+import { useAddresses } from '@/src/stores/addresses';
 import CertificatePrompt from './CertificatePrompt';
 import ConnectFailure from './ConnectFailure';
 import { describeFailure } from './describeFailure';
@@ -24,7 +25,8 @@ export default function FormActions({ form }) {
   // The form has already split a username at its realm, unless the user spelt out both.
   const finding =
     realmProblem({ username: '', realm: form.values.realm }, form.realms) ?? result?.finding;
-  const dropped = droppedByEdit(form.values, form.saved);
+  const { added } = useAddresses(useAddresses.select(form.saved?.id));
+  const dropped = droppedByEdit(form.values, form.saved, added);
   return (
     <>
       {dropped.length > 0 && (

@@ -5,6 +5,7 @@ import {
   offerSecondFactor,
   offerToCluster,
 } from '@/src/actions/connections/signIn';
+import { guessQuorum } from '@/src/actions/failover/quorumGuess';
 import { clientFor } from '@/src/actions/server/clientFor';
 import { serverQuery } from '@/src/actions/server/serverQuery';
 import { NetworkError } from '@/src/device/network';
@@ -58,6 +59,7 @@ beforeEach(async () => {
 
 describe.each([
   ['refuses', dropLink],
+  ['is dead behind Cloudflare', () => replyOf(530, 'error code: 1033')],
   ['is silent', never],
 ])('when the entry node %s', (_, death) => {
   test('a read is answered by another within a third of the timeout', async () => {
@@ -156,6 +158,13 @@ describe('signing in', () => {
     const answer = () =>
       outcomeOf(offerSecondFactor(user, challenge, { factor: 'code', value: '' }));
     expect([await answer(), await answer()]).toEqual(causes);
+  });
+
+  test('addresses that the user removed are neither dialled nor taken for dead nodes', async () => {
+    await useAddresses.change('lab', () => ({ removed: ['127.0.0.2', '127.0.0.3'] }));
+    breakHosts({ '127.0.0.2': never, '127.0.0.3': never });
+    expect(await outcomeOf(guessQuorum(connection))).toBeNull();
+    expect(sent).toEqual([]);
   });
 });
 
