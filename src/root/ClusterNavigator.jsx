@@ -3,6 +3,7 @@ import ResourcesFocus from '@/src/components/cluster/ResourcesFocus';
 import { useFailoverToast } from '@/src/components/failover/useFailoverToast';
 import { SheetHost } from '@/src/components/kit';
 import { ConnectionScope } from '@/src/hooks/connections/useConnection';
+import { useAwakeForBatches } from '@/src/hooks/guests/useAwakeForBatches';
 import BackUpNowScreen from '@/src/screens/BackUpNowScreen';
 import ConsoleScreen from '@/src/screens/ConsoleScreen';
 import DashboardScreen from '@/src/screens/DashboardScreen';
@@ -32,6 +33,7 @@ export default function ClusterNavigator({ route }) {
   const signedIn = useSessions(({ sessions }) => Boolean(sessions[connectionId]));
   const stackProps = useStackProps();
   useFailoverToast(connectionId);
+  useAwakeForBatches();
   if (!exists) return null;
 
   return (

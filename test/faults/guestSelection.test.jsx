@@ -1,10 +1,18 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { runGuestAction } from '@/src/actions/guests/runGuestAction';
 import { forgetTasks } from '@/src/actions/tasks/followTask';
 import { forgetGuestActions } from '@/src/stores/guestActions';
 import { forgetGuestBatches } from '@/src/stores/guestBatches';
 import { forgetGuestRates } from '@/src/stores/guestRates';
 import { connectAs } from './demoLogin';
 import { openScreen, press, settle, shown } from './screens';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 
 let world;
 const tasksOf = (wanted) => world.tasks.filter(({ type }) => type === wanted);
@@ -15,17 +23,15 @@ const named = (index) => `web-${index + 1}`;
 async function open(stage) {
   const server = await connectAs('root', { nodes: 1, guests: 10 });
   world = server.world;
-  world.guests
-    .slice(0, 8)
-    .forEach((guest, index) =>
-      Object.assign(guest, {
-        name: named(index),
-        type: 'lxc',
-        tags: 'shop',
-        status: 'running',
-        haState: undefined,
-      }),
-    );
+  world.guests.slice(0, 8).forEach((guest, index) =>
+    Object.assign(guest, {
+      name: named(index),
+      type: 'lxc',
+      tags: 'shop',
+      status: 'running',
+      haState: undefined,
+    }),
+  );
   stage?.();
   await openScreen('Guests', server);
 }
@@ -93,6 +99,28 @@ test.each([
   await interrupt();
   await settle(20_000);
   expect(tasksOf('vzreboot')).toHaveLength(4);
+  expect(shown()).toContain('4 cancelled · 4 done');
+});
+
+test('a waiting guest that is rebooted on its own is not rebooted again', async () => {
+  await open(() => world.guests.slice(0, 4).forEach((guest) => (guest.ignoresShutdown = true)));
+  await rebootShop();
+  act(() => void runGuestAction('lab', world.guest('web-8'), 'reboot'));
+  await settle(75_000);
+  expect(tasksOf('vzreboot')).toHaveLength(8);
+});
+
+test('the screen stays on while guests wait, but not for ever on a dead network', async () => {
+  await open();
+  jest.clearAllMocks();
+  await rebootShop();
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  act(() => onlineManager.setOnline(false));
+  await settle(5 * 60_000);
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+  act(() => onlineManager.setOnline(true));
+  await settle(20_000);
   expect(shown()).toContain('4 cancelled · 4 done');
 });
 

@@ -12,6 +12,7 @@ import { queryClient } from '@/src/proxmox/queryClient';
 import { lostActionKey } from '@/src/proxmox/queryKeys';
 import { stopTask } from '@/src/proxmox/tasks';
 import { forgetGuestAction, getGuestAction, putGuestAction } from '@/src/stores/guestActions';
+import { takeOutOfBatches } from '@/src/stores/guestBatches';
 import { guestStateQuery, STATE_POLL_MS } from './guestStateQuery';
 
 const SEARCH_EVERY_MS = 2000;
@@ -138,6 +139,7 @@ export async function runGuestAction(connectionId, guest, action, options) {
   if (last?.phase) return undefined;
   // A Force stop that was never sent still has its task to end when it is tried again.
   const { supersedes } = options ?? (last?.action === action ? last : {});
+  takeOutOfBatches(connectionId, [guest]);
   const run = beginRun(connectionId, guest, action);
   const result = await carryOut(run, supersedes).catch((error) => resultOfError(run, error));
   if (run.signal.aborted) return undefined;

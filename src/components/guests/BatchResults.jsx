@@ -36,7 +36,7 @@ function ResultRow({ guest, action, result, onPress }) {
 export default function BatchResults({ batch, onOpenGuest, ...sheet }) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(ROWS_PER_TAP);
-  const { id, action, guests, results, cancelled } = batch;
+  const { id, action, guests, results } = batch;
   const { title, summary, tone, finished, waiting } = describeBatch(batch);
   const rank = ({ vmid }) => BATCH_STAGES.indexOf(stageOf(results[vmid]));
   const ordered = finished ? [...guests].sort((a, b) => rank(a) - rank(b)) : guests;
@@ -50,7 +50,6 @@ export default function BatchResults({ batch, onOpenGuest, ...sheet }) {
         <Button
           label={t('guests.batch.cancel')}
           variant="secondary"
-          busy={cancelled}
           onPress={() => cancelGuestBatch(id)}
         />
       )}

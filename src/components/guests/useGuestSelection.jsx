@@ -7,7 +7,7 @@ import { runGuestBatch } from '@/src/actions/guests/runGuestBatch';
 import { showToast, useSheet } from '@/src/components/kit';
 import { watchDismissKey } from '@/src/components/kit/dismissKey';
 import { useConnectionId } from '@/src/hooks/connections/useConnection';
-import { useGuestBatches } from '@/src/stores/guestBatches';
+import { selectBatches, useGuestBatches } from '@/src/stores/guestBatches';
 import BatchConfirmation from './BatchConfirmation';
 import BatchResults from './BatchResults';
 import { describeBatch } from './describeBatch';
@@ -21,9 +21,7 @@ export function useGuestSelection(guests, onOpenGuest) {
   const [vmids, setVmids] = useState(NOTHING);
   const confirmation = useSheet();
   const results = useSheet();
-  const batches = useGuestBatches(
-    useShallow((state) => state.batches.filter((batch) => batch.connectionId === connectionId)),
-  );
+  const batches = useGuestBatches(useShallow(selectBatches(connectionId)));
   const selected = vmids.size > 0 && guests ? guests.filter(({ vmid }) => vmids.has(vmid)) : [];
   const active = selected.length > 0;
 
