@@ -6,6 +6,7 @@ import { useResumableShells } from '@/src/stores/resumableShells';
 import { stageProblem } from '../../dev/cluster/problems.mjs';
 import { openTask } from '../../dev/cluster/tasks.mjs';
 import { connectAs } from './demoLogin';
+import { replyOf } from './demoServer';
 import { openScreen, press, readAgain, settle, shown, type } from './screens';
 
 jest.mock('@/src/hooks/pro/useProGate', () => ({ useProGate: () => (action) => action() }));
@@ -19,7 +20,7 @@ let world;
 async function open(options, stage) {
   const server = await connectAs('root', options);
   world = server.world;
-  await stage?.();
+  await stage?.(server);
   await openScreen('Summary', server);
 }
 
@@ -81,6 +82,18 @@ test('Reboot names running tasks, open shells and an unhealthy Ceph', async () =
   expect(shown()).toContain('1 running task will be interrupted\nBackup of nextcloud');
   expect(shown()).toContain('Your open shell on this node will end\napt upgrade');
   expect(shown()).toContain('Ceph is already unhealthy\nHEALTH_');
+});
+
+test.each([
+  ['Could not check Ceph', /ceph/, replyOf(500, '', 'got timeout')],
+  ['Ceph is already unhealthy', /atlas.ceph/, replyOf(595)],
+])('Reboot says "%s" when %s does not answer', async (warning, failing, reply) => {
+  await open({}, (server) => {
+    stageProblem(world, 'ceph');
+    server.fault = (answer, line) => (failing.test(line) ? reply : answer());
+  });
+  await choose('Reboot');
+  expect(shown()).toContain(warning);
 });
 
 test('Reboot says that one was already sent', async () => {

@@ -11,6 +11,7 @@ import { ageOf, HOUR_MS, MINUTE_MS } from '@/src/domain/health/readSchedule';
 import { poolConcerns } from '@/src/domain/poolHealth';
 import { configuredStorages } from '@/src/domain/storageSpace';
 import { fetchCephHealth } from '@/src/proxmox/ceph';
+import { failsWholeNode } from '@/src/proxmox/errors';
 import { cephHealthKey, storageConfigsKey } from '@/src/proxmox/queryKeys';
 import { fetchStorageConfigs } from '@/src/proxmox/storageConfigs';
 import { versionAtLeast } from '@/src/proxmox/version';
@@ -35,12 +36,12 @@ export function ceph(facts, ask) {
     0,
     external ? MOST_NODES_ASKED_FOR_EXTERNAL_CEPH : Infinity,
   )) {
-    const { data } = ask({
+    const { data, error } = ask({
       key: cephHealthKey(node),
       read: (client) => fetchCephHealth(client, node, { external }),
       everyMs: (health) => (health ? MINUTE_MS : DAY_MS),
     });
-    if (data !== null) return data ? { ...data, node } : null;
+    if (data !== null && !failsWholeNode(error)) return data ? { ...data, node } : null;
   }
   return null;
 }

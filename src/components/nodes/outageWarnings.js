@@ -20,11 +20,12 @@ const WARNINGS = [
     'ceph',
     'danger',
     ({ ceph }) =>
-      ceph &&
+      ceph?.status &&
       ceph.status !== 'HEALTH_OK' && {
         health: joinFacts(ceph.status, ...ceph.checks.map(({ message }) => message)),
       },
   ],
+  ['cephUnknown', 'warning', ({ ceph }) => ceph?.unread && {}],
   [
     'tasks',
     'warning',

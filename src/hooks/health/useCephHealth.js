@@ -2,8 +2,12 @@ import { useMemo } from 'react';
 import { CEPH_SOURCES } from '@/src/actions/health/sources';
 import { useFacts } from './useFacts';
 
-/** Ceph's `{ status, checks }`. Null until it is known, and where the cluster has no Ceph. */
+/**
+ * Ceph's `{ status, checks }`, or `{ unread: true }` if it did not answer.
+ * Null until that is known, and where the cluster has no Ceph.
+ */
 export function useCephHealth(resources) {
   const given = useMemo(() => resources && { resources }, [resources]);
-  return useFacts(CEPH_SOURCES, given)?.facts.ceph ?? null;
+  const { facts, reads } = useFacts(CEPH_SOURCES, given) ?? {};
+  return reads?.ceph.at(-1)?.error ? { unread: true } : (facts?.ceph ?? null);
 }
