@@ -26,12 +26,12 @@ function withState(guest, state) {
   return { ...guest, ...state, ...(mayBeFirst && { cpu: guest.cpu }) };
 }
 
-/** The cluster's list with a newer part laid over it. */
+/** The cluster's list with a newer part laid over it. Its storages and HA states may be minutes old. */
 export function withPart(resources, part) {
   if (!part) return resources;
   const states = new Map(part.guests.map((state) => [state.vmid, state]));
   const guests = resources.guests.map((guest) =>
     states.has(guest.vmid) ? withState(guest, states.get(guest.vmid)) : guest,
   );
-  return { ...resources, nodes: part.nodes, guests };
+  return { ...resources, nodes: part.nodes, guests, isPartlyOld: true };
 }

@@ -1,8 +1,19 @@
 import { asRecord, asText, expectRecord } from './fields';
 
-/** Each node's `state` as the HA manager sees it: online, maintenance, unknown, fence or gone. */
-export async function fetchHaNodeStates(client) {
+/**
+ * What the HA manager sees. Each of the `nodes` has a `state`: online, maintenance, unknown, fence or
+ * gone. `guestStates` has the guests' HA states by vmid.
+ */
+export async function fetchHaStatus(client) {
   const reply = expectRecord(await client.get('/cluster/ha/status/manager_status'));
-  const states = asRecord(asRecord(reply.manager_status).node_status);
-  return Object.entries(states).map(([node, state]) => ({ node, state: asText(state) }));
+  const entriesOf = (name) => Object.entries(asRecord(asRecord(reply.manager_status)[name]));
+  return {
+    nodes: entriesOf('node_status').map(([node, state]) => ({ node, state: asText(state) })),
+    guestStates: Object.fromEntries(
+      entriesOf('service_status').map(([id, service]) => [
+        id.split(':')[1],
+        asText(service?.state),
+      ]),
+    ),
+  };
 }

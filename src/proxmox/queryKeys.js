@@ -21,6 +21,7 @@ export const guestAddressesKey = ({ vmid, node }) => [...guestKey(vmid), 'addres
 export const guestStopKey = ({ vmid }, startUpid) => [...guestKey(vmid), 'stop', startUpid];
 export const lostActionKey = (vmid) => ['lostAction', vmid];
 
+export const listedStoragesKey = () => ['listedStorages'];
 export const storageConfigsKey = () => ['storageConfigs'];
 export const nodeStoragesKey = (node) => ['nodeStorages', node];
 export const disksKey = (node) => ['disks', node];
@@ -44,7 +45,7 @@ export const backupRequestKey = (upid) => ['backupRequest', upid];
 export const backupJobsKey = () => ['backupJobs'];
 export const cephHealthKey = (node) => ['cephHealth', node];
 export const certificateKey = (node) => ['certificate', node];
-export const haNodesKey = () => ['haNodes'];
+export const haStatusKey = () => ['haStatus'];
 export const reachabilityKey = (addresses) => ['reachability', addresses];
 export const replicatedGuestsKey = () => ['replicatedGuests'];
 export const replicationJobsKey = (node) => ['replicationJobs', node];

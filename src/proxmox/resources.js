@@ -87,3 +87,9 @@ export async function fetchResources(client) {
   for (const list of [resources.guests, resources.templates]) list.sort((a, b) => a.vmid - b.vmid);
   return resources;
 }
+
+/** Only the `storages` of fetchResources. Those of a dead node keep their last figures. */
+export const fetchListedStorages = async (client) =>
+  expectRows(await client.get('/cluster/resources', { type: 'storage' }))
+    .filter((row) => asText(row.storage) && asText(row.node))
+    .map((row) => readStorage(row, true));

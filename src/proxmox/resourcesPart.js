@@ -1,4 +1,5 @@
 import { apiPath } from './apiPath';
+import { ProxmoxError } from './errors';
 import { asNumber, asRecord, asText, expectRecord, expectRows } from './fields';
 import { guestPath } from './guests';
 import { readGuest, readNodes } from './resources';
@@ -42,8 +43,11 @@ export async function fetchResourcesPart(client, part) {
   const nodes = readNodes(expectRows(await client.get('/cluster/resources', { type: 'node' })));
   if (!nodes.some(({ name, status }) => name === part.node && status !== 'offline'))
     return { nodes, guests: [] };
-  const guests = await (part.vmid
-    ? fetchOneGuest(client, part)
-    : fetchAllGuests(client, part.node));
-  return { nodes, guests };
+  try {
+    const guests = part.vmid ? fetchOneGuest(client, part) : fetchAllGuests(client, part.node);
+    return { nodes, guests: await guests };
+  } catch (error) {
+    // The cluster has just answered, so it is this node that hangs. Its shell may still work.
+    throw error.kind === 'timeout' ? new ProxmoxError('nodeUnreachable') : error;
+  }
 }

@@ -125,6 +125,28 @@ describe('on a large cluster', () => {
     },
   );
 
+  test("a resting Summary sees a storage go offline and a guest's HA fail", async () => {
+    server = await connectToDemo(LARGE);
+    const guest = Object.assign(server.world.guest('opnsense'), { haState: 'started' });
+    await openScreen('Summary', server);
+    await settle(10_000);
+    const problems = [/^local is /m, /^.*opnsense.*$/m];
+    for (const words of problems) expect(shown()).not.toMatch(words);
+    server.world.storagesOn('atlas').find(({ name }) => name === 'local').inactive = true;
+    guest.haState = 'error';
+    for (let seconds = 0; seconds < 150; seconds += 15) await settle(15_000);
+    for (const words of problems) expect(shown()).toMatch(words);
+  });
+
+  test('a node that hangs while it lists its guests keeps its Terminal and its actions', async () => {
+    await open('Summary', LARGE);
+    server.fault = (answer, line) => (line.includes(' /nodes/') ? never() : answer());
+    await settle(10_000);
+    await settle(16_000);
+    expect(shown()).toContain('The node is not answering');
+    for (const name of [/^Terminal/, /^Node actions/]) expect(button(name)).toBeEnabled();
+  });
+
   test('a guest is seen to stop, to move and to lose its node, and a lost link is told', async () => {
     await open('VM', LARGE);
     const guest = server.world.guest(104);

@@ -81,12 +81,14 @@ function resources(call) {
   const nodes = new Map(world.nodes.map((node) => [node.name, node]));
   const guests = can(user, 'VM.Audit') ? world.guests : [];
   const storagesOn = (node) => (can(user, 'Datastore.Audit') ? world.storagesOn(node.name) : []);
+  const storages = world.nodes.flatMap((node) =>
+    storagesOn(node).map((storage) => storageRow(world, storage, node)),
+  );
+  if (params.type === 'storage') return storages;
   return [
     ...guests.map((guest) => guestRow(world, guest, nodes.get(guest.node))),
     ...world.nodes.map((node) => nodeRow(call, node)),
-    ...world.nodes.flatMap((node) =>
-      storagesOn(node).map((storage) => storageRow(world, storage, node)),
-    ),
+    ...storages,
     ...(world.pve >= 8 ? world.nodes : []).map(({ name }) => ({
       id: `sdn/${name}/localnetwork`,
       type: 'sdn',
@@ -130,6 +132,10 @@ const nodeIndex = (call) =>
 
 export const clusterRoutes = [
   { on: 'GET /nodes', answer: nodeIndex },
-  { on: 'GET /cluster/resources', params: { type: { oneOf: ['node'] } }, answer: resources },
+  {
+    on: 'GET /cluster/resources',
+    params: { type: { oneOf: ['node', 'storage'] } },
+    answer: resources,
+  },
   { on: 'GET /cluster/status', needs: ['/', 'Sys.Audit'], answer: status },
 ];

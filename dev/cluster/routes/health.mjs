@@ -59,8 +59,18 @@ function haManagerStatus({ world }) {
     name,
     haState ?? (online ? 'online' : 'unknown'),
   ]);
+  const services = world.guests
+    .filter(({ haState }) => haState && haState !== 'ignored')
+    .map(({ type, vmid, node, haState }) => [
+      `${type === 'qemu' ? 'vm' : 'ct'}:${vmid}`,
+      { node, state: haState },
+    ]);
   return {
-    manager_status: { master_node: world.nodes[0].name, node_status: Object.fromEntries(states) },
+    manager_status: {
+      master_node: world.nodes[0].name,
+      node_status: Object.fromEntries(states),
+      service_status: Object.fromEntries(services),
+    },
     quorum: { node: world.nodes[0].name, quorate: String(Number(world.quorate())) },
   };
 }

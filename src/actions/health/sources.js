@@ -5,14 +5,14 @@ import { fractionOf, NEARLY_FULL } from '@/src/domain/usage';
 import { fetchBackupJobs } from '@/src/proxmox/backupJobs';
 import { fetchCertificate } from '@/src/proxmox/certificates';
 import { fetchGuestConfig } from '@/src/proxmox/guestConfig';
-import { fetchHaNodeStates } from '@/src/proxmox/ha';
+import { fetchHaStatus } from '@/src/proxmox/ha';
 import { fetchHistory } from '@/src/proxmox/history';
 import { fetchNodeStatus } from '@/src/proxmox/nodeStatus';
 import {
   backupJobsKey,
   certificateKey,
   guestConfigKey,
-  haNodesKey,
+  haStatusKey,
   historyKey,
   nodeStatusKey,
   replicatedGuestsKey,
@@ -24,10 +24,23 @@ import { fetchNodeTasks } from '@/src/proxmox/tasks';
 import { ceph, disks, nodeDisks, pools, storages, thinPools } from './storageSources';
 import { failedTasks, newestTasks } from './taskSources';
 
-function haNodes({ nodes, guests }, ask) {
-  if (!guests.some(({ haState }) => haState)) return [];
-  const { data = [] } = ask({ key: haNodesKey(), read: fetchHaNodeStates, everyMs: MINUTE_MS });
-  return data.filter(({ node }) => nodes.some(({ name }) => name === node));
+const listedGuests = ({ resources, onlyNode }) =>
+  resources.guests.filter(({ node }) => !onlyNode || node === onlyNode);
+
+const haStatus = (facts, ask) =>
+  listedGuests(facts).some(({ haState }) => haState)
+    ? ask({ key: haStatusKey(), read: fetchHaStatus, everyMs: MINUTE_MS }).data
+    : undefined;
+
+const haNodes = (facts) =>
+  (facts.haStatus?.nodes ?? []).filter(({ node }) => facts.nodes.some(({ name }) => name === node));
+
+/** A node does not say its guests' HA states, so a list that `isPartlyOld` gets the manager's. */
+function currentGuests(facts) {
+  const states = facts.resources.isPartlyOld && facts.haStatus?.guestStates;
+  return listedGuests(facts).map((guest) =>
+    states?.[guest.vmid] ? { ...guest, haState: states[guest.vmid] } : guest,
+  );
 }
 
 const replicatedGuests = ({ clusterStatus }, ask) =>
@@ -155,8 +168,8 @@ const LISTS = {
  */
 export const NODE_SOURCES = {
   ...LISTS,
-  guests: ({ resources, onlyNode }) =>
-    resources.guests.filter(({ node }) => !onlyNode || node === onlyNode),
+  haStatus,
+  guests: currentGuests,
   guestsById: ({ resources }) => new Map(resources.guests.map((guest) => [guest.vmid, guest])),
   newestTasks,
   failedTasks,

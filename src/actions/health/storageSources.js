@@ -12,7 +12,8 @@ import { poolConcerns } from '@/src/domain/poolHealth';
 import { configuredStorages } from '@/src/domain/storageSpace';
 import { fetchCephHealth } from '@/src/proxmox/ceph';
 import { failsWholeNode } from '@/src/proxmox/errors';
-import { cephHealthKey, storageConfigsKey } from '@/src/proxmox/queryKeys';
+import { cephHealthKey, listedStoragesKey, storageConfigsKey } from '@/src/proxmox/queryKeys';
+import { fetchListedStorages } from '@/src/proxmox/resources';
 import { fetchStorageConfigs } from '@/src/proxmox/storageConfigs';
 import { versionAtLeast } from '@/src/proxmox/version';
 
@@ -21,8 +22,11 @@ const MOST_NODES_ASKED_FOR_EXTERNAL_CEPH = 3;
 
 export function storages({ resources, onlyNode }, ask) {
   const { data } = ask({ key: storageConfigsKey(), read: fetchStorageConfigs, everyMs: HOUR_MS });
+  const newer =
+    resources.isPartlyOld &&
+    ask({ key: listedStoragesKey(), read: fetchListedStorages, everyMs: MINUTE_MS }).data;
   return configuredStorages(
-    resources.storages.filter(({ node }) => !onlyNode || node === onlyNode),
+    (newer || resources.storages).filter(({ node }) => !onlyNode || node === onlyNode),
     data,
   );
 }

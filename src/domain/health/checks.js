@@ -49,7 +49,7 @@ export const CHECKS = [
     find: lostQuorum,
   },
   { name: 'nodes', find: silentNodes },
-  { name: 'ha', uses: ['haNodes'], applies: hasAny('haNodes'), find: haProblems },
+  { name: 'ha', uses: ['haStatus'], applies: hasAny('haNodes'), find: haProblems },
   {
     name: 'ceph',
     uses: ['storages', 'ceph'],
