@@ -5,6 +5,8 @@ import { splitAtRealm } from './realms';
 // Anything longer is left as it is, for its field's limit to refuse.
 const LONGEST_PASTE = 2000;
 
+const BUILT_IN_REALMS = [{ name: 'pam' }, { name: 'pve' }];
+
 function splitToken(text) {
   const bare = text.replace(/^(Authorization:\s*)?PVEAPIToken[= ]/i, '');
   const [, tokenId, tokenSecret] = /^(\S+@[^\s@!]+![^\s=]+)(?:[\s=]+(.*))?$/.exec(bare) ?? [];
@@ -15,7 +17,7 @@ function splitToken(text) {
 function splitUser(text, chosenRealm, realms) {
   const [, username, realm] = /^(.+)@([^@.]+)$/.exec(text) ?? [];
   return (
-    splitAtRealm(text, [{ name: chosenRealm }, ...realms]) ??
+    splitAtRealm(text, [{ name: chosenRealm }, ...realms, ...BUILT_IN_REALMS]) ??
     (realm ? { username, realm } : { username: text })
   );
 }

@@ -141,3 +141,10 @@ test.each(['name', 'host', 'pathPrefix', 'username', 'realm', 'tokenId', 'tokenS
     }
   },
 );
+
+test('a built-in realm is understood in any letter case', () => {
+  expect(spreadPasted({ ...formValuesOf(), username: ' oncall@PVE ' })).toMatchObject({
+    username: 'oncall',
+    realm: 'pve',
+  });
+});
