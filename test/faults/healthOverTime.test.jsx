@@ -45,6 +45,27 @@ const sent = (pattern) => lines.filter((line) => pattern.test(line));
 
 beforeEach(() => connect());
 
+test('a node that returns from a reboot is checked again at once', async () => {
+  await openScreen('Dashboard', server);
+  world.setNodeOnline('borealis', false);
+  await settle(20_000);
+  hardwareOf(world, 'borealis').pools[0].devices[1].state = 'FAULTED';
+  world.setNodeOnline('borealis', true);
+  await settle(10_000);
+  await settle(10_000);
+  expect(shown()).toContain('State DEGRADED');
+  expect(sent(/borealis.disks.zfs$/)).toHaveLength(2);
+});
+
+test('when one check reaches a node again, the others do not wait for their turns', async () => {
+  server.fault = (answer, line) => (line.includes('borealis') ? replyOf(595) : answer());
+  await openScreen('Dashboard', server);
+  expect(shown()).toContain('The node is not answering');
+  server.fault = null;
+  for (let seconds = 0; seconds < 120; seconds += 15) await settle(15_000);
+  expect(shown()).toContain('All is well');
+});
+
 test('a pool that degrades and Ceph that warns are seen on a resting Dashboard', async () => {
   addCeph(world);
   await openScreen('Dashboard', server);

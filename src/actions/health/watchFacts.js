@@ -9,7 +9,7 @@ import {
   mostOverdue,
   TURN_MS,
 } from '@/src/domain/health/readSchedule';
-import { isPermanent, ProxmoxError } from '@/src/proxmox/errors';
+import { failsWholeNode, isConnectionLost, isPermanent, ProxmoxError } from '@/src/proxmox/errors';
 import { fullKey, queryClient } from '@/src/proxmox/queryClient';
 import { serverNow } from '@/src/stores/serverClocks';
 
@@ -24,7 +24,7 @@ const periodOf = ({ everyMs }, data) =>
   typeof everyMs === 'function' ? (data === undefined ? MINUTE_MS : everyMs(data)) : everyMs;
 
 /** A description with what the cache holds for it. */
-function readOf(connectionId, description, now) {
+function readOf(connectionId, description, now, bootTimes) {
   const hash = hashKey(fullKey(connectionId, description.key));
   const state = queryClient.getQueryCache().get(hash)?.state ?? {};
   const { data, error, dataUpdatedAt: readAt, errorUpdatedAt } = state;
@@ -40,11 +40,37 @@ function readOf(connectionId, description, now) {
     error: isAsked && !isUnsupported ? error : null,
     readAt,
     ageMs: ageOf(Math.max(readAt, errorUpdatedAt), now),
+    predatesBoot: !error && readAt > 0 && readAt < bootTimes.get(description.node),
     isUnsupported,
     isPending: isAsked && data === undefined && !error,
     isFetching: state.fetchStatus === 'fetching',
     isRenewable: isAsked && !(data === undefined && isPermanent(error)),
   };
+}
+
+const bootTimesOf = ({ resources, listedAt }) =>
+  new Map(
+    resources.nodes
+      .filter(({ uptime }) => uptime > 0)
+      .map(({ name, uptime }) => [name, Math.min(listedAt, Date.now()) - uptime * 1000]),
+  );
+
+/** What a failed read shares with others: a lost connection, or a node that did not answer. */
+const outageOf = ({ error, node }) =>
+  isConnectionLost(error) ? 'connection' : failsWholeNode(error) && `node ${node}`;
+
+/** The reads that do not wait for a turn: their node has rebooted, or their outage has ended. */
+function dueAtOnce(reads, failedReads) {
+  const failedBefore = new Map(failedReads.map((read) => [read.hash, read]));
+  const ended = new Set(
+    reads
+      .filter(({ hash, readAt }) => readAt > failedBefore.get(hash)?.readAt)
+      .map(({ hash }) => outageOf(failedBefore.get(hash))),
+  );
+  return reads.filter(
+    (read) =>
+      read.isRenewable && !read.isFetching && (read.predatesBoot || ended.has(outageOf(read))),
+  );
 }
 
 /**
@@ -61,6 +87,7 @@ export function watchFacts(connectionId, sources, onFacts) {
   const sourceLanes = Object.keys(sources).map(() => pLimit(LANES_PER_SOURCE));
   let given;
   let allReads = [];
+  let failedReads = [];
   let watched;
   let batch = null;
   let turnsOwed = 0;
@@ -80,15 +107,22 @@ export function watchFacts(connectionId, sources, onFacts) {
       },
     });
 
+  const readAgain = ({ description: { key } }) =>
+    queryClient.refetchQueries(
+      { queryKey: fullKey(connectionId, key), exact: true },
+      { cancelRefetch: false },
+    );
+
   function gather() {
     batch = null;
     const now = Date.now();
     const facts = { ...given, now, serverTime: serverNow(connectionId) / 1000 };
+    const bootTimes = bootTimesOf(given);
     const reads = {};
     for (const [name, source] of Object.entries(sources)) {
       reads[name] = [];
       facts[name] = source(facts, (description) => {
-        reads[name].push(readOf(connectionId, description, now));
+        reads[name].push(readOf(connectionId, description, now, bootTimes));
         return reads[name].at(-1);
       });
     }
@@ -102,6 +136,15 @@ export function watchFacts(connectionId, sources, onFacts) {
           own.map(({ description }) => optionsOf(description, sourceLanes[index])),
         ),
       );
+    }
+    if (focusManager.isFocused() && onlineManager.isOnline()) {
+      dueAtOnce(allReads, failedReads).forEach(readAgain);
+      // A read without data forgets its error while it is tried again.
+      const retrying = new Set(allReads.filter((read) => read.isPending).map(({ hash }) => hash));
+      failedReads = [
+        ...failedReads.filter(({ hash }) => retrying.has(hash)),
+        ...allReads.filter(outageOf),
+      ];
     }
     onFacts({
       facts,
@@ -122,9 +165,8 @@ export function watchFacts(connectionId, sources, onFacts) {
     turnsOwed = Math.max(0, turnsOwed - 1);
     const due = turnsOwed === 0 && onlineManager.isOnline() && mostOverdue(allReads);
     if (!due) return;
-    const { key, requests = 1 } = due.description;
-    turnsOwed = requests;
-    queryClient.refetchQueries({ queryKey: fullKey(connectionId, key), exact: true });
+    turnsOwed = due.description.requests ?? 1;
+    readAgain(due);
   }
 
   return {

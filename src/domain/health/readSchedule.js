@@ -9,9 +9,11 @@ const CURRENT_FOR_MS = 30 * MINUTE_MS;
 /** A time in the future was taken before the phone's clock was set back, so it counts as long ago. */
 export const ageOf = (at, now) => (at <= now ? now - at : Infinity);
 
-/** Whether a reply is too old to trust, because it has missed its turn several times. */
-export const isOutdated = ({ data, everyMs, ageMs, isRenewable }) =>
-  isRenewable && data !== undefined && ageMs > Math.max(3 * everyMs, CURRENT_FOR_MS);
+/** Whether a reply is too old to trust: its node has rebooted, or it has missed several turns. */
+export const isOutdated = ({ data, everyMs, ageMs, predatesBoot, isRenewable }) =>
+  isRenewable &&
+  data !== undefined &&
+  (predatesBoot || ageMs > Math.max(3 * everyMs, CURRENT_FOR_MS));
 
 const latenessOf = ({ ageMs, everyMs, error }) => ageMs / (error ? MINUTE_MS : everyMs);
 
