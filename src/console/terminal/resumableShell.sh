@@ -178,6 +178,6 @@ while IFS= read -r line; do
     s) { sleep 0.05 && measure && echo "skip $((length - ${line:1}))" >&3; } & ;;
     r) resize ${line:1} ;;
     q) say status "${line:1}" "$(program)" & ;;
-    e) end_shell ;;
+    e) (end_shell) ;;
   esac
 done
