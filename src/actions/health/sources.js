@@ -35,7 +35,7 @@ const haStatus = (facts, ask) =>
 const haNodes = (facts) =>
   (facts.haStatus?.nodes ?? []).filter(({ node }) => facts.nodes.some(({ name }) => name === node));
 
-/** A node does not say its guests' HA states, so a list that `isPartlyOld` gets the manager's. */
+/** A node does not list its guests' HA states, so a list that `isPartlyOld` gets the manager's. */
 function currentGuests(facts) {
   const states = facts.resources.isPartlyOld && facts.haStatus?.guestStates;
   return listedGuests(facts).map((guest) =>
