@@ -349,6 +349,15 @@ test('a stuck shell can be ended, and leaves nothing behind', async ({ nodes }) 
   await eventually(() => [processesOf(resumeId), leftovers()]).toEqual(['', []]);
 });
 
+test('killing dtach leaves nothing behind', async ({ nodes }) => {
+  const tab = await nodes.atPrompt();
+  const [{ resumeId }, shell] = [tab.view, readlinkSync(`${ramOf(tab)}/shell`)];
+  tab.send('close');
+  process.kill(Number.parseInt(processesOf(`^dtach -n .*${resumeId}`)), 'SIGKILL');
+  await eventually(() => processesOf(resumeId)).toBe('');
+  await eventually(() => existsSync(`/proc/${shell}/cwd`)).toBe(false);
+});
+
 test('a link that only the phone knows to be dead is replaced', async ({ nodes }) => {
   const tab = await nodes.atPrompt();
   tab.link.abandon();

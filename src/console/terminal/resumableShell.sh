@@ -30,7 +30,8 @@ record() {
 
 # Runs inside dtach for as long as the shell lives. If the recorder fails, tee goes on without it.
 hold() {
-  trap 'rm -rf "$ram"' EXIT
+  # If dtach is killed, script would otherwise keep a shell that nobody can reach.
+  trap 'rm -rf "$ram"; pkill -KILL -P $$ -x script' EXIT
   # Only a login shell loads Debian's tab completion.
   local start="stty iutf8 cols $cols rows $rows; ln -s \$\$ $ram/shell; exec env SHELL=$SHELL $SHELL -l"
   SHELL=/bin/sh script -qc "$start" /dev/null | tee -p /dev/tty | record 2>/dev/null
