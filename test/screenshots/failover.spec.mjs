@@ -60,3 +60,11 @@ test('a code without quorum', async ({ page, startCluster, openApp, shoot }) => 
   await expectText(page, 'may have lost quorum');
   await shoot('sign-in-without-quorum');
 });
+
+test("a server behind a gateway's login", async ({ page, startCluster, openApp, shoot }) => {
+  const cluster = await startCluster();
+  cluster.faults.add({ status: 401 });
+  await openApp([demoConnection(cluster, 'root')]);
+  await expectText(page, 'Open to check');
+  await shoot('connections-behind-gateway');
+});

@@ -94,6 +94,18 @@ test('what a node action interrupts, and what it left unchanged', async ({
   await shoot('node-start-all-failed');
 });
 
+test('a reboot while Ceph does not answer', async ({ page, startCluster, enter, shoot }) => {
+  const cluster = await startCluster();
+  stageProblem(cluster.world, 'ceph');
+  cluster.faults.add({ on: /ceph/, status: 500, reason: 'got timeout' });
+  await ownPro(page);
+  await enter(cluster);
+  await goToNode(page, 'borealis');
+  await chooseNodeAction(page, 'Reboot');
+  await text(question(page), 'Could not check Ceph').waitFor();
+  await shoot('node-reboot-ceph-unknown');
+});
+
 test('Settings', async ({ page, startCluster, enter, shoot }) => {
   await enter(await startCluster());
   await tap(page, 'Settings');
