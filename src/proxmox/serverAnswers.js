@@ -4,7 +4,7 @@ import { isSilence } from './errors';
 const LIMIT_MS = 6000;
 
 /** The smallest request that needs no sign-in. It takes what createClient takes. */
-export const ping = (target) => createClient(target).get('/access/domains');
+const ping = (target) => createClient(target).get('/access/domains');
 
 /** Whether an `address` or a `route` leads to a server right now. It outlives a session. */
 export const serverAnswers = ({ signal = AbortSignal.timeout(LIMIT_MS), ...target }) =>

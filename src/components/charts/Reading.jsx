@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/src/components/kit';
-import { formatTime } from '@/src/domain/format';
+import { useFormatTime } from '@/src/hooks/server/useFormatTime';
 import { radius, space, themedStyles } from '@/src/theme';
 
 /** The values at the touched point, on the `side` of the plot that the finger leaves free. */
 export default function Reading({ point, fields, format, side }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const formatTime = useFormatTime();
   const values = fields
     .filter((field) => point[field] !== null)
     .map((field) => {

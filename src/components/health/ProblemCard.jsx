@@ -1,5 +1,6 @@
 import { Fragment, useState } from 'react';
 import { RowGroup, useSheet } from '@/src/components/kit';
+import { useToday } from '@/src/hooks/server/useFormatTime';
 import { useSettings } from '@/src/stores/settings';
 import AcknowledgedRow from './AcknowledgedRow';
 import ProblemRow from './ProblemRow';
@@ -25,7 +26,7 @@ export default function ProblemCard({
   const [unfolded, setUnfolded] = useState(false);
   const open = usePagedRows(problems);
   const folded = usePagedRows(unfolded ? acknowledged : []);
-  const view = { node, screen, tempUnit };
+  const view = { node, screen, tempUnit, today: useToday() };
   const toRow = (problem) => (
     <ProblemRow key={problem.id} problem={problem} view={view} onOptions={sheet.show} />
   );

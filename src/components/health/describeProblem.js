@@ -194,12 +194,15 @@ const BY_KIND = {
     advice: t('health.hotCpu.advice'),
     route: toNode(node),
   }),
-  replication: ({ job: { vmid, target, error, lastSuccess, failCount }, guest }, { inFull }) => ({
+  replication: (
+    { job: { vmid, target, error, lastSuccess, failCount }, guest },
+    { inFull, today },
+  ) => ({
     icon: RepeatIcon,
     title: t('health.replication.title', { name: nameOf(guest, vmid), target: target ?? NO_VALUE }),
     reason: inLines(
       lastSuccess
-        ? t('health.replication.lastSuccess', { time: formatTime(lastSuccess) })
+        ? t('health.replication.lastSuccess', { time: formatTime(lastSuccess, today) })
         : t('health.replication.never'),
       inFull ? error : withoutLongQuotes(error),
     ),
@@ -210,16 +213,16 @@ const BY_KIND = {
   failedTask: ({ task, guest }, view) => ({
     icon: Alert02Icon,
     title: t('health.failedTask.title', { task: nameTask(task, guest, view) }),
-    reason: joinFacts(formatTime(task.starttime), describeTaskFailure(task)),
+    reason: joinFacts(formatTime(task.starttime, view.today), describeTaskFailure(task)),
     route: ['Task', { upid: task.upid }],
   }),
-  certificate: ({ node, expires, secondsLeft, custom }) => ({
+  certificate: ({ node, expires, secondsLeft, custom }, { today }) => ({
     icon: Certificate01Icon,
     title:
       secondsLeft > 0
         ? t('health.certificate.title', { node, duration: formatDuration(secondsLeft, 1) })
         : t('health.certificate.expired', { node }),
-    reason: t('health.certificate.reason', { time: formatTime(expires) }),
+    reason: t('health.certificate.reason', { time: formatTime(expires, today) }),
     advice: t('health.certificate.advice', { context: custom ? 'custom' : '' }),
     route: toNode(node),
     hasNoScreen: true,
@@ -235,7 +238,7 @@ const BY_KIND = {
 /**
  * A problem's `icon`, `title`, `reason` and `advice`, and the `route` to its subject. One that
  * `hasNoScreen` has its details in a sheet. `view` says where it is shown: the `node` and `screen`,
- * the `tempUnit`, and `inFull` for a sheet.
+ * the `tempUnit`, the server's `today`, and `inFull` for a sheet.
  */
 export function describeProblem(problem, view = {}) {
   const { route, ...words } = BY_KIND[problem.kind](problem, view);

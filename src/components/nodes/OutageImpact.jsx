@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Notice, Text } from '@/src/components/kit';
+import { useToday } from '@/src/hooks/server/useFormatTime';
 import { space } from '@/src/theme';
 import { outageWarnings } from './outageWarnings';
 
@@ -10,6 +11,7 @@ const GUEST_KINDS = ['running', 'halted', 'underHa'];
 /** The effects of a reboot or shutdown. Beside an open keyboard there is room only for headlines. */
 export default function OutageImpact({ action, impact }) {
   const { t } = useTranslation();
+  const today = useToday();
   const typing = useKeyboardState(({ isVisible }) => isVisible);
   const { running, unknown } = impact;
 
@@ -29,7 +31,7 @@ export default function OutageImpact({ action, impact }) {
           <Text tone="muted">{[...effects, t(`nodeActions.${action}.effect`)].join(' ')}</Text>
         )}
       </View>
-      {outageWarnings(action, impact).map(({ tone, title, message }) => (
+      {outageWarnings(action, { ...impact, today }).map(({ tone, title, message }) => (
         <Notice key={title} tone={tone} title={title} message={!typing && message} />
       ))}
     </>

@@ -2,8 +2,12 @@ import { taskSubject, taskTitle } from '@/src/components/tasks/taskTitle';
 import { formatAge, formatTime, joinFacts } from '@/src/domain/format';
 import { t } from '@/src/strings';
 
-const describeTask = (task, guestNames) =>
-  joinFacts(taskTitle(task, taskSubject(task, guestNames)), formatTime(task.starttime), task.user);
+const describeTask = (task, guestNames, today) =>
+  joinFacts(
+    taskTitle(task, taskSubject(task, guestNames)),
+    formatTime(task.starttime, today),
+    task.user,
+  );
 
 const describeShell = ({ command }) => command || t('nodeActions.impact.shells.unnamed');
 
@@ -29,10 +33,10 @@ const WARNINGS = [
   [
     'tasks',
     'warning',
-    ({ tasks, guestNames }) =>
+    ({ tasks, guestNames, today }) =>
       tasks?.length > 0 && {
         count: tasks.length,
-        list: tasks.map((task) => describeTask(task, guestNames)).join('\n'),
+        list: tasks.map((task) => describeTask(task, guestNames, today)).join('\n'),
       },
   ],
   ['tasksUnknown', 'warning', ({ tasks }) => !tasks && {}],

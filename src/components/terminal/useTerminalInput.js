@@ -35,6 +35,7 @@ export function useTerminalInput(page, shell) {
   const paste = usePaste({
     blocker,
     onPaste(text) {
+      keyboard.release();
       send('paste', { text });
       toShell();
     },
