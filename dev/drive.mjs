@@ -15,6 +15,12 @@ export async function enterCluster(page, connectionName) {
   await button(page, 'Search guests').waitFor();
 }
 
+/** Waits until the Dashboard stands still: each problem that is found moves the nodes down. */
+export async function untilChecked(page) {
+  await text(page, 'guests running').waitFor();
+  await text(page, 'Still checking').waitFor({ state: 'hidden' });
+}
+
 /** Waits until the app knows where the cluster's second node is, and its certificate. */
 export const untilAddressesSaved = (page, { world }) =>
   page.waitForFunction(

@@ -18,6 +18,8 @@ export function createFaults() {
       return () => faults.delete(fault);
     },
 
+    any: () => faults.size > 0,
+
     take({ method, path }) {
       const fault = [...faults].find(({ on, times }) => times > 0 && on.test(`${method} ${path}`));
       if (fault) fault.times -= 1;

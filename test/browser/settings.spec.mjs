@@ -47,8 +47,8 @@ test('settings take effect at once, and outlast a restart', async ({
 
   await page.reload();
   await tap(page, 'Settings');
-  for (const value of ['°F', '60 s', 'Light', '13 pt', 'On for Home lab'])
-    await expectText(page, value);
+  for (const value of ['°F', '60 s', 'Light', '13 pt']) await expectText(page, value);
+  await expect(row(page, 'Resumable shells')).toContainText('Off');
   await expect(page.getByRole('switch', { name: 'Keep the screen on' })).not.toBeChecked();
 });
 
@@ -68,14 +68,14 @@ test('Delete all data leaves nothing, and Restore brings Pro back', async ({
 }) => {
   await enter(await startCluster());
   await tap(page, 'Terminal on atlas');
-  await text(page, /^Connected/).waitFor();
+  await text(page, /^Connected · resumable/).waitFor();
   await tap(page, 'Back');
   await tap(page, 'Settings');
   await tap(page, 'Buy');
   await choose(page, 'Theme', 'Dark');
 
   await tap(page, 'Delete all data');
-  await expectText(page, 'An open terminal will be closed');
+  await expectText(page, 'A resumable shell will keep running on atlas');
   await tap(page, 'Cancel');
   await expect(row(page, 'Sign out of Home lab')).toBeVisible();
 

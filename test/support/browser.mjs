@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { startCluster } from '../../dev/cluster/startCluster.mjs';
 import { demoConnection } from '../../dev/demoConnections.mjs';
-import { enterCluster } from '../../dev/drive.mjs';
+import { enterCluster, untilChecked } from '../../dev/drive.mjs';
 import { startPreview } from '../../dev/preview/startPreview.mjs';
 import { referenceDir } from './reference.mjs';
 import { schemaFaults } from './schemaCheck.mjs';
@@ -63,5 +63,7 @@ export const test = base.extend({
       const connection = demoConnection(cluster, login, overrides);
       await openApp([connection]);
       await enterCluster(page, connection.name);
+      if (!cluster.faults.any() && cluster.logins[login].privileges.length > 0)
+        await untilChecked(page);
     }),
 });

@@ -1,4 +1,5 @@
-import { expect, tap, text } from './browser.mjs';
+import { untilChecked } from '../../dev/drive.mjs';
+import { expect, tap } from './browser.mjs';
 import { guestRow } from './guests.mjs';
 import { nodeCard } from './monitoring.mjs';
 
@@ -12,8 +13,7 @@ export const expectResult = (page, words) =>
   expect(page.getByRole('group', { name: 'Result' })).toContainText(words);
 
 export async function openAtlasTab(page, name) {
-  // Each problem that is found moves the nodes down.
-  await expect(text(page, 'Still checking')).toBeHidden();
+  await untilChecked(page);
   await nodeCard(page, 'atlas').tap();
   await page.getByRole('tab', { name }).tap();
 }
