@@ -152,7 +152,7 @@ test('Test names the cause', async ({ page, openApp, startCluster }) => {
   await chooseFromMenu(page, 'Edit');
   await expectFinding('has no privileges');
 
-  cluster.faults.add({ times: 1, body: '<h1>Log in</h1>' });
+  cluster.faults.add({ on: /version/, times: 1, body: '<h1>Log in</h1>' });
   await expectFinding("A gateway's login page");
   await fill(page, { 'Token secret': 'not-the-secret' });
   await expectFinding('The token was refused');

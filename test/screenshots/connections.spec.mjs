@@ -108,7 +108,7 @@ test('signing in', async ({ page, openApp, startCluster, shoot }) => {
   await openApp([unremembered(cluster, 'totp', { name: 'Home lab' })]);
   await card(page).tap();
   await shoot('sign-in-password');
-  cluster.faults.add({ times: 1, cut: 'before' });
+  cluster.faults.add({ on: /access\/ticket/, times: 1, cut: 'before' });
   await submitPassword(page, user.password);
   await expect(text(page, "Can't reach the server")).toBeInViewport();
   await shoot('sign-in-unreachable');

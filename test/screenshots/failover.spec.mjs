@@ -40,7 +40,7 @@ test('a guest whose node or link fails', async ({ page, startCluster, enter, sho
     ['no-route', () => cluster.faults.add({ cut: 'before' }), 'Actions are disabled'],
   ]) {
     fail();
-    await tap(page, 'Refresh');
+    await page.getByRole('button', { name: 'Refresh' }).last().tap();
     await expectText(page, words);
     await shoot(`guest-${name}`);
   }

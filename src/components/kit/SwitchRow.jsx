@@ -2,10 +2,13 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { motion, radius, themedStyles } from '@/src/theme';
 import Row from './Row';
+import { useShouldStack } from './useShouldStack';
 
 /** The whole row is the switch, so it is easy to tap. */
-export default function SwitchRow({ label, value, onChange, ...props }) {
+export default function SwitchRow({ icon, label, value, onChange, ...props }) {
   const styles = useStyles();
+  // Large text needs the tile's room.
+  const stacked = useShouldStack();
   const position = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? 20 : 0, { duration: motion.quick }) }],
   }));
@@ -14,6 +17,7 @@ export default function SwitchRow({ label, value, onChange, ...props }) {
       role="switch"
       aria-label={label}
       aria-checked={value}
+      icon={!stacked && icon}
       title={label}
       lines={0}
       onPress={() => onChange(!value)}
