@@ -123,7 +123,10 @@ type_keys() {
 }
 
 # The shell's newest child, or the program that has replaced the shell.
-program() { ps -o comm= -p "$shell" --ppid "$shell" | sed "1{/^${SHELL##*/}\$/d}" | tail -n 1; }
+program() {
+  ps -o comm= --sort=start_time -p "$shell" --ppid "$shell" |
+    sed "1{/^${SHELL##*/}\$/d}" | tail -n 1
+}
 
 resize() {
   [ "$(stty -F "$tty" size)" = "$2 $1" ] && return
