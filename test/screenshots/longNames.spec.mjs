@@ -21,7 +21,7 @@ function lengthenNames(world) {
     }
   }
   // Both are made on first use, from the short names.
-  hardwareOf(world, 'atlas');
+  for (const { name } of world.nodes) hardwareOf(world, name);
   backupFilesOf(world);
   lengthen(world);
 }
