@@ -40,7 +40,8 @@ test('Compose types its text, so that :wq is a command in vim', async ({ page })
   }
   await swipeKey(page, terminal, 'Keyboard');
   await send('vim -u NONE -N note');
-  await terminal.shows('[New]');
+  // Not vim's first message: Compose resizes the terminal, which can clear it.
+  await terminal.shows('\n~\n~');
   await field.fill('i你好');
   await tap(page, 'Insert');
   await terminal.shows('你好');

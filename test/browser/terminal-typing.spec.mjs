@@ -120,7 +120,7 @@ test.describe('in a node shell', () => {
 
   test('vim and nano edit and save a file', async ({ page }) => {
     await terminal.run('vim -u NONE -N note');
-    await terminal.shows('[New]');
+    await terminal.shows('\n~\n~');
     await terminal.type('ione thre');
     await terminal.keys('Left', 'Left', 'Left', 'Left');
     await terminal.type('two ');
